@@ -1,0 +1,14 @@
+export const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
+export const MAX_STORED_BYTES_PER_USER = 1024 * 1024 * 1024;
+export const MAX_TRACK_POINT_COUNT = 50_000;
+export const MAX_RIDE_POINT_COUNT = 200_000;
+export const MAX_ROUTE_LENGTH_M = 5_000_000;
+/** Straight-line distance between the two control points of a leg that follows roads. */
+export const MAX_ROUTED_LEG_LENGTH_M = 50_000;
+export const MAX_NAME_LENGTH = 100;
+export const MAX_NOTE_TEXT_LENGTH = 120;
+export const MAX_DANGER_LEVEL = 3;
+export const MAX_WAYPOINT_RADIUS_M = 5000;
+export const MAX_SPEED_LIMIT_KMH = 250;
+export const MAX_PLACE_NOTE_LENGTH = 1000;
+export const MAX_SHARE_CAPACITY = 500;

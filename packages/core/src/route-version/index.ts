@@ -1,0 +1,1 @@
+export { buildFirstRouteVersion } from './firstRouteVersion';

@@ -1,0 +1,12 @@
+export {
+  DEFAULT_WAYPOINT_RADIUS_M,
+  SURFACES,
+  type AccessWarning,
+  type RoutePoint,
+  type RouteSegment,
+  type SpeedZone,
+  type Surface,
+  type Waypoint,
+} from './route';
+export { computeClimbM, computeRouteStatistics, type RouteStatistics } from './routeStatistics';
+export { renumberWaypoints } from './waypointOrder';

@@ -1,0 +1,1 @@
+export { createLineSimplifier } from './lineSimplifier';

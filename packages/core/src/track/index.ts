@@ -1,0 +1,1 @@
+export { LEG_MODES, TRACK_SOURCES, type Leg, type LegMode, type TrackPoint } from './track';
