@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../src/common/serverModule';
+
+export const previewTilesModule: ServerModule = { name: 'preview-tiles', operations: [] };

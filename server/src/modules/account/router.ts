@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../common/serverModule';
+
+export const accountModule: ServerModule = { name: 'account', operations: [] };

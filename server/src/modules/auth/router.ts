@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../common/serverModule';
+
+export const authModule: ServerModule = { name: 'auth', operations: [] };

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../common/serverModule';
+
+export const groupsModule: ServerModule = { name: 'groups', operations: [] };

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../common/serverModule';
+
+export const offlinePacksModule: ServerModule = { name: 'offline-packs', operations: [] };

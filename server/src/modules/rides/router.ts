@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../common/serverModule';
+
+export const ridesModule: ServerModule = { name: 'rides', operations: [] };

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../common/serverModule';
+
+export const tripsModule: ServerModule = { name: 'trips', operations: [] };

@@ -1,0 +1,8 @@
+import { parseConfig } from './common/config';
+import { createContext } from './common/context';
+import { startWorker } from './common/jobs/worker';
+import { registerShutdown } from './common/shutdown';
+import { serverModules } from './modules';
+
+const context = createContext(parseConfig(process.env));
+registerShutdown(context, [await startWorker(context, serverModules)]);

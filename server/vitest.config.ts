@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const OSM_IMPORT_TESTS = 'src/**/*.osm.test.ts';
+
+export default defineConfig({
+  test: {
+    globalSetup: './test/globalSetup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{src,dev,test}/**/*.test.ts'],
+          exclude: [OSM_IMPORT_TESTS],
+        },
+      },
+      { extends: true, test: { name: 'osm-import', include: [OSM_IMPORT_TESTS] } },
+    ],
+  },
+});
