@@ -1,0 +1,90 @@
+import axios, {
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type AxiosResponseHeaders,
+} from 'axios';
+import type { z } from 'zod';
+import { convertToApiError, type ApiError } from './apiError';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+/** Allows a file or a point list of several megabytes over a weak mobile connection. */
+export const TRANSFER_TIMEOUT_MS = 300_000;
+
+export interface Connection {
+  baseUrl: string;
+  token: string | null;
+  adapter?: AxiosAdapter;
+}
+
+export interface RequestOptions extends RequestInit {
+  /** Replaces the default connection. */
+  connection?: Connection;
+  timeoutMs?: number;
+  /** The generated client passes the schema of the response. */
+  schema?: z.ZodType;
+}
+
+/**
+ * orval reads this name to type the errors of the generated hooks.
+ * @public
+ */
+export type ErrorType<_Body> = ApiError;
+
+let defaultConnection: Connection = { baseUrl: '', token: null };
+
+export function getDefaultConnection(): Connection {
+  return defaultConnection;
+}
+
+export function updateDefaultConnection(changes: Partial<Connection>): void {
+  defaultConnection = { ...defaultConnection, ...changes };
+}
+
+function createAxiosConfig(url: string, options: RequestOptions): AxiosRequestConfig {
+  const { baseUrl, token, adapter } = options.connection ?? defaultConnection;
+  const headers = new Headers(options.headers);
+  if (token) headers.set('Authorization', `Bearer ${token}`);
+  return {
+    url,
+    adapter,
+    baseURL: baseUrl,
+    method: options.method,
+    data: options.body,
+    headers: Object.fromEntries(headers),
+    signal: options.signal ?? undefined,
+    timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+  };
+}
+
+/** Sends every request of the generated client, and validates the response. */
+export async function sendRequest<Result>(url: string, options: RequestOptions): Promise<Result> {
+  try {
+    const { data } = await axios.request(createAxiosConfig(url, options));
+    return options.schema?.parse(data) as Result;
+  } catch (error) {
+    throw convertToApiError(error);
+  }
+}
+
+function parseErrorEnvelope(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+  return headers.hasContentType('application/json')
+    ? JSON.parse(new TextDecoder().decode(body))
+    : body;
+}
+
+/** Use it with a generated URL builder: the generated functions return a `Blob`, which React Native cannot read. */
+export async function fetchBytes(
+  url: string,
+  options: RequestOptions = {}
+): Promise<Uint8Array<ArrayBuffer>> {
+  try {
+    const { data } = await axios.request<ArrayBuffer>({
+      ...createAxiosConfig(url, { timeoutMs: TRANSFER_TIMEOUT_MS, ...options }),
+      responseType: 'arraybuffer',
+      transformResponse: parseErrorEnvelope,
+    });
+    return new Uint8Array(data);
+  } catch (error) {
+    throw convertToApiError(error);
+  }
+}
