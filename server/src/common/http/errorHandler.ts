@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { HttpError, InvalidRequestError } from '../errors';
+import { TooManyAttemptsError } from '../rateLimiting';
 
 /** SQLSTATE class of values that PostgreSQL cannot store, such as a NUL character in text. */
 const DATA_EXCEPTION_CLASS = '22';
@@ -40,6 +41,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (!httpError) logger.error({ err: error }, 'Request failed');
     const { status, code, message, details } =
       httpError ?? new HttpError(500, 'internal_error', 'The request failed on the server');
+    if (error instanceof TooManyAttemptsError) response.set('Retry-After', `${error.retryAfterS}`);
     response.status(status).json({ error: { code, message, details } });
   };
 }
