@@ -1,4 +1,4 @@
--- The import-osm command replaces this schema as a whole.
+-- The import-osm command replaces this schema as a whole, with tables that copy these definitions.
 CREATE SCHEMA osm;
 
 CREATE TABLE osm.ways (
@@ -34,3 +34,37 @@ CREATE TABLE osm.coverage (
   geom geometry(Polygon, 4326) NOT NULL
 );
 CREATE INDEX ON osm.coverage USING gist (geom);
+
+-- The countries, states and provinces whose whole border is in the imported files.
+CREATE TABLE osm.boundaries (
+  is_country boolean NOT NULL,
+  geom geometry(MultiPolygon, 4326) NOT NULL
+);
+
+-- The areas and lines that map images show, from min_zoom on.
+CREATE TABLE osm.features (
+  kind text NOT NULL,
+  min_zoom smallint NOT NULL,
+  geom geometry(Geometry, 3857) NOT NULL
+);
+CREATE INDEX ON osm.features USING gist (geom);
+CREATE INDEX ON osm.features USING gist (geom) WHERE min_zoom <= 12;
+CREATE INDEX ON osm.features USING gist (geom) WHERE min_zoom <= 9;
+
+CREATE TABLE osm.labels (
+  id bigint GENERATED ALWAYS AS IDENTITY,
+  kind text NOT NULL,
+  text text NOT NULL,
+  -- Clockwise rotation of the text.
+  angle_deg real NOT NULL DEFAULT 0,
+  min_zoom smallint NOT NULL,
+  geom geometry(Point, 3857) NOT NULL
+);
+CREATE INDEX ON osm.labels USING gist (geom);
+CREATE INDEX ON osm.labels USING gist (geom) WHERE min_zoom <= 9;
+
+-- One row after the first import. Cached images carry its id, so an import invalidates them.
+CREATE TABLE osm.dataset (
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  imported_at timestamptz NOT NULL DEFAULT now()
+);
