@@ -1,4 +1,13 @@
-export { MANEUVER_KINDS, type Maneuver } from './maneuver';
-export type { RoadbookNote } from './note';
+export {
+  LANDMARK_KINDS,
+  MANEUVER_KINDS,
+  TURN_TYPES,
+  type LandmarkKind,
+  type Maneuver,
+  type Turn,
+  type TurnType,
+} from './maneuver';
+export { MIN_NOTE_GAP_M, type RoadbookNote } from './note';
 export { renumberNotes } from './noteOrder';
-export type { Tulip } from './tulip';
+export { buildRoadbookRows, findNextNoteIndex, type RoadbookRow } from './roadbookRows';
+export type { Tulip, TulipPose, TulipStroke } from './tulip';

@@ -2,6 +2,9 @@ import type { Position } from '../geometry';
 import type { Maneuver } from './maneuver';
 import type { Tulip } from './tulip';
 
+/** Generated notes are at least this far apart. Nearer maneuvers merge into one note. */
+export const MIN_NOTE_GAP_M = 100;
+
 /** One roadbook row. */
 export interface RoadbookNote {
   id: string;

@@ -1,0 +1,47 @@
+import { strokePath, type ColorRole, type Shape } from '../drawing';
+import type { LandmarkKind, Tulip } from '../roadbook';
+import { formatArcPath, transformArcs } from './tulipGeometry';
+
+/** A line of a mark, for a route that runs upward through the origin. */
+interface MarkLine {
+  arcs: number[];
+  strokeWidth: number;
+  color?: ColorRole;
+}
+
+function createCrossLine(y: number, halfLength: number, strokeWidth: number): MarkLine {
+  return { arcs: [-halfLength, y, 0, halfLength, y, 0], strokeWidth };
+}
+
+function createTicks(xs: number[], halfLength: number, strokeWidth: number): MarkLine[] {
+  return xs.map((x) => ({ arcs: [x, -halfLength, 0, x, halfLength, 0], strokeWidth }));
+}
+
+const MARK_LINES: Record<LandmarkKind, MarkLine[]> = {
+  ford: [
+    {
+      arcs: [-45, 0, 0, -27, 0, 100, -9, 0, -100, 9, 0, 100, 27, 0, -100, 45, 0, 100],
+      strokeWidth: 5,
+      color: 'water',
+    },
+  ],
+  gate: [createCrossLine(-4, 24, 3), createCrossLine(4, 24, 3), ...createTicks([-24, 24], 8, 6)],
+  cattle_grid: [
+    ...[-9, -3, 3, 9].map((y) => createCrossLine(y, 20, 2.5)),
+    ...createTicks([-20, 20], 9, 2.5),
+  ],
+  level_crossing: [
+    createCrossLine(-4, 44, 2.5),
+    createCrossLine(4, 44, 2.5),
+    ...createTicks([-38, -27, -16, 16, 27, 38], 9, 2.5),
+  ],
+  tunnel: [
+    { arcs: [-27, 12, 0, -19, 12, 0, -19, 2, 0, 19, 2, 180, 19, 12, 0, 27, 12, 0], strokeWidth: 5 },
+  ],
+};
+
+export function drawLandmarkMark(landmark: Tulip['landmarks'][number]): Shape[] {
+  return MARK_LINES[landmark.kind].map(({ arcs, strokeWidth, color }) =>
+    strokePath(formatArcPath(transformArcs(arcs, landmark)), strokeWidth, color)
+  );
+}

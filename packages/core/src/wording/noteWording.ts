@@ -1,0 +1,126 @@
+import { MAX_NOTE_TEXT_LENGTH } from '../limits';
+import type { Maneuver, RoadbookNote } from '../roadbook';
+import type { TranslateWording } from './englishWording';
+import { describeGap, describeManeuver, type WordingLocale } from './maneuverPhrases';
+import { SAME_POINT_TOLERANCE_M, outlineNote, type NoteOutline } from './noteOutline';
+import type { Units } from './rowFigures';
+
+const SEPARATOR = ' · ';
+
+export interface NoteWording {
+  /** The bold line, such as "Right, then left". */
+  title: string;
+  /** The line below it, such as "after 60 m · Gate". It can be empty. */
+  detail: string;
+}
+
+type GeneratedNote = Pick<RoadbookNote, 'maneuvers' | 'totalDistM'>;
+
+function capitalizePhrase(phrase: string): string {
+  return phrase.charAt(0).toUpperCase() + phrase.slice(1);
+}
+
+function joinParts(parts: string[], separator: string): string {
+  return parts.filter((part) => part !== '').join(separator);
+}
+
+function joinSequence(phrases: string[], { translate }: WordingLocale): string {
+  if (phrases.length === 0) return '';
+  return phrases.reduce((first, second) => translate('sequence', { first, second }));
+}
+
+function describeTitle({ steps }: NoteOutline, locale: WordingLocale): string {
+  const phrases = steps.slice(0, 2).map((step) => describeManeuver(step, locale));
+  return capitalizePhrase(joinSequence(phrases, locale));
+}
+
+/** Continues the title's sentence: the distance to its second step, then the remaining steps. */
+function describeContinuation({ steps }: NoteOutline, locale: WordingLocale): string {
+  const phrases = steps.slice(1).map((step, previousIndex) => {
+    const distance = describeGap(step.distM - steps[previousIndex].distM, locale);
+    const gap = locale.translate('afterDistance', { distance });
+    return previousIndex === 0 ? gap : `${describeManeuver(step, locale)} ${gap}`;
+  });
+  return joinSequence(phrases, locale);
+}
+
+function describeRemarks(
+  { remarks }: NoteOutline,
+  { maneuvers, totalDistM }: GeneratedNote,
+  locale: WordingLocale
+): string[] {
+  const phrases = remarks.map((remark) => {
+    const event = describeManeuver(remark, locale);
+    const gapM = remark.distM - totalDistM;
+    if (gapM <= SAME_POINT_TOLERANCE_M) return event;
+    return locale.translate('eventAhead', { event, distance: describeGap(gapM, locale) });
+  });
+  const exitSurface = maneuvers.filter(({ surface }) => surface).at(-1)?.surface;
+  if (exitSurface === 'off_piste') phrases.push(locale.translate('followCap'));
+  return phrases.map(capitalizePhrase);
+}
+
+function describeApproach({ approach }: NoteOutline, locale: WordingLocale): string {
+  if (approach.length === 0) return '';
+  const bends = approach.map((bend) => describeManeuver(bend, locale)).join(', ');
+  return capitalizePhrase(locale.translate('afterBends', { bends }));
+}
+
+/** Names the road on which the note ends or, when that has no name, the road that it leaves. */
+function describeRoad(maneuvers: readonly Maneuver[], { translate }: WordingLocale): string {
+  const roadChange = maneuvers
+    .filter(({ kind, name, previousRoadName }) => kind !== 'waypoint' && (name ?? previousRoadName))
+    .at(-1);
+  if (roadChange?.previousRoadName === undefined) return roadChange?.name ?? '';
+  return capitalizePhrase(translate('leaveRoad', { name: roadChange.previousRoadName }));
+}
+
+/** Words a generated note in the rider's units. An edited, inserted or imported note shows its `text`. */
+export function describeNote(
+  note: GeneratedNote & Pick<RoadbookNote, 'text' | 'edited'>,
+  translate: TranslateWording,
+  units: Units
+): NoteWording {
+  const outline = note.edited ? null : outlineNote(note.maneuvers, note.totalDistM);
+  if (!outline) {
+    const [title, ...details] = note.text.split(SEPARATOR);
+    return { title, detail: details.join(SEPARATOR) };
+  }
+  const locale = { translate, units };
+  const details = [
+    describeContinuation(outline, locale),
+    ...describeRemarks(outline, note, locale),
+    describeApproach(outline, locale),
+    describeRoad(note.maneuvers, locale),
+  ];
+  return { title: describeTitle(outline, locale), detail: joinParts(details, SEPARATOR) };
+}
+
+function truncateText(text: string): string {
+  if (text.length <= MAX_NOTE_TEXT_LENGTH) return text;
+  // The cut must not leave the first half of a surrogate pair.
+  return `${text.slice(0, MAX_NOTE_TEXT_LENGTH - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+/**
+ * Returns the metric wording for `RoadbookNote.text`. Beyond `MAX_NOTE_TEXT_LENGTH` it omits the
+ * road name first and then the distances between the steps.
+ */
+export function formatNoteText(note: GeneratedNote, translate: TranslateWording): string {
+  const outline = outlineNote(note.maneuvers, note.totalDistM);
+  if (!outline) return '';
+  const locale: WordingLocale = { translate, units: 'km' };
+  const sentence = joinParts(
+    [describeTitle(outline, locale), describeContinuation(outline, locale)],
+    ' '
+  );
+  const remarks = [...describeRemarks(outline, note, locale), describeApproach(outline, locale)];
+  const fittingText = [
+    joinParts([sentence, ...remarks, describeRoad(note.maneuvers, locale)], SEPARATOR),
+    joinParts([sentence, ...remarks], SEPARATOR),
+  ].find((text) => text.length <= MAX_NOTE_TEXT_LENGTH);
+  if (fittingText !== undefined) return fittingText;
+
+  const stepList = outline.steps.map((step) => describeManeuver(step, locale)).join(', ');
+  return truncateText(joinParts([capitalizePhrase(stepList), ...remarks], SEPARATOR));
+}
