@@ -1,6 +1,11 @@
 export const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
 export const MAX_STORED_BYTES_PER_USER = 1024 * 1024 * 1024;
 export const MAX_TRACK_POINT_COUNT = 50_000;
+/** Waypoints and roadbook rows in one imported file. */
+export const MAX_FILE_WAYPOINT_COUNT = 10_000;
+export const MAX_XML_DEPTH = 64;
+/** Characters in one point or text of an imported file, images included. */
+export const MAX_XML_ELEMENT_LENGTH = 4 * 1024 * 1024;
 export const MAX_RIDE_POINT_COUNT = 200_000;
 export const MAX_ROUTE_LENGTH_M = 5_000_000;
 /** Straight-line distance between the two control points of a leg that follows roads. */

@@ -1,0 +1,34 @@
+/** How long steps run before the event loop gets a turn. */
+const TIME_SLICE_MS = 30;
+
+/** Work that can pause at each `yield`. A yielded number is the progress from 0 to 1. */
+export type Steps<Result> = Generator<number | undefined, Result>;
+
+export interface StepOptions {
+  /** Receives a fraction from 0 to 1 that never decreases. */
+  onProgress?: (progress: number) => void;
+  signal?: AbortSignal;
+}
+
+/** Runs `steps` in time slices. Returns null when `signal` is aborted first. */
+export async function runSteps<Result>(
+  steps: Steps<Result>,
+  { onProgress, signal }: StepOptions
+): Promise<Result | null> {
+  let progress = 0;
+  let sliceStartMs = performance.now();
+  while (!signal?.aborted) {
+    const step = steps.next();
+    if (step.done) {
+      onProgress?.(1);
+      return step.value;
+    }
+    progress = step.value ?? progress;
+    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+      onProgress?.(progress);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = performance.now();
+    }
+  }
+  return null;
+}
