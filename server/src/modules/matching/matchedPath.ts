@@ -1,21 +1,8 @@
 import type { Position } from '@dustbook/core/geometry';
 import type { RoutePoint, Surface } from '@dustbook/core/route';
+import type { WayAttributes } from '../road-graph/roadWays';
 
-export interface WayAttributes {
-  wayId: number;
-  /** The value of the OpenStreetMap `highway` tag. */
-  highway: string;
-  surface: 'paved' | 'track' | 'trail';
-  name: string | null;
-  ref: string | null;
-  /** 1: only in node order. -1: only against it. 0: both directions. */
-  oneway: number;
-  motorAccess: 'allowed' | 'private' | 'no_motor_vehicles';
-  isRoundabout: boolean;
-  isBridge: boolean;
-  isTunnel: boolean;
-  isFord: boolean;
-}
+export type { WayAttributes };
 
 /** A part of the path on one way or on none. `toIdx` equals `fromIdx` of the next span. */
 export interface PathSpan {

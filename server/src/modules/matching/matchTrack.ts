@@ -1,0 +1,17 @@
+import { findCandidates } from './candidates';
+import { estimateTrackProfile } from './costs';
+import type { MatchedPath } from './matchedPath';
+import { assemblePath } from './pathAssembly';
+import type { RoadNetwork } from './roadNetwork';
+import { listRoadSections } from './roadSections';
+import type { CleanedTrack } from './trackCleaning';
+import { findMostLikelyMatches } from './viterbi';
+
+/** Matches the track to the ways that it follows. Everywhere else it keeps the rider's line. */
+export function matchTrack(network: RoadNetwork, track: CleanedTrack): MatchedPath {
+  const { observations } = track;
+  const candidates = findCandidates(network.graph, observations);
+  const profile = estimateTrackProfile(observations, candidates);
+  const matches = findMostLikelyMatches(observations, candidates, profile);
+  return assemblePath(network, track, listRoadSections(observations, matches, profile));
+}

@@ -1,0 +1,14 @@
+import type { Bounds } from '@dustbook/core/geometry';
+import Flatbush from 'flatbush';
+
+/** Returns the indexes of the items that intersect `bounds`, in no particular order. */
+export type BoundsSearch = (bounds: Bounds) => number[];
+
+export function createBoundsSearch(items: readonly Bounds[]): BoundsSearch {
+  // Flatbush refuses an empty index.
+  if (items.length === 0) return () => [];
+  const index = new Flatbush(items.length);
+  for (const { west, south, east, north } of items) index.add(west, south, east, north);
+  index.finish();
+  return ({ west, south, east, north }) => index.search(west, south, east, north);
+}

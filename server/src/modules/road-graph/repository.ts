@@ -1,0 +1,56 @@
+import type { Bounds } from '@dustbook/core/geometry';
+import type { Queryable } from '../../common/database/database';
+import type { EncodedWay } from './roadWays';
+
+export interface CoveragePolygon extends Bounds {
+  /** GeoJSON rings of `[lon, lat]` pairs. */
+  rings: number[][][];
+}
+
+/** A subquery with one `envelope` row for each of the bounds in the parameters $1 to $4. */
+export const ENVELOPES_SQL = `(
+  SELECT ST_MakeEnvelope(west, south, east, north, 4326) AS envelope
+  FROM unnest($1::float8[], $2::float8[], $3::float8[], $4::float8[])
+    AS bounds (west, south, east, north)
+) AS envelopes`;
+
+export function toEnvelopeParameters(area: readonly Bounds[]): number[][] {
+  const sides = ['west', 'south', 'east', 'north'] as const;
+  return sides.map((side) => area.map((bounds) => bounds[side]));
+}
+
+/** Returns at most `limit` ways whose bounding box intersects `area`, ordered by id. */
+export async function listWays(
+  database: Queryable,
+  area: readonly Bounds[],
+  { requiresMotorAccess, limit }: { requiresMotorAccess: boolean; limit: number }
+): Promise<EncodedWay[]> {
+  const { rows } = await database.query<EncodedWay>(
+    `SELECT way_id AS "wayId", highway, surface, name, ref, oneway, motor_access AS "motorAccess",
+       is_roundabout AS "isRoundabout", is_bridge AS "isBridge", is_tunnel AS "isTunnel",
+       is_ford AS "isFord", ST_AsBinary(geom, 'NDR') AS line, array_send(node_ids) AS "nodeIds"
+     FROM osm.ways
+     WHERE way_id = ANY (ARRAY(
+       SELECT DISTINCT way_id FROM ${ENVELOPES_SQL} JOIN osm.ways ON geom && envelope
+       WHERE motor_access = 'allowed' OR NOT $5 LIMIT $6
+     ))`,
+    [...toEnvelopeParameters(area), requiresMotorAccess, limit]
+  );
+  // ORDER BY would hold back the first row until PostgreSQL has encoded the last one.
+  return rows.sort((first, second) => first.wayId - second.wayId);
+}
+
+/** Returns the coverage near `area`, divided into polygons with few vertices. */
+export async function listCoveragePolygons(
+  database: Queryable,
+  area: readonly Bounds[]
+): Promise<CoveragePolygon[]> {
+  const { rows } = await database.query<CoveragePolygon>(
+    `SELECT ST_XMin(part) AS west, ST_YMin(part) AS south, ST_XMax(part) AS east,
+       ST_YMax(part) AS north, ST_AsGeoJSON(part)::json -> 'coordinates' AS rings
+     FROM osm.coverage, ST_Subdivide(geom) AS part
+     WHERE EXISTS (SELECT FROM ${ENVELOPES_SQL} WHERE geom && envelope)`,
+    toEnvelopeParameters(area)
+  );
+  return rows;
+}
