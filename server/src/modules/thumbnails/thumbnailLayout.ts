@@ -1,0 +1,92 @@
+import { computeBounds, normalizeSignedDeg, type Position } from '@dustbook/core/geometry';
+import type { RouteSegment, Surface } from '@dustbook/core/route';
+import simplify from 'simplify-js';
+import { getMetersPerPixel, projectPosition } from '../map-data/webMercator';
+import type { MapOverlay, Pixel, Viewport } from '../tiles/mapScene';
+
+export interface ThumbnailContent {
+  /** One position is a place. Without positions the image is blank. */
+  geometry: readonly Position[];
+  /** Without segments, the geometry is one plain line. */
+  segments?: readonly RouteSegment[];
+}
+
+const CARD_SIZE = { widthPx: 358, heightPx: 150 };
+const HORIZONTAL_PADDING_PX = 36;
+const VERTICAL_PADDING_PX = 18;
+const MAX_ZOOM = 14;
+const SIMPLIFICATION_TOLERANCE_PX = 0.25;
+const END_DOT_RADIUS_PX = 4.5;
+const PLACE_DOT_RADIUS_PX = 7;
+
+const ACCENT_COLOR = '#D43F0D';
+const DARK_COLOR = '#222222';
+const START_COLOR = '#0B6E63';
+const SURFACE_COLORS: Record<Surface, string> = {
+  paved: DARK_COLOR,
+  track: ACCENT_COLOR,
+  trail: ACCENT_COLOR,
+  off_piste: ACCENT_COLOR,
+  unknown: '#6A6A6A',
+};
+
+function fitViewport(geometry: readonly Position[]): Viewport {
+  const { south, west, north, east } = computeBounds(geometry);
+  const southWest = projectPosition({ lat: south, lon: west });
+  const northEast = projectPosition({ lat: north, lon: east });
+  const metersPerPixel = Math.max(
+    (northEast.x - southWest.x) / (CARD_SIZE.widthPx - 2 * HORIZONTAL_PADDING_PX),
+    (northEast.y - southWest.y) / (CARD_SIZE.heightPx - 2 * VERTICAL_PADDING_PX),
+    getMetersPerPixel(MAX_ZOOM)
+  );
+  return {
+    ...CARD_SIZE,
+    westM: (southWest.x + northEast.x - CARD_SIZE.widthPx * metersPerPixel) / 2,
+    northM: (southWest.y + northEast.y + CARD_SIZE.heightPx * metersPerPixel) / 2,
+    zoom: Math.log2(getMetersPerPixel(0) / metersPerPixel),
+  };
+}
+
+/** Longitudes are unwrapped around the first one, as in `computeBounds`. */
+function projectToPixels(geometry: readonly Position[], viewport: Viewport): Pixel[] {
+  const firstLon = geometry[0].lon;
+  const metersPerPixel = getMetersPerPixel(viewport.zoom);
+  return geometry.map(({ lat, lon }) => {
+    const { x, y } = projectPosition({ lat, lon: firstLon + normalizeSignedDeg(lon - firstLon) });
+    return { x: (x - viewport.westM) / metersPerPixel, y: (viewport.northM - y) / metersPerPixel };
+  });
+}
+
+function buildOverlay(pixels: Pixel[], segments: readonly RouteSegment[]): MapOverlay {
+  const lastIndex = pixels.length - 1;
+  if (lastIndex === 0) {
+    return {
+      lines: [],
+      dots: [{ ...pixels[0], color: ACCENT_COLOR, radiusPx: PLACE_DOT_RADIUS_PX }],
+    };
+  }
+  const plainLine = { fromIdx: 0, toIdx: lastIndex, surface: 'unknown' as const };
+  return {
+    lines: (segments.length > 0 ? segments : [plainLine]).map(({ fromIdx, toIdx, surface }) => ({
+      points: simplify(pixels.slice(fromIdx, toIdx + 1), SIMPLIFICATION_TOLERANCE_PX),
+      color: SURFACE_COLORS[surface],
+      isDashed: surface === 'off_piste',
+    })),
+    dots: [
+      { ...pixels[lastIndex], color: DARK_COLOR, radiusPx: END_DOT_RADIUS_PX },
+      { ...pixels[0], color: START_COLOR, radiusPx: END_DOT_RADIUS_PX },
+    ],
+  };
+}
+
+export function layOutThumbnail({ geometry, segments = [] }: ThumbnailContent): {
+  viewport: Viewport;
+  overlay: MapOverlay;
+} {
+  if (geometry.length === 0) {
+    const openSea = { lat: 0, lon: 0 };
+    return { viewport: fitViewport([openSea]), overlay: { lines: [], dots: [] } };
+  }
+  const viewport = fitViewport(geometry);
+  return { viewport, overlay: buildOverlay(projectToPixels(geometry, viewport), segments) };
+}
