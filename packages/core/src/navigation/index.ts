@@ -1,0 +1,25 @@
+export { findCorners, type Corner } from './corners';
+export type { Fix } from './fix';
+export { selectGpsSignal, type GpsSignal } from './gpsSignal';
+export { selectNextCorners, type UpcomingCorner } from './nextCorner';
+export { prepareRoute, type NavigationRoute, type PreparedRoute } from './preparedRoute';
+export type { RideEvent } from './rideEvent';
+export { reduceRide, replayRide } from './rideReducer';
+export {
+  selectInstruments,
+  selectNextWaypoint,
+  selectRouteReturn,
+  selectSpeedZoneAlert,
+  type Instruments,
+  type NextWaypoint,
+  type RouteReturn,
+  type SpeedZoneAlert,
+} from './rideSelectors';
+export { createRideState, type RideState } from './rideState';
+export {
+  listAcceptedFixes,
+  selectRideSummary,
+  summarizeRide,
+  type RideSummary,
+} from './rideSummary';
+export { CORRECTION_STEP_M, type Counter } from './tripmaster';

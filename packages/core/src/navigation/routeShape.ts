@@ -1,0 +1,60 @@
+import { normalizeSignedDeg, type Position } from '../geometry';
+import type { RouteLine } from './routeLine';
+
+/** Each section gets its own tolerance. Sections also bound the quadratic worst case of simplification. */
+const SECTION_SEGMENT_COUNT = 100;
+const CLEAN_TOLERANCE_M = 4;
+const NOISY_TOLERANCE_M = 20;
+const MAX_NOISY_SEGMENT_LENGTH_M = 40;
+const MIN_NOISY_REVERSAL_RATIO = 0.5;
+
+export interface ShapePoint extends Position {
+  distM: number;
+}
+
+export type SimplifyLine = (points: readonly ShapePoint[], toleranceM: number) => ShapePoint[];
+
+/** Returns the points that give `line` its shape, without those that GPS noise added. */
+export function listShapePoints(line: RouteLine, simplifyLine: SimplifyLine): ShapePoint[] {
+  const points = line.positions.map(({ lat, lon }, index) => ({
+    lat,
+    lon,
+    distM: line.distancesM[index],
+  }));
+  const shapePoints = [points[0]];
+  for (let index = 1; index < points.length; index += SECTION_SEGMENT_COUNT) {
+    // The previous section's last point was kept only as an end point, so it is simplified again.
+    const overlap = shapePoints.splice(-2);
+    const section = points.slice(index, index + SECTION_SEGMENT_COUNT);
+    const sampleEndIndex = index + section.length;
+    const sample = points.slice(
+      Math.max(0, sampleEndIndex - SECTION_SEGMENT_COUNT),
+      sampleEndIndex
+    );
+    const toleranceM = isNoisy(sample) ? NOISY_TOLERANCE_M : CLEAN_TOLERANCE_M;
+    shapePoints.push(...simplifyLine([...overlap, ...section], toleranceM));
+  }
+  return shapePoints;
+}
+
+/** A road keeps turning one way for several points. A raw recording reverses at most of them. */
+function isNoisy(points: readonly ShapePoint[]): boolean {
+  const lengthM = points[points.length - 1].distM - points[0].distM;
+  if (lengthM / (points.length - 1) > MAX_NOISY_SEGMENT_LENGTH_M) return false;
+  let reversalCount = 0;
+  let previousDirection = 0;
+  for (let index = 2; index < points.length; index++) {
+    const direction = getTurnDirection(points[index - 2], points[index - 1], points[index]);
+    if (direction === -previousDirection) reversalCount++;
+    previousDirection = direction;
+  }
+  return reversalCount / points.length >= MIN_NOISY_REVERSAL_RATIO;
+}
+
+/** Returns the sign of the cross product: 1 for a left turn and -1 for a right turn. */
+function getTurnDirection(before: Position, vertex: Position, after: Position): number {
+  return Math.sign(
+    normalizeSignedDeg(vertex.lon - before.lon) * (after.lat - vertex.lat) -
+      normalizeSignedDeg(after.lon - vertex.lon) * (vertex.lat - before.lat)
+  );
+}

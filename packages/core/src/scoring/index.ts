@@ -1,0 +1,1 @@
+export { computeRideScore, computeScoreParts, type RideResult } from './rideScore';
