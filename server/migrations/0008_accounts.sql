@@ -12,6 +12,8 @@ CREATE TABLE accounts (
   user_name text COLLATE "C" NOT NULL CHECK (user_name <> ''),
   password_hash text NOT NULL,
   recovery_code_hash text NOT NULL,
+  -- Increases with each change of a hash, which invalidates the codes and tokens below.
+  credential_version integer NOT NULL DEFAULT 1,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE UNIQUE INDEX ON accounts (lower(user_name));
@@ -19,6 +21,7 @@ CREATE UNIQUE INDEX ON accounts (lower(user_name));
 CREATE TABLE authorization_codes (
   code_hash bytea PRIMARY KEY,
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  credential_version integer NOT NULL,
   redirect_uri text NOT NULL,
   code_challenge text NOT NULL,
   expires_at timestamptz NOT NULL
@@ -30,6 +33,7 @@ CREATE INDEX ON authorization_codes (account_id);
 CREATE TABLE continuation_tokens (
   token_hash bytea PRIMARY KEY,
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  credential_version integer NOT NULL,
   code_challenge text NOT NULL,
   expires_at timestamptz NOT NULL
 );

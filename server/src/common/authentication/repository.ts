@@ -28,3 +28,18 @@ export function findUserBySession(
     [tokenHash]
   );
 }
+
+export async function deleteSession(database: Queryable, tokenHash: Buffer): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+}
+
+export async function deleteUserSessions(
+  database: Queryable,
+  userId: string,
+  keptTokenHash: Buffer | null
+): Promise<void> {
+  await database.query(
+    'DELETE FROM sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2',
+    [userId, keptTokenHash]
+  );
+}

@@ -2,9 +2,19 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Request } from 'express';
 import type { Queryable } from '../database/database';
 import { UnauthorizedError } from '../errors';
-import { findUserBySession, insertSession, type AuthenticatedUser } from './repository';
+import {
+  deleteSession,
+  deleteUserSessions,
+  findUserBySession,
+  insertSession,
+  type AuthenticatedUser,
+} from './repository';
 
 const TOKEN_BYTE_COUNT = 32;
+
+export function generateToken(): string {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+}
 
 export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
@@ -12,9 +22,22 @@ export function hashToken(token: string): Buffer {
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(database: Queryable, userId: string): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = generateToken();
   await insertSession(database, hashToken(token), userId);
   return token;
+}
+
+export function revokeSession(database: Queryable, token: string): Promise<void> {
+  return deleteSession(database, hashToken(token));
+}
+
+/** Revokes every session of the user, except that of `keptToken`. */
+export function revokeUserSessions(
+  database: Queryable,
+  userId: string,
+  keptToken?: string
+): Promise<void> {
+  return deleteUserSessions(database, userId, keptToken ? hashToken(keptToken) : null);
 }
 
 export function getBearerToken(request: Request): string {

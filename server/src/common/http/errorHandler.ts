@@ -34,13 +34,19 @@ function convertToHttpError(error: unknown): HttpError | null {
   return new InvalidRequestError('invalid_request', 'The request URL or body cannot be parsed');
 }
 
+/** Returns the error that the client may see, and logs `error` unless the client caused it. */
+export function resolveHttpError(error: unknown, logger: Logger): HttpError {
+  const httpError =
+    convertToHttpError(error) ??
+    new HttpError(500, 'internal_error', 'The request failed on the server');
+  if (httpError.status >= 500) logger.error({ err: error }, 'Request failed');
+  return httpError;
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     if (response.headersSent) return next(error);
-    const httpError = convertToHttpError(error);
-    if (!httpError) logger.error({ err: error }, 'Request failed');
-    const { status, code, message, details } =
-      httpError ?? new HttpError(500, 'internal_error', 'The request failed on the server');
+    const { status, code, message, details } = resolveHttpError(error, logger);
     if (error instanceof TooManyAttemptsError) response.set('Retry-After', `${error.retryAfterS}`);
     response.status(status).json({ error: { code, message, details } });
   };
