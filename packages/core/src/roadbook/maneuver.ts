@@ -30,6 +30,7 @@ export const TURN_TYPES = [
   'keep_right',
   'turnaround',
   'roundabout',
+  'roundabout_exit',
 ] as const;
 export type TurnType = (typeof TURN_TYPES)[number];
 

@@ -1,5 +1,6 @@
 import { MAX_DANGER_LEVEL } from '../limits';
 import type { SpeedZone, Waypoint } from '../route';
+import { findPartitionIndex } from '../search';
 import { isSymbolName, type SymbolName } from '../symbols';
 import { MIN_NOTE_GAP_M, type RoadbookNote } from './note';
 
@@ -39,15 +40,8 @@ interface RoadbookContent {
 }
 
 /** Returns the index of the first note after `distM`, or `notes.length` when there is none. */
-export function findNextNoteIndex(notes: readonly { totalDistM: number }[], distM: number): number {
-  let lowIndex = 0;
-  let highIndex = notes.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (notes[middleIndex].totalDistM > distM) highIndex = middleIndex;
-    else lowIndex = middleIndex + 1;
-  }
-  return lowIndex;
+export function findNextNoteIndex(notes: readonly RoadbookNote[], distM: number): number {
+  return findPartitionIndex(notes, ({ totalDistM }) => totalDistM <= distM);
 }
 
 /** Returns the index of the note whose maneuvers span `distM`, or else of the nearest within 100 m. */

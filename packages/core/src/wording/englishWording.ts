@@ -25,6 +25,7 @@ export const ENGLISH_WORDING = {
   keepRight: 'keep right',
   turnaround: 'turn around',
   roundabout: 'roundabout exit {{exitNumber}}',
+  roundaboutExit: 'take the exit',
 
   ontoTarmac: 'onto tarmac',
   ontoTrack: 'onto track',

@@ -24,6 +24,7 @@ const TURN_KEYS: Record<TurnType, WordingKey | { left: WordingKey; right: Wordin
   keep_right: 'keepRight',
   turnaround: 'turnaround',
   roundabout: 'roundabout',
+  roundabout_exit: 'roundaboutExit',
 };
 
 const SURFACE_KEYS: Record<Surface, WordingKey> = {

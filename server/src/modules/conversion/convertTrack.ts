@@ -1,38 +1,51 @@
-import { randomUUID } from 'node:crypto';
-import { getPositionAtDistance, measurePath } from '@dustbook/core/geometry';
-import { renumberNotes } from '@dustbook/core/roadbook';
+import { renumberWaypoints } from '@dustbook/core/route';
 import type { Queryable } from '../../common/database/database';
+import { matchTrack } from '../matching/matchTrack';
+import { loadRoadNetwork } from '../matching/roadNetwork';
+import { cleanTrack } from '../matching/trackCleaning';
+import { computeCorridorBounds } from '../road-graph/corridor';
 import type { ConversionInput, ConversionResult } from './conversionContract';
+import { generateWaypoints } from './generatedWaypoints';
+import { MAX_LANDMARK_OFFSET_M } from './maneuvers/landmarks';
+import { groupEvents } from './noteGroups';
+import { writeNotes } from './noteWriting';
+import { listLandmarks } from './repository';
+import { createWaypointEvent, createZoneEvents, repositionPlan } from './riderPlan';
+import { analyzeRoute } from './routeAnalysis';
+import { listAccessWarnings, listSegments } from './segments';
 
-/** Converts the track as one without road data, with a start and a finish note. */
+/** Converts a track into a route with its roadbook. It reads the map data and stores nothing. */
 export async function convertTrack(
-  _database: Queryable,
+  database: Queryable,
   input: ConversionInput
 ): Promise<ConversionResult> {
+  await input.onStep?.('loading_roads');
+  const track = cleanTrack(input);
+  const network = await loadRoadNetwork(database, track);
+
+  await input.onStep?.('matching');
+  const path = matchTrack(network, track);
+
+  await input.onStep?.('placing_waypoints');
+  const corridor = computeCorridorBounds(path.geometry, MAX_LANDMARK_OFFSET_M);
+  const analysis = analyzeRoute(path, await listLandmarks(database, corridor), input.junctionsOnly);
+  const { line } = analysis;
+  const plan = repositionPlan(line, input);
+  const events = [
+    ...analysis.events,
+    ...plan.speedZones.flatMap(createZoneEvents),
+    ...plan.waypoints.map(createWaypointEvent),
+  ];
+  const generatedWaypoints = generateWaypoints(line, groupEvents(events), plan.waypoints);
+
   await input.onStep?.('writing_notes');
-  const geometry = input.points.map(({ lat, lon, ele }) => ({ lat, lon, ele }));
-  const path = measurePath(geometry);
-  const notes = [0, path.lengthM].map((totalDistM) => ({
-    id: randomUUID(),
-    totalDistM,
-    turnAngleDeg: 0,
-    capDeg: null,
-    icons: [],
-    text: totalDistM === 0 ? 'Start' : 'Finish',
-    edited: false,
-    dangerLevel: 0,
-    position: getPositionAtDistance(path, totalDistM),
-    maneuvers: [],
-    tulip: null,
-  }));
+  const groups = groupEvents([...events, ...generatedWaypoints.map(createWaypointEvent)]);
   return {
-    geometry,
-    segments: [{ fromIdx: 0, toIdx: geometry.length - 1, kind: 'offroad', surface: 'unknown' }],
-    waypoints: input.waypoints,
-    speedZones: input.speedZones,
-    notes: renumberNotes(notes),
-    accessWarnings: [],
-    detachedWaypoints: [],
-    detachedSpeedZones: [],
+    ...plan,
+    geometry: path.geometry,
+    segments: listSegments(line),
+    waypoints: renumberWaypoints([...plan.waypoints, ...generatedWaypoints]),
+    notes: writeNotes(analysis, groups),
+    accessWarnings: listAccessWarnings(line),
   };
 }

@@ -1,0 +1,17 @@
+/**
+ * Returns the index of the first item for which `isBefore` is false, or `items.length`, by binary
+ * search. Every item for which it is true must precede the others.
+ */
+export function findPartitionIndex<Item>(
+  items: readonly Item[],
+  isBefore: (item: Item) => boolean
+): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (isBefore(items[middleIndex])) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}

@@ -1,0 +1,20 @@
+import { ENGLISH_WORDING, type TranslateWording } from '@dustbook/core/wording';
+import { createInstance } from 'i18next';
+
+const translate = await createInstance().init({
+  lng: 'en',
+  resources: { en: { translation: ENGLISH_WORDING } },
+  // Notes are plain text. Whatever writes them into HTML or XML escapes them.
+  interpolation: { escapeValue: false },
+});
+
+/** Returns a translator with its own cache: a roadbook repeats a few phrases thousands of times. */
+export function createEnglishTranslator(): TranslateWording {
+  const phrases = new Map<string, string>();
+  return (key, values) => {
+    const cacheKey = values ? key + JSON.stringify(values) : key;
+    const phrase = phrases.get(cacheKey) ?? translate(key, { replace: values });
+    phrases.set(cacheKey, phrase);
+    return phrase;
+  };
+}

@@ -1,0 +1,103 @@
+import { measureTurnDeg } from '@dustbook/core/geometry';
+import { measureHeadingDeg, type RouteLine } from '../routeLine';
+import { createJunctionEvent, describeRoadChange } from './decisions';
+import { clampTurnDeg, sliceByDistance, type RouteEvent } from './routeEvent';
+import type { RouteJunction } from './routeJunctions';
+
+/** A longer ride on the ring gets a second maneuver at the exit. */
+const MAX_SINGLE_MANEUVER_LENGTH_M = 75;
+/** Within this distance of the ring, a road divides into an entry lane and an exit lane. */
+const SPLITTER_LENGTH_M = 30;
+const RING_CHORD_LENGTH_M = 2;
+
+/** The junctions of one ride on a ring, from the entry to the exit. */
+type RingPassage = RouteJunction[];
+
+interface Roundabouts {
+  events: RouteEvent[];
+  /** The junctions that are not part of a roundabout. */
+  otherJunctions: RouteJunction[];
+}
+
+/** A ring on which the route starts or ends has no passage. */
+function listRingPassages(junctions: readonly RouteJunction[]): RingPassage[] {
+  const passages: RingPassage[] = [];
+  let entryIndex: number | null = null;
+  for (const [index, { entry, exit }] of junctions.entries()) {
+    if (exit.way?.isRoundabout) {
+      if (!entry.way?.isRoundabout) entryIndex = index;
+      continue;
+    }
+    if (entryIndex !== null && entry.way?.isRoundabout) {
+      passages.push(junctions.slice(entryIndex, index + 1));
+    }
+    entryIndex = null;
+  }
+  return passages;
+}
+
+/** At the exit, the rest of the ring curves to the side of its centre. */
+function isClockwise(line: RouteLine, { distM, branches }: RouteJunction): boolean {
+  const headingDeg = measureHeadingDeg(line, distM - RING_CHORD_LENGTH_M, distM);
+  return branches.some(
+    ({ way, bearingDeg }) => way.isRoundabout && measureTurnDeg(headingDeg, bearingDeg) > 0
+  );
+}
+
+function countSkippedExits(passage: RingPassage): number {
+  return passage
+    .slice(1, -1)
+    .flatMap(({ branches }) => branches)
+    .filter(({ way, isOutbound }) => isOutbound && !way.isRoundabout && way.surface !== 'trail')
+    .length;
+}
+
+function createPassageEvents(line: RouteLine, passage: RingPassage): RouteEvent[] {
+  const first = passage[0];
+  const last = passage[passage.length - 1];
+  const skippedExitCount = countSkippedExits(passage);
+  const roundabout: RouteEvent = {
+    kind: 'roundabout',
+    distM: first.distM,
+    turn: {
+      type: 'roundabout',
+      angleDeg: clampTurnDeg(last.exitHeadingDeg - first.entryHeadingDeg),
+    },
+    exitNumber: skippedExitCount + 1,
+    ...describeRoadChange({ entry: first.entry, exit: last.exit }),
+    shape: {
+      form: 'ring',
+      startDistM: first.distM,
+      endDistM: last.distM,
+      entryHeadingDeg: first.entryHeadingDeg,
+      exitHeadingDeg: last.exitHeadingDeg,
+      isClockwise: isClockwise(line, last),
+      skippedExitCount,
+    },
+  };
+  if (last.distM - first.distM <= MAX_SINGLE_MANEUVER_LENGTH_M) return [roundabout];
+  const angleDeg = clampTurnDeg(measureTurnDeg(last.entryHeadingDeg, last.exitHeadingDeg));
+  return [roundabout, createJunctionEvent(last, { type: 'roundabout_exit', angleDeg })];
+}
+
+function listSplitters(junctions: readonly RouteJunction[], passage: RingPassage): RouteJunction[] {
+  const startDistM = passage[0].distM - SPLITTER_LENGTH_M;
+  const endDistM = passage[passage.length - 1].distM + SPLITTER_LENGTH_M;
+  return sliceByDistance(junctions, startDistM, endDistM).filter(
+    ({ entry, exit, branches }) =>
+      (entry.way?.oneway === 0) !== (exit.way?.oneway === 0) &&
+      branches.length === 1 &&
+      branches[0].way.oneway !== 0
+  );
+}
+
+export function findRoundabouts(line: RouteLine, junctions: readonly RouteJunction[]): Roundabouts {
+  const passages = listRingPassages(junctions);
+  const roundaboutJunctions = new Set(
+    passages.flatMap((passage) => [...passage, ...listSplitters(junctions, passage)])
+  );
+  return {
+    events: passages.flatMap((passage) => createPassageEvents(line, passage)),
+    otherJunctions: junctions.filter((junction) => !roundaboutJunctions.has(junction)),
+  };
+}

@@ -1,0 +1,79 @@
+import type { Maneuver, Turn, TurnType } from '@dustbook/core/roadbook';
+import { findPartitionIndex } from '@dustbook/core/search';
+
+export const MAX_STRAIGHT_DEG = 20;
+const MAX_BEAR_DEG = 50;
+const MAX_PLAIN_TURN_DEG = 120;
+const MAX_SHARP_DEG = 155;
+
+/** Where a turn starts and ends, with the continuous headings of `RouteLine` there. */
+export interface TurnExtent {
+  startDistM: number;
+  endDistM: number;
+  entryHeadingDeg: number;
+  exitHeadingDeg: number;
+}
+
+export interface RingShape extends TurnExtent {
+  form: 'ring';
+  isClockwise: boolean;
+  skippedExitCount: number;
+}
+
+/** How the tulip draws a turn. A `vertex` has no length. */
+export type TurnShape = RingShape | (TurnExtent & { form: 'vertex' | 'arc' | 'reversal' });
+
+/** A maneuver before it is assigned to a note. `distM` is a whole number. */
+export interface RouteEvent extends Omit<Maneuver, 'lat' | 'lon'> {
+  shape?: TurnShape;
+  /** A corner on a mapped way. It never displaces another maneuver. */
+  isMappedBend?: boolean;
+}
+
+export function sortByDistance<Item extends { distM: number }>(items: readonly Item[]): Item[] {
+  return items.toSorted((first, second) => first.distM - second.distM);
+}
+
+/** Returns the items from `startDistM` to `endDistM` inclusive. `items` must be sorted by distance. */
+export function sliceByDistance<Item extends { distM: number }>(
+  items: readonly Item[],
+  startDistM: number,
+  endDistM: number
+): Item[] {
+  return items.slice(
+    findPartitionIndex(items, ({ distM }) => distM < startDistM),
+    findPartitionIndex(items, ({ distM }) => distM <= endDistM)
+  );
+}
+
+/** Returns a whole angle from -180 to 180. A larger turn keeps its side. */
+export function clampTurnDeg(turnDeg: number): number {
+  // Adding 0 turns -0 into 0.
+  return Math.max(-180, Math.min(180, Math.round(turnDeg))) + 0;
+}
+
+function selectTurnType(absoluteAngleDeg: number): TurnType {
+  if (absoluteAngleDeg < MAX_STRAIGHT_DEG) return 'straight';
+  if (absoluteAngleDeg < MAX_BEAR_DEG) return 'bear';
+  if (absoluteAngleDeg < MAX_PLAIN_TURN_DEG) return 'turn';
+  return absoluteAngleDeg < MAX_SHARP_DEG ? 'sharp' : 'hairpin';
+}
+
+export function classifyTurn(turnDeg: number): Turn {
+  const angleDeg = clampTurnDeg(turnDeg);
+  return { type: selectTurnType(Math.abs(angleDeg)), angleDeg };
+}
+
+export function createVertexShape(
+  distM: number,
+  exitHeadingDeg: number,
+  { angleDeg }: Turn
+): TurnShape {
+  return {
+    form: 'vertex',
+    startDistM: distM,
+    endDistM: distM,
+    entryHeadingDeg: exitHeadingDeg - angleDeg,
+    exitHeadingDeg,
+  };
+}

@@ -1,0 +1,50 @@
+import type { MatchedPath } from '../matching/matchedPath';
+import { findCorners } from './maneuvers/corners';
+import { findDecisions } from './maneuvers/decisions';
+import { findHeadingCorrections } from './maneuvers/headingCorrections';
+import { createLandmarkEvents, listLandmarkPasses, type LandmarkPass } from './maneuvers/landmarks';
+import { findRoundabouts } from './maneuvers/roundabouts';
+import { sortByDistance, type RouteEvent } from './maneuvers/routeEvent';
+import { measureJunctions, type RouteJunction } from './maneuvers/routeJunctions';
+import { findSurfaceChanges } from './maneuvers/surfaceChanges';
+import { findTurnarounds } from './maneuvers/turnarounds';
+import type { MapLandmark } from './repository';
+import { buildRouteLine, type RouteLine } from './routeLine';
+
+export interface RouteAnalysis {
+  line: RouteLine;
+  /** Every junction outside a roundabout, including those without a maneuver. */
+  junctions: RouteJunction[];
+  landmarkPasses: LandmarkPass[];
+  /** Every maneuver except waypoints and speed zones, in no particular order. */
+  events: RouteEvent[];
+}
+
+export function analyzeRoute(
+  path: MatchedPath,
+  landmarks: readonly MapLandmark[],
+  junctionsOnly: boolean
+): RouteAnalysis {
+  const line = buildRouteLine(path);
+  const roundabouts = findRoundabouts(line, measureJunctions(line, path.junctions));
+  const junctions = roundabouts.otherJunctions;
+  const junctionEvents = sortByDistance([
+    ...roundabouts.events,
+    ...findDecisions(junctions),
+    ...findTurnarounds(line),
+  ]);
+  const turns = sortByDistance([
+    ...junctionEvents,
+    ...findCorners(line, junctionEvents, junctionsOnly),
+  ]);
+  const landmarkPasses = listLandmarkPasses(line, landmarks);
+  const events: RouteEvent[] = [
+    { kind: 'start', distM: 0 },
+    ...turns,
+    ...findHeadingCorrections(line, turns),
+    ...findSurfaceChanges(line),
+    ...createLandmarkEvents(landmarkPasses),
+    { kind: 'finish', distM: Math.floor(line.lengthM) },
+  ];
+  return { line, junctions, landmarkPasses, events };
+}

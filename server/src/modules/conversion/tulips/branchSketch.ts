@@ -1,0 +1,140 @@
+import { normalizeBearingDeg, toRadians, type PlanePoint } from '@dustbook/core/geometry';
+import type { TulipPose } from '@dustbook/core/roadbook';
+import type { Surface } from '@dustbook/core/route';
+import type { MeasuredBranch, RouteJunction } from '../maneuvers/routeJunctions';
+import {
+  RING_RADIUS,
+  findArrivalPose,
+  findDeparturePose,
+  type RouteArc,
+  type RouteSketch,
+} from './routeSketch';
+import {
+  getArcPose,
+  measureClearance,
+  sampleArcs,
+  selectClearLayout,
+  type SurfacedArc,
+} from './tulipArcs';
+
+const DECISION_BRANCH_LENGTH = 66;
+const SIDE_BRANCH_LENGTH = 42;
+const RING_EXIT_LENGTH = 32;
+const MIN_SPREAD_DEG = 42;
+const MAX_CURVE_DEG = 35;
+const MIN_CURVE_DEG = 12;
+const MIN_CLEARANCE = 24;
+
+/** Factors for the curve and the length of a branch, tried until it touches no other line. */
+const BRANCH_VARIANTS = [
+  { curve: 1, length: 1 },
+  { curve: 0, length: 1 },
+  { curve: 0, length: 0.75 },
+  { curve: 0, length: 0.55 },
+];
+
+/** Moves ascending angles apart, and away from both sides of a sector that is `sectorDeg` wide. */
+function spreadAngles(anglesDeg: readonly number[], sectorDeg: number): number[] {
+  const gapDeg = Math.min(MIN_SPREAD_DEG, sectorDeg / (anglesDeg.length + 1));
+  let previousDeg = 0;
+  return anglesDeg.map((angleDeg, index) => {
+    const maxDeg = sectorDeg - gapDeg * (anglesDeg.length - index);
+    previousDeg = Math.min(maxDeg, Math.max(angleDeg, previousDeg + gapDeg));
+    return previousDeg;
+  });
+}
+
+/** Returns where each branch starts. It keeps its side of the route and its order on that side. */
+function orientBranches(
+  sketch: RouteSketch,
+  junction: RouteJunction
+): { branch: MeasuredBranch; start: TulipPose }[] {
+  const { x, y, headingDeg: arrivalDeg } = findArrivalPose(sketch, junction.distM);
+  const ahead = {
+    realDeg: junction.exitHeadingDeg,
+    drawnDeg: findDeparturePose(sketch, junction.distM).headingDeg,
+  };
+  const behind = { realDeg: junction.entryHeadingDeg + 180, drawnDeg: arrivalDeg + 180 };
+  // Clockwise, the right side runs from ahead to behind, and the left side from behind to ahead.
+  const sides = [
+    { from: ahead, to: behind },
+    { from: behind, to: ahead },
+  ];
+  return sides.flatMap(({ from, to }) => {
+    const realSectorDeg = normalizeBearingDeg(to.realDeg - from.realDeg);
+    const drawnSectorDeg = normalizeBearingDeg(to.drawnDeg - from.drawnDeg);
+    const getFraction = ({ bearingDeg }: MeasuredBranch): number =>
+      normalizeBearingDeg(bearingDeg - from.realDeg) / realSectorDeg;
+    const branches = junction.branches
+      .filter((branch) => getFraction(branch) < 1)
+      .sort((first, second) => getFraction(first) - getFraction(second));
+    const anglesDeg = branches.map((branch) => getFraction(branch) * drawnSectorDeg);
+    return spreadAngles(anglesDeg, drawnSectorDeg).map((angleDeg, index) => ({
+      branch: branches[index],
+      start: { x, y, headingDeg: from.drawnDeg + angleDeg },
+    }));
+  });
+}
+
+function sketchBranch(
+  { way, curveDeg }: MeasuredBranch,
+  start: TulipPose,
+  fullLength: number,
+  obstacles: readonly PlanePoint[]
+): SurfacedArc {
+  const isCurved = Math.abs(curveDeg) >= MIN_CURVE_DEG;
+  const fullTurnDeg = isCurved ? Math.max(-MAX_CURVE_DEG, Math.min(MAX_CURVE_DEG, curveDeg)) : 0;
+  return selectClearLayout(BRANCH_VARIANTS, MIN_CLEARANCE, (variant) => {
+    const length = variant.length * fullLength;
+    const arc = { start, length, turnDeg: variant.curve * fullTurnDeg, surface: way.surface };
+    // A branch diverges from the route, so a point at a fraction of its length needs that fraction
+    // of the clearance.
+    const clearances = [0.5, 0.75, 1].map(
+      (fraction) => measureClearance(getArcPose(arc, fraction), obstacles) / fraction
+    );
+    return { arc, clearance: Math.min(...clearances) };
+  }).arc;
+}
+
+/** Draws the ways not taken. Those at a turn are longer than the side roads that the route passes. */
+export function sketchBranches(
+  sketch: RouteSketch,
+  junctions: readonly RouteJunction[]
+): SurfacedArc[] {
+  const arcs: SurfacedArc[] = [];
+  let obstacles = sketch.points;
+  for (const junction of junctions) {
+    const isDecision = sketch.arcs.some(
+      ({ shape }) => shape?.form === 'vertex' && shape.startDistM === junction.distM
+    );
+    const length = isDecision ? DECISION_BRANCH_LENGTH : SIDE_BRANCH_LENGTH;
+    for (const { branch, start } of orientBranches(sketch, junction)) {
+      const arc = sketchBranch(branch, start, length, obstacles);
+      arcs.push(arc);
+      obstacles = obstacles.concat(sampleArcs([arc]));
+    }
+  }
+  return arcs;
+}
+
+/** Draws the rest of the ring of which `ringArc` is the ridden part, and the exits that it skips. */
+export function sketchRing(
+  ringArc: RouteArc,
+  skippedExitCount: number,
+  surface: Surface
+): SurfacedArc[] {
+  const side = Math.sign(ringArc.turnDeg);
+  const restDeg = 360 - Math.abs(ringArc.turnDeg);
+  const rest = {
+    start: getArcPose(ringArc, 1),
+    length: RING_RADIUS * toRadians(restDeg),
+    turnDeg: side * restDeg,
+    surface,
+  };
+  const exits = Array.from({ length: skippedExitCount }, (_, index) => {
+    const { x, y, headingDeg } = getArcPose(ringArc, (index + 1) / (skippedExitCount + 1));
+    const start = { x, y, headingDeg: headingDeg - side * 90 };
+    return { start, length: RING_EXIT_LENGTH, turnDeg: 0, surface };
+  });
+  return [rest, ...exits];
+}
