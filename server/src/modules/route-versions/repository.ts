@@ -100,16 +100,24 @@ export async function appendDetachedItems(
   );
 }
 
-/** Keeps each route's current and previous version, and any that was current within `retentionDays`. */
+/**
+ * Keeps each route's current and previous version, any that was current within `retentionDays`,
+ * and any that a trip uses.
+ */
 export async function purgeSupersededVersions(
   database: Queryable,
   retentionDays: number
 ): Promise<void> {
   await database.query(
-    `DELETE FROM route_versions USING routes, route_versions AS successor
-     WHERE routes.id = route_versions.route_id AND route_versions.version < routes.version - 1
-       AND successor.route_id = routes.id AND successor.version = route_versions.version + 1
-       AND successor.created_at < now() - make_interval(days => $1)`,
+    `DELETE FROM route_versions AS superseded USING routes
+     WHERE routes.id = superseded.route_id AND superseded.version < routes.version - 1
+       AND EXISTS (
+         SELECT 1 FROM route_versions AS successor
+         WHERE successor.route_id = routes.id AND successor.version > superseded.version
+           AND successor.created_at < now() - make_interval(days => $1))
+       AND NOT EXISTS (
+         SELECT 1 FROM trip_routes
+         WHERE trip_routes.route_id = routes.id AND trip_routes.version = superseded.version)`,
     [retentionDays]
   );
 }

@@ -132,13 +132,17 @@ export async function markRouteDeleted(
   return rowCount === 1;
 }
 
+/** Keeps a route while a trip uses it. */
 export async function purgeDeletedRoutes(
   database: Queryable,
   retentionDays: number
 ): Promise<void> {
-  await database.query('DELETE FROM routes WHERE deleted_at < now() - make_interval(days => $1)', [
-    retentionDays,
-  ]);
+  await database.query(
+    `DELETE FROM routes
+     WHERE deleted_at < now() - make_interval(days => $1)
+       AND NOT EXISTS (SELECT 1 FROM trip_routes WHERE route_id = routes.id)`,
+    [retentionDays]
+  );
 }
 
 export interface Conversion extends Pick<

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { pageLimitSchema } from '../../common/pagination';
 import { idSchema, timestampSchema } from '../../common/schemas';
 import { placeSchema } from '../places/schemas';
+import { rideSummarySchema } from '../rides/schemas';
 import { routeSummarySchema } from '../routes/schemas';
 import { trackSummarySchema } from '../tracks/schemas';
 import { userSchema } from '../users/schemas';
@@ -19,6 +20,7 @@ export const changesSchema = z
     user: userSchema,
     tracks: z.array(trackSummarySchema),
     routes: z.array(routeSummarySchema),
+    rides: z.array(rideSummarySchema),
     places: z.array(placeSchema),
     deletions: z.array(z.object({ recordType: z.enum(FEED_RECORD_TYPES), recordId: idSchema })),
     cursor: z.int().meta({ description: 'The `cursor` of the next request.' }),

@@ -1,6 +1,7 @@
 import type { Database } from '../../common/database/database';
 import { getServerTime, listChangedRecords } from '../../common/sync/repository';
 import { listPlacesByIds } from '../places/repository';
+import { listRideSummariesByIds } from '../rides/repository';
 import { listRouteSummariesByIds } from '../routes/repository';
 import { listTrackSummariesByIds } from '../tracks/repository';
 import { getUser } from '../users/repository';
@@ -42,6 +43,7 @@ export async function listChanges(
     user: await getUser(database, ownerId),
     tracks: await collectSummaries('track', listTrackSummariesByIds),
     routes: await collectSummaries('route', listRouteSummariesByIds),
+    rides: await collectSummaries('ride', listRideSummariesByIds),
     places: await collectSummaries('place', listPlacesByIds),
     deletions,
     cursor: changedRecords.at(-1)?.changeNumber ?? cursor,
