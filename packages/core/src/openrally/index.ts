@@ -5,4 +5,5 @@ export {
   isWaypointElement,
   type OpenRallyElement,
 } from './elements';
+export { measureRowTurnDeg } from './rowTurn';
 export { replaceControlCharacters } from './xmlText';

@@ -2,11 +2,17 @@ import { findOpenRallyElement, type OpenRallyElement } from '@dustbook/core/open
 import { parseNumber } from '../values';
 import type { OpenRallyRow } from './rows';
 
-const KILOMETERS_PER_MILE = 1.609344;
-const METERS_PER_YARD = 0.9144;
+/** Kilometres per unit of distance, and metres per unit of radius. */
+interface UnitFactors {
+  distance: number;
+  radius: number;
+}
+
+const METRIC_FACTORS: UnitFactors = { distance: 1, radius: 1 };
+const IMPERIAL_FACTORS: UnitFactors = { distance: 1.609344, radius: 0.9144 };
 /** `statue` is the spelling of the OpenRally schema. */
 const IMPERIAL_UNITS_NAME = /^(statue|statute|imperial|miles?)$/i;
-/** Elements whose text is in miles or miles per hour, with the decimals of their metric value. */
+/** Elements whose text is a distance or a speed, with the decimals of their metric value. */
 const DECIMAL_COUNTS_BY_ELEMENT = new Map([
   ['distance', 6],
   ['reset', 6],
@@ -16,23 +22,27 @@ const DECIMAL_COUNTS_BY_ELEMENT = new Map([
 
 function scaleNumber(text: string, factor: number, decimalCount: number): string {
   const value = parseNumber(text);
-  return value === null ? text : (value * factor).toFixed(decimalCount);
+  return value === null ? text : String(Number((value * factor).toFixed(decimalCount)));
 }
 
-function convertElementToMetric(element: OpenRallyElement): OpenRallyElement {
+function convertElementToMetric(element: OpenRallyElement, factors: UnitFactors): OpenRallyElement {
   const attributes = { ...element.attributes };
   for (const key of ['open', 'clear']) {
-    if (key in attributes) attributes[key] = scaleNumber(attributes[key], METERS_PER_YARD, 0);
+    if (key in attributes) attributes[key] = scaleNumber(attributes[key], factors.radius, 0);
   }
   const decimalCount = DECIMAL_COUNTS_BY_ELEMENT.get(element.name);
   if (decimalCount === undefined) return { ...element, attributes };
-  const text = scaleNumber(element.text, KILOMETERS_PER_MILE, decimalCount);
+  const text = scaleNumber(element.text, factors.distance, decimalCount);
   return { ...element, attributes, text };
 }
 
+/** Also rewrites each converted number with a decimal point, as an export needs it. */
 export function convertRowsToMetric(rows: OpenRallyRow[], unitsName: string): OpenRallyRow[] {
-  if (!IMPERIAL_UNITS_NAME.test(unitsName.trim())) return rows;
-  return rows.map((row) => ({ ...row, elements: row.elements.map(convertElementToMetric) }));
+  const factors = IMPERIAL_UNITS_NAME.test(unitsName.trim()) ? IMPERIAL_FACTORS : METRIC_FACTORS;
+  return rows.map((row) => ({
+    ...row,
+    elements: row.elements.map((element) => convertElementToMetric(element, factors)),
+  }));
 }
 
 /** Returns the value of the row's element `name`, or null unless it is from 0 to `maxValue`. */

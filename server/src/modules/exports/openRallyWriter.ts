@@ -1,0 +1,99 @@
+import { setImmediate } from 'node:timers/promises';
+import { measurePath, type MeasuredPath } from '@dustbook/core/geometry';
+import {
+  findOpenRallyElement,
+  measureRowTurnDeg,
+  OPTIONAL_WAYPOINT_TYPE,
+  replaceControlCharacters,
+  type OpenRallyElement,
+} from '@dustbook/core/openrally';
+import { isSymbolName } from '@dustbook/core/symbols';
+import { drawTulip } from '@dustbook/core/tulip';
+import { buildExportRows, getImportedElements, type ExportRow } from './exportRows';
+import { writeGpxDocument } from './gpxWriter';
+import { createDistanceElement, createValueElement, listRowElements } from './rowElements';
+import { renderDescriptionImage, renderTulipImage } from './rowImages';
+import type { ExportedRoute } from './schemas';
+import { createElement, createPointElement, serializeElements, type XmlNode } from './xmlFragments';
+
+/** How OpenRally writes a row without coordinates. */
+const UNKNOWN_POSITION = { lat: 0, lon: 0 };
+
+function getRowText({ note, waypoint, zoneBoundary }: ExportRow): string {
+  if (note) return note.text;
+  const phrases: string[] = [];
+  if (waypoint) phrases.push(`Waypoint ${waypoint.order}`);
+  if (zoneBoundary) {
+    const { limitKmh } = zoneBoundary;
+    phrases.push(limitKmh === null ? 'End of speed zone' : `Speed zone ${limitKmh} km/h`);
+  }
+  return phrases.join(' · ');
+}
+
+/** An imported image is returned as it is, and an unedited imported row gets no new one. */
+async function listImageElements(
+  row: ExportRow,
+  path: MeasuredPath | null
+): Promise<OpenRallyElement[]> {
+  const { note } = row;
+  let tulipImage = note?.imported?.tulipImage;
+  let descriptionImage = note?.imported?.descriptionImage;
+  if (!note?.imported || note.edited) {
+    const turn = note ?? {
+      tulip: null,
+      dangerLevel: 0,
+      turnAngleDeg: measureRowTurnDeg(path, row.totalDistM),
+    };
+    const text = replaceControlCharacters(getRowText(row));
+    [tulipImage, descriptionImage] = await Promise.all([
+      tulipImage ?? renderTulipImage(drawTulip(turn)),
+      descriptionImage ?? renderDescriptionImage(text, note?.icons.filter(isSymbolName) ?? []),
+    ]);
+  }
+  return [
+    ...(tulipImage ? [createValueElement('tulip', tulipImage)] : []),
+    ...(descriptionImage ? [createValueElement('notes', descriptionImage)] : []),
+  ];
+}
+
+function convertToXmlNode({ name, text, attributes }: OpenRallyElement): XmlNode {
+  return createElement(`openrally:${name}`, text, attributes);
+}
+
+function createRowElement(row: ExportRow, index: number, elements: OpenRallyElement[]): XmlNode {
+  const text = getRowText(row);
+  return createPointElement('wpt', row.position ?? UNKNOWN_POSITION, [
+    createElement('name', String(index + 1)),
+    ...(text ? [createElement('desc', text)] : []),
+    ...(row.waypoint?.mandatory === false ? [createElement('type', OPTIONAL_WAYPOINT_TYPE)] : []),
+    createElement('extensions', elements.map(convertToXmlNode)),
+  ]);
+}
+
+/** `route.notes` must not be empty. */
+export async function writeOpenRally(route: ExportedRoute): Promise<string> {
+  const path = route.geometry.length > 1 ? measurePath(route.geometry) : null;
+  const rows = buildExportRows(route, path);
+  const lastRow = rows[rows.length - 1];
+  const startRow =
+    rows.find((row) => findOpenRallyElement(getImportedElements(row), 'dss')) ?? rows[0];
+  const finishRow =
+    rows.findLast((row) => findOpenRallyElement(getImportedElements(row), 'ass')) ?? lastRow;
+
+  let rowsXml = '';
+  for (const [index, row] of rows.entries()) {
+    const context = {
+      isStart: row === startRow,
+      isFinish: row === finishRow,
+      speedZones: route.speedZones,
+    };
+    const elements = [...listRowElements(row, context), ...(await listImageElements(row, path))];
+    rowsXml += serializeElements([createRowElement(row, index, elements)]);
+    await setImmediate();
+  }
+  const metadata = [
+    createValueElement('units', 'metric'),
+    createDistanceElement(path?.lengthM ?? lastRow.totalDistM),
+  ];
+  return writeGpxDocument(route, rowsXml, metadata.map(convertToXmlNode));
+}
