@@ -13,6 +13,7 @@ const MAX_SYMBOL_SIZE_PX = 84;
 const MAX_SYMBOL_COUNT = 8;
 const FONT_SIZES_PX = [44, 38, 32, 27, 23, 19];
 const LINE_HEIGHT_RATIO = 1.2;
+const PHRASE_SEPARATOR = ' · ';
 const FONT_FAMILY = 'Inter Bold';
 
 GlobalFonts.registerFromPath(
@@ -77,7 +78,7 @@ function paintText(context: SKRSContext2D, text: string, heightPx: number): void
   let lineHeightPx = 0;
   for (const fontSizePx of FONT_SIZES_PX) {
     context.font = `${fontSizePx}px "${FONT_FAMILY}"`;
-    lines = wrapText(context, text);
+    lines = text.split(PHRASE_SEPARATOR).flatMap((phrase) => wrapText(context, phrase));
     lineHeightPx = fontSizePx * LINE_HEIGHT_RATIO;
     if (lines.length * lineHeightPx <= heightPx) break;
   }

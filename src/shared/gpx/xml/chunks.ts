@@ -5,6 +5,7 @@ import { getLocalName, readToken, type XmlToken } from './tokens';
 /** About 400 track points, which Hermes parses in a few frames. */
 const CHUNK_LENGTH = 48 * 1024;
 const MAX_PROLOG_LENGTH = 64 * 1024;
+const HTML_START = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype )?html/i;
 const POINT_NAMES = new Set(['trkpt', 'rtept', 'wpt']);
 
 /** A part of the document that is well-formed XML on its own. */
@@ -20,6 +21,7 @@ function readRootToken(text: string): XmlToken {
   const firstCharacter = text.trimStart().charAt(0);
   if (firstCharacter === '') throw new FileError('empty_file', 'The file has no content');
   if (firstCharacter !== '<') throw new FileError('other_format', 'The file is not XML');
+  if (HTML_START.test(text)) throw new FileError('web_page', 'The file is an HTML page');
   let token = readToken(text, 0);
   while (token?.kind === 'ignored' && token.startIndex < MAX_PROLOG_LENGTH) {
     token = readToken(text, token.endIndex);
@@ -28,7 +30,7 @@ function readRootToken(text: string): XmlToken {
   const rootName = getLocalName(token.name);
   if (rootName === 'gpx') return token;
   throw new FileError(
-    rootName.toLowerCase() === 'html' ? 'web_page' : 'other_format',
+    'other_format',
     `Expected the root element <gpx>, found <${rootName.slice(0, 50)}>`
   );
 }

@@ -30,13 +30,13 @@ export interface XmlElement {
 
 const ORDERED_OPTIONS = { preserveOrder: true, ignoreAttributes: false, attributeNamePrefix: '' };
 
-// `htmlEntities` also enables numeric character references. `jPath: false` saves a string per node.
-const parser = new XMLParser({
-  ...ORDERED_OPTIONS,
-  parseTagValue: false,
-  htmlEntities: true,
-  jPath: false,
-});
+// `jPath: false` saves building a path string for each node.
+const PARSER_OPTIONS = { ...ORDERED_OPTIONS, parseTagValue: false, jPath: false };
+
+// `htmlEntities` also enables numeric character references.
+const entityParser = new XMLParser({ ...PARSER_OPTIONS, htmlEntities: true });
+/** Faster, for the many chunks that hold only points. */
+const plainParser = new XMLParser({ ...PARSER_OPTIONS, processEntities: false });
 const builder = new XmlBuilder(ORDERED_OPTIONS);
 
 function convertNode(node: OrderedNode): XmlElement {
@@ -59,8 +59,11 @@ function convertNode(node: OrderedNode): XmlElement {
 }
 
 function parseRootElement(xml: string): XmlElement {
+  const parser = xml.includes('&') ? entityParser : plainParser;
+  // The parser discards indentation too, but only after collecting it character by character.
+  const compactXml = xml.includes('<![CDATA[') ? xml : xml.replace(/>\s+</g, '><');
   try {
-    return convertNode(parser.parse(xml)[0]);
+    return convertNode(parser.parse(compactXml)[0]);
   } catch (error) {
     throw new FileError('malformed_xml', `The XML parser refused the file: ${error}`);
   }
