@@ -109,6 +109,21 @@ describe('text search', () => {
   });
 });
 
+it.each([{}, POSITION])('finds a match behind 1,100 other shares for %o', async (query) => {
+  await sharePlaces({ name: 'Remote well', lat: 40 });
+  await server.getContext().database.query(
+    `WITH new_places AS (
+       INSERT INTO places (id, owner_id, name, lat, lon, note, created_at)
+       SELECT gen_random_uuid(), $1, 'Camp', 30 + n / 1000.0, -5, '', now()
+       FROM generate_series(1, 1100) AS n RETURNING *)
+     INSERT INTO shares (owner_id, kind, place_id, visibility, capacity, name, note, lat, lon)
+     SELECT owner_id, 'place', id, 'public', 1, name, note, lat, lon FROM new_places`,
+    [owner.id]
+  );
+
+  expect(await fetchNames({ ...query, q: 'well' })).toEqual(['Remote well']);
+});
+
 describe('filters', () => {
   it.each(['track', 'place'])('select kind=%s', async (kind) => {
     await createShare(owner);
@@ -152,6 +167,7 @@ describe('pagination', () => {
 
 it.each([
   'lat=30',
+  'lat=&lon=',
   'lat=91&lon=0',
   'south=1&west=1',
   'south=2&west=1&north=1&east=2',

@@ -8,8 +8,15 @@ const DEFAULT_PAGE_LIMIT = 20;
 /** The sort key and the id of the previous page's last share. */
 const CURSOR_PATTERN = /^(-?\d[\d.e+-]{0,30}|Infinity)_[\da-f-]{36}$/;
 
-function createDegreesSchema(maxDeg: number): z.ZodOptional<z.ZodCoercedNumber> {
-  return z.coerce.number().min(-maxDeg).max(maxDeg).optional();
+/** Refuses an empty value, which coercion alone would read as 0. */
+function createDegreesSchema(maxDeg: number): z.ZodOptional<z.ZodType<number>> {
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .pipe(z.coerce.number<string>().min(-maxDeg).max(maxDeg))
+    .meta({ type: 'number', minimum: -maxDeg, maximum: maxDeg })
+    .optional();
 }
 
 function hasAllOrNone(values: (number | undefined)[]): boolean {

@@ -12,7 +12,8 @@ import {
   type RoadbookNote,
 } from '@dustbook/core/roadbook';
 import { formatNoteText } from '@dustbook/core/wording';
-import { translateToEnglish } from './englishTranslator';
+import { createEnglishTranslator } from '../../conversion/englishTranslator';
+import { assignIcons } from '../../conversion/noteIcons';
 import { isHiddenPosition, isInRange, type SharedRange } from './sharedRange';
 
 const CAP_BASELINE_M = 30;
@@ -21,20 +22,24 @@ function hasGeneratedText({ edited, maneuvers }: RoadbookNote): boolean {
   return !edited && maneuvers.length > 0;
 }
 
+function listIcons(maneuvers: Maneuver[]): string[] {
+  return assignIcons([{ distM: 0, events: maneuvers }], [])[0];
+}
+
 /** Drops the tulip and rewrites the text, since both describe the previous maneuvers. */
 function replaceManeuvers(note: RoadbookNote, maneuvers: Maneuver[]): RoadbookNote {
   const changedNote = { ...note, maneuvers, tulip: null };
   if (note.edited) return changedNote;
-  return { ...changedNote, text: formatNoteText(changedNote, translateToEnglish) };
+  return { ...changedNote, text: formatNoteText(changedNote, createEnglishTranslator()) };
 }
 
 function removeHiddenManeuvers(note: RoadbookNote, range: SharedRange): RoadbookNote {
   const maneuvers = note.maneuvers.filter(({ distM }) => isInRange(range, distM));
   if (maneuvers.length === note.maneuvers.length) return note;
   const hiddenManeuvers = note.maneuvers.filter((maneuver) => !maneuvers.includes(maneuver));
-  const icons = note.icons.filter(
-    (icon) => !hiddenManeuvers.some(({ landmark }) => landmark === icon)
-  );
+  const hiddenIcons = listIcons(hiddenManeuvers);
+  const otherIcons = note.icons.filter((icon) => !hiddenIcons.includes(icon));
+  const icons = [...new Set([...listIcons(maneuvers), ...otherIcons])];
   return replaceManeuvers({ ...note, icons }, maneuvers);
 }
 
@@ -46,6 +51,7 @@ function mergeNotes(notes: RoadbookNote[]): RoadbookNote {
   return replaceManeuvers({ ...notes[0], icons, dangerLevel }, maneuvers);
 }
 
+/** `mergeNotes` writes its text. */
 function createEndNote(kind: 'start' | 'finish', path: MeasuredPath, distM: number): RoadbookNote {
   const position = getPositionAtDistance(path, distM);
   const baselineStartM = kind === 'start' ? distM : distM - CAP_BASELINE_M;
@@ -61,8 +67,8 @@ function createEndNote(kind: 'start' | 'finish', path: MeasuredPath, distM: numb
     partialDistM: 0,
     turnAngleDeg: 0,
     capDeg: normalizeBearingDeg(Math.round(bearingDeg)),
-    icons: [],
-    text: formatNoteText({ maneuvers, totalDistM: distM }, translateToEnglish),
+    icons: listIcons(maneuvers),
+    text: '',
     edited: false,
     dangerLevel: 0,
     position,
