@@ -12,7 +12,7 @@ export const thumbnailsModule: ServerModule = {
       operationId: 'getRouteThumbnail',
       method: 'get',
       path: '/routes/{id}/thumbnail',
-      summary: 'Get a 1074 × 450 map image of a route',
+      summary: 'Get a 1075 × 450 map image of a route',
       params: idParamsSchema,
       response: thumbnailResponse,
       handleRequest: ({ database, user, params }) =>
@@ -22,7 +22,7 @@ export const thumbnailsModule: ServerModule = {
       operationId: 'getTrackThumbnail',
       method: 'get',
       path: '/tracks/{id}/thumbnail',
-      summary: 'Get a 1074 × 450 map image of a track',
+      summary: 'Get a 1075 × 450 map image of a track',
       params: idParamsSchema,
       response: thumbnailResponse,
       handleRequest: ({ database, user, params }) =>

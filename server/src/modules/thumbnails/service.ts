@@ -11,7 +11,7 @@ import { getTrack } from '../tracks/service';
 import { findThumbnailImage, upsertThumbnail, type ThumbnailKey } from './repository';
 import { layOutThumbnail, type ThumbnailContent } from './thumbnailLayout';
 
-const PIXEL_RATIO = 3;
+const PIXEL_RATIO = 2.5;
 /** A list requests many thumbnails at once, and each render holds a whole point list. */
 const limitConcurrency = pLimit(2);
 

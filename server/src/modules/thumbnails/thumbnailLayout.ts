@@ -11,13 +11,14 @@ export interface ThumbnailContent {
   segments?: readonly RouteSegment[];
 }
 
-const CARD_SIZE = { widthPx: 358, heightPx: 150 };
-const HORIZONTAL_PADDING_PX = 36;
-const VERTICAL_PADDING_PX = 18;
+/** Larger than the card of 358 × 150 points, so that labels and ways appear finer than on the map. */
+const VIEWPORT_SIZE = { widthPx: 430, heightPx: 180 };
+const HORIZONTAL_PADDING_PX = 44;
+const VERTICAL_PADDING_PX = 22;
 const MAX_ZOOM = 14;
 const SIMPLIFICATION_TOLERANCE_PX = 0.25;
-const END_DOT_RADIUS_PX = 4.5;
-const PLACE_DOT_RADIUS_PX = 7;
+const END_DOT_RADIUS_PX = 5.5;
+const PLACE_DOT_RADIUS_PX = 9;
 
 const ACCENT_COLOR = '#D43F0D';
 const DARK_COLOR = '#222222';
@@ -35,14 +36,14 @@ function fitViewport(geometry: readonly Position[]): Viewport {
   const southWest = projectPosition({ lat: south, lon: west });
   const northEast = projectPosition({ lat: north, lon: east });
   const metersPerPixel = Math.max(
-    (northEast.x - southWest.x) / (CARD_SIZE.widthPx - 2 * HORIZONTAL_PADDING_PX),
-    (northEast.y - southWest.y) / (CARD_SIZE.heightPx - 2 * VERTICAL_PADDING_PX),
+    (northEast.x - southWest.x) / (VIEWPORT_SIZE.widthPx - 2 * HORIZONTAL_PADDING_PX),
+    (northEast.y - southWest.y) / (VIEWPORT_SIZE.heightPx - 2 * VERTICAL_PADDING_PX),
     getMetersPerPixel(MAX_ZOOM)
   );
   return {
-    ...CARD_SIZE,
-    westM: (southWest.x + northEast.x - CARD_SIZE.widthPx * metersPerPixel) / 2,
-    northM: (southWest.y + northEast.y + CARD_SIZE.heightPx * metersPerPixel) / 2,
+    ...VIEWPORT_SIZE,
+    westM: (southWest.x + northEast.x - VIEWPORT_SIZE.widthPx * metersPerPixel) / 2,
+    northM: (southWest.y + northEast.y + VIEWPORT_SIZE.heightPx * metersPerPixel) / 2,
     zoom: Math.log2(getMetersPerPixel(0) / metersPerPixel),
   };
 }

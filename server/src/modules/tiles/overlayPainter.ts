@@ -3,9 +3,9 @@ import { strokePath } from './layerPainter';
 import type { MapOverlay, Pixel } from './mapScene';
 
 const CASING_COLOR = '#FFFFFF';
-const CASING_WIDTH_PX = 1.5;
-const LINE_WIDTH_PX = 3;
-const DASHES_PX = [4.5, 3];
+const CASING_WIDTH_PX = 1.8;
+const LINE_WIDTH_PX = 3.8;
+const DASHES_PX = [5.5, 3.5];
 const SAMPLE_SPACING_PX = 3;
 
 function createLinePath(points: Pixel[]): Path2D {

@@ -10,11 +10,11 @@ import { paintOverlay, sampleLine } from './overlayPainter';
 const ATTRIBUTION_TEXT = '© OpenStreetMap contributors';
 const ATTRIBUTION_STYLE: LabelStyle = {
   fontFamily: 'Inter Medium',
-  fontSizePx: 6,
+  fontSizePx: 8,
   color: '#67625A',
 };
-const ATTRIBUTION_HALF_WIDTH_PX = 50;
-const ATTRIBUTION_HALF_HEIGHT_PX = 6;
+const ATTRIBUTION_HALF_WIDTH_PX = 64;
+const ATTRIBUTION_HALF_HEIGHT_PX = 8;
 
 function getAttributionCenter({ widthPx, heightPx }: Viewport): Pixel {
   return { x: widthPx - ATTRIBUTION_HALF_WIDTH_PX, y: heightPx - ATTRIBUTION_HALF_HEIGHT_PX };
