@@ -12,17 +12,24 @@ import { putTrack } from '../../src/modules/tracks/service';
 import { buildDemoTrack, DEMO_ITINERARIES, type DemoItinerary } from '../demoRegion/demoTracks';
 import { TEST_USERS } from '../testLogins/testUsers';
 
-/** The ids depend only on the owner and the name, so a seed that was interrupted adds no duplicate. */
+/** The id is derived, so that other seeds can refer to it and a repeated seed adds no duplicate. */
+export function getSeedRecordId(
+  recordType: 'track' | 'route',
+  ownerId: string,
+  { name }: DemoItinerary
+): string {
+  return createNameBasedUuid(`${recordType}/${name}`, ownerId);
+}
+
 async function seedDraftRoute(
   { database }: ServerContext,
   ownerId: string,
   itinerary: DemoItinerary
-): Promise<{ trackId: string; routeId: string }> {
-  const trackId = createNameBasedUuid(`track/${itinerary.name}`, ownerId);
-  const routeId = createNameBasedUuid(`route/${itinerary.name}`, ownerId);
+): Promise<void> {
+  const trackId = getSeedRecordId('track', ownerId, itinerary);
+  const routeId = getSeedRecordId('route', ownerId, itinerary);
   await putTrack(database, { ownerId, recordId: trackId }, buildDemoTrack(itinerary));
   await putRoute(database, { ownerId, recordId: routeId }, { name: itinerary.name, trackId });
-  return { trackId, routeId };
 }
 
 /** Runs the conversion job directly, because the worker starts after the seed. */
@@ -31,15 +38,15 @@ async function seedReadyRoute(
   ownerId: string,
   itinerary: DemoItinerary,
   speedZones: SpeedZone[] = []
-): Promise<{ trackId: string; routeId: string }> {
-  const ids = await seedDraftRoute(context, ownerId, itinerary);
+): Promise<void> {
+  await seedDraftRoute(context, ownerId, itinerary);
+  const routeId = getSeedRecordId('route', ownerId, itinerary);
   const conversionId = randomUUID();
   await runTransaction(context.database, async (transaction) => {
-    await upsertSpeedZones(transaction, ids.routeId, speedZones);
-    await markRouteConverting(transaction, ids.routeId, conversionId, false);
+    await upsertSpeedZones(transaction, routeId, speedZones);
+    await markRouteConverting(transaction, routeId, conversionId, false);
   });
   await convertRouteJob.runJob(context, { conversionId });
-  return ids;
 }
 
 /** Returns the zone of the dune crossing, through the village of Tassilt. */
