@@ -36,6 +36,10 @@ function convertToPurchase(
 ): StorePurchase {
   const state = subscription.subscriptionState ?? 'SUBSCRIPTION_STATE_UNSPECIFIED';
   if (state === 'SUBSCRIPTION_STATE_PENDING') throw new PurchasePendingError();
+  if (state === 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED') {
+    // It was never paid, so it has not replaced the purchase of its `linkedPurchaseToken`.
+    throw new InvalidReceiptError(`The purchase has subscriptionState=${state}`);
+  }
   const lineItem = subscription.lineItems?.find(
     ({ productId }) => productId === PREMIUM_PRODUCT_ID
   );
