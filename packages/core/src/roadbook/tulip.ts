@@ -28,5 +28,5 @@ export interface Tulip {
   arrow: TulipPose;
   /** The point that the note's distance refers to, and the direction of the pin's head. */
   pin: TulipPose;
-  landmarks: (TulipPose & { kind: LandmarkKind })[];
+  landmarks: (TulipPose & { kind: LandmarkKind | 'finish' })[];
 }

@@ -1,12 +1,15 @@
 import { strokePath, type ColorRole, type Shape } from '../drawing';
-import type { LandmarkKind, Tulip } from '../roadbook';
+import type { Tulip } from '../roadbook';
 import { formatArcPath, transformArcs } from './tulipGeometry';
+
+type TulipLandmark = Tulip['landmarks'][number];
 
 /** A line of a mark, for a route that runs upward through the origin. */
 interface MarkLine {
   arcs: number[];
   strokeWidth: number;
   color?: ColorRole;
+  dash?: number[];
 }
 
 function createCrossLine(y: number, halfLength: number, strokeWidth: number): MarkLine {
@@ -17,7 +20,12 @@ function createTicks(xs: number[], halfLength: number, strokeWidth: number): Mar
   return xs.map((x) => ({ arcs: [x, -halfLength, 0, x, halfLength, 0], strokeWidth }));
 }
 
-const MARK_LINES: Record<LandmarkKind, MarkLine[]> = {
+const MARK_LINES: Record<TulipLandmark['kind'], MarkLine[]> = {
+  finish: [
+    { arcs: [-28, -4, 0, 28, -4, 0], strokeWidth: 8, dash: [8, 8] },
+    { arcs: [-20, 4, 0, 20, 4, 0], strokeWidth: 8, dash: [8, 8] },
+    { arcs: [-28, -8, 0, 28, -8, 0, 28, 8, 0, -28, 8, 0, -28, -8, 0], strokeWidth: 1.5 },
+  ],
   ford: [
     {
       arcs: [-45, 0, 0, -27, 0, 100, -9, 0, -100, 9, 0, 100, 27, 0, -100, 45, 0, 100],
@@ -36,12 +44,16 @@ const MARK_LINES: Record<LandmarkKind, MarkLine[]> = {
     ...createTicks([-38, -27, -16, 16, 27, 38], 9, 2.5),
   ],
   tunnel: [
-    { arcs: [-27, 12, 0, -19, 12, 0, -19, 2, 0, 19, 2, 180, 19, 12, 0, 27, 12, 0], strokeWidth: 5 },
+    {
+      arcs: [-27, 12, 0, -19, 12, 0, -19, 2, 0, 19, 2, 180, 19, 12, 0, 27, 12, 0],
+      strokeWidth: 3.5,
+    },
   ],
 };
 
-export function drawLandmarkMark(landmark: Tulip['landmarks'][number]): Shape[] {
-  return MARK_LINES[landmark.kind].map(({ arcs, strokeWidth, color }) =>
-    strokePath(formatArcPath(transformArcs(arcs, landmark)), strokeWidth, color)
-  );
+export function drawLandmarkMark(landmark: TulipLandmark): Shape[] {
+  return MARK_LINES[landmark.kind].map(({ arcs, strokeWidth, color, dash }) => {
+    const line = strokePath(formatArcPath(transformArcs(arcs, landmark)), strokeWidth, color);
+    return dash ? { ...line, dash, lineCap: 'butt' } : line;
+  });
 }

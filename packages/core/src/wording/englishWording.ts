@@ -45,7 +45,11 @@ export const ENGLISH_WORDING = {
   zoneEnd: 'speed zone ends',
 
   turnOntoSurface: '{{turn}} {{surface}}',
-  sequence: '{{first}}, then {{second}}',
+  straightOntoSurface: 'straight {{surface}}',
+  bendSeries: 'bends {{sides}}',
+  leftInitial: 'L',
+  rightInitial: 'R',
+  stepSeparator: ', then ',
   afterDistance: 'after {{distance}}',
   afterBends: 'comes after {{bends}}',
   eventAhead: '{{event}} in {{distance}}',

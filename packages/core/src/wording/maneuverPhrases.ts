@@ -59,8 +59,8 @@ function describeTurn(
   const side = angleDeg < 0 ? 'left' : 'right';
   const turn = translate(typeof keys === 'string' ? keys : keys[side], { exitNumber });
   if (!surface) return turn;
-  if (type === 'straight') return translate(SURFACE_KEYS[surface]);
-  return translate('turnOntoSurface', { turn, surface: translate(SURFACE_KEYS[surface]) });
+  const key = type === 'straight' ? 'straightOntoSurface' : 'turnOntoSurface';
+  return translate(key, { turn, surface: translate(SURFACE_KEYS[surface]) });
 }
 
 function describeSpeedZone({ limitKmh }: Maneuver, { translate, units }: WordingLocale): string {
@@ -78,4 +78,13 @@ export function describeManeuver(maneuver: Maneuver, locale: WordingLocale): str
   if (maneuver.turn) return describeTurn(maneuver.turn, maneuver, translate);
   if (maneuver.landmark) return translate(LANDMARK_KEYS[maneuver.landmark]);
   return translate(maneuver.surface ? SURFACE_KEYS[maneuver.surface] : 'straight');
+}
+
+/** Words one maneuver in full, and a series of bends by their sides, such as "bends L-R-L". */
+export function describeStep(step: readonly Maneuver[], locale: WordingLocale): string {
+  if (step.length === 1) return describeManeuver(step[0], locale);
+  const initials = step.map(({ turn }) =>
+    locale.translate(turn && turn.angleDeg < 0 ? 'leftInitial' : 'rightInitial')
+  );
+  return locale.translate('bendSeries', { sides: initials.join('-') });
 }

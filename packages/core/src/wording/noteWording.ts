@@ -1,7 +1,7 @@
 import { MAX_NOTE_TEXT_LENGTH } from '../limits';
 import type { Maneuver, RoadbookNote } from '../roadbook';
 import type { TranslateWording } from './englishWording';
-import { describeGap, describeManeuver, type WordingLocale } from './maneuverPhrases';
+import { describeGap, describeManeuver, describeStep, type WordingLocale } from './maneuverPhrases';
 import { SAME_POINT_TOLERANCE_M, outlineNote, type NoteOutline } from './noteOutline';
 import type { Units } from './rowFigures';
 
@@ -25,21 +25,24 @@ function joinParts(parts: string[], separator: string): string {
 }
 
 function joinSequence(phrases: string[], { translate }: WordingLocale): string {
-  if (phrases.length === 0) return '';
-  return phrases.reduce((first, second) => translate('sequence', { first, second }));
+  return phrases.join(translate('stepSeparator'));
 }
 
 function describeTitle({ steps }: NoteOutline, locale: WordingLocale): string {
-  const phrases = steps.slice(0, 2).map((step) => describeManeuver(step, locale));
+  const phrases = steps.slice(0, 2).map((step) => describeStep(step, locale));
   return capitalizePhrase(joinSequence(phrases, locale));
 }
 
 /** Continues the title's sentence: the distance to its second step, then the remaining steps. */
 function describeContinuation({ steps }: NoteOutline, locale: WordingLocale): string {
   const phrases = steps.slice(1).map((step, previousIndex) => {
-    const distance = describeGap(step.distM - steps[previousIndex].distM, locale);
+    const previousStep = steps[previousIndex];
+    const distance = describeGap(
+      step[0].distM - previousStep[previousStep.length - 1].distM,
+      locale
+    );
     const gap = locale.translate('afterDistance', { distance });
-    return previousIndex === 0 ? gap : `${describeManeuver(step, locale)} ${gap}`;
+    return previousIndex === 0 ? gap : `${describeStep(step, locale)} ${gap}`;
   });
   return joinSequence(phrases, locale);
 }
@@ -62,7 +65,7 @@ function describeRemarks(
 
 function describeApproach({ approach }: NoteOutline, locale: WordingLocale): string {
   if (approach.length === 0) return '';
-  const bends = approach.map((bend) => describeManeuver(bend, locale)).join(', ');
+  const bends = approach.map((step) => describeStep(step, locale)).join(', ');
   return capitalizePhrase(locale.translate('afterBends', { bends }));
 }
 
@@ -115,12 +118,11 @@ export function formatNoteText(note: GeneratedNote, translate: TranslateWording)
     ' '
   );
   const remarks = [...describeRemarks(outline, note, locale), describeApproach(outline, locale)];
-  const fittingText = [
-    joinParts([sentence, ...remarks, describeRoad(note.maneuvers, locale)], SEPARATOR),
-    joinParts([sentence, ...remarks], SEPARATOR),
-  ].find((text) => text.length <= MAX_NOTE_TEXT_LENGTH);
-  if (fittingText !== undefined) return fittingText;
+  const essentialText = joinParts([sentence, ...remarks], SEPARATOR);
+  const fullText = joinParts([essentialText, describeRoad(note.maneuvers, locale)], SEPARATOR);
+  if (fullText.length <= MAX_NOTE_TEXT_LENGTH) return fullText;
+  if (essentialText.length <= MAX_NOTE_TEXT_LENGTH) return essentialText;
 
-  const stepList = outline.steps.map((step) => describeManeuver(step, locale)).join(', ');
+  const stepList = outline.steps.map((step) => describeStep(step, locale)).join(', ');
   return truncateText(joinParts([capitalizePhrase(stepList), ...remarks], SEPARATOR));
 }

@@ -3,15 +3,15 @@ import type { Queryable } from '../../common/database/database';
 import { matchTrack } from '../matching/matchTrack';
 import { loadRoadNetwork } from '../matching/roadNetwork';
 import { cleanTrack } from '../matching/trackCleaning';
-import { computeCorridorBounds } from '../road-graph/corridor';
 import type { ConversionInput, ConversionResult } from './conversionContract';
 import { generateWaypoints } from './generatedWaypoints';
-import { MAX_LANDMARK_OFFSET_M } from './maneuvers/landmarks';
+import { computeLandmarkArea } from './maneuvers/landmarks';
 import { groupEvents } from './noteGroups';
 import { writeNotes } from './noteWriting';
 import { listLandmarks } from './repository';
 import { createWaypointEvent, createZoneEvents, repositionPlan } from './riderPlan';
 import { analyzeRoute } from './routeAnalysis';
+import { buildRouteLine } from './routeLine';
 import { listAccessWarnings, listSegments } from './segments';
 
 /** Converts a track into a route with its roadbook. It reads the map data and stores nothing. */
@@ -27,9 +27,10 @@ export async function convertTrack(
   const path = matchTrack(network, track);
 
   await input.onStep?.('placing_waypoints');
-  const corridor = computeCorridorBounds(path.geometry, MAX_LANDMARK_OFFSET_M);
-  const analysis = analyzeRoute(path, await listLandmarks(database, corridor), input.junctionsOnly);
-  const { line } = analysis;
+  const line = buildRouteLine(path);
+  const landmarks = await listLandmarks(database, computeLandmarkArea(line));
+  const surroundings = { graph: network.graph, pathJunctions: path.junctions, landmarks };
+  const analysis = analyzeRoute(line, surroundings, input.junctionsOnly);
   const plan = repositionPlan(line, input);
   const events = [
     ...analysis.events,

@@ -12,8 +12,10 @@ const translate = await createInstance().init({
 export function createEnglishTranslator(): TranslateWording {
   const phrases = new Map<string, string>();
   return (key, values) => {
-    const cacheKey = values ? key + JSON.stringify(values) : key;
-    const phrase = phrases.get(cacheKey) ?? translate(key, { replace: values });
+    const cacheKey = values ? `${key} ${Object.values(values).join()}` : key;
+    const cachedPhrase = phrases.get(cacheKey);
+    if (cachedPhrase !== undefined) return cachedPhrase;
+    const phrase = translate(key, { replace: values });
     phrases.set(cacheKey, phrase);
     return phrase;
   };

@@ -1,5 +1,5 @@
 import { measureTurnDeg } from '@dustbook/core/geometry';
-import type { TurnExtent, TurnShape } from './maneuvers/routeEvent';
+import { listTurnShapes, type TurnExtent, type TurnShape } from './maneuvers/routeEvent';
 import type { NoteGroup } from './noteGroups';
 import { findSpan, measureHeadingDeg, type RouteLine } from './routeLine';
 
@@ -24,7 +24,7 @@ type NoteExtent = Omit<NoteFrame, 'entryHeadingDeg' | 'exitHeadingDeg'>;
 
 /** A ring already includes its exit. */
 function listShapes({ events }: NoteGroup): TurnShape[] {
-  const shapes = events.map(({ shape }) => shape).filter((shape) => shape !== undefined);
+  const shapes = listTurnShapes(events);
   return shapes.filter(
     ({ form, endDistM }) =>
       form === 'ring' || !shapes.some((ring) => ring.form === 'ring' && ring.endDistM === endDistM)

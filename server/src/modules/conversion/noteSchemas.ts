@@ -48,6 +48,6 @@ export const tulipSchema: z.ZodType<Tulip> = z
     branches: z.array(tulipStrokeSchema),
     arrow: tulipPoseSchema,
     pin: tulipPoseSchema,
-    landmarks: z.array(z.object({ kind: landmarkKindSchema, ...poseFields })),
+    landmarks: z.array(z.object({ kind: z.enum([...LANDMARK_KINDS, 'finish']), ...poseFields })),
   })
   .meta({ id: 'Tulip' });

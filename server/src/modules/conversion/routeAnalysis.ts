@@ -1,4 +1,5 @@
-import type { MatchedPath } from '../matching/matchedPath';
+import type { PathJunction } from '../matching/matchedPath';
+import type { RoadGraph } from '../road-graph/roadGraph';
 import { findCorners } from './maneuvers/corners';
 import { findDecisions } from './maneuvers/decisions';
 import { findHeadingCorrections } from './maneuvers/headingCorrections';
@@ -9,7 +10,7 @@ import { measureJunctions, type RouteJunction } from './maneuvers/routeJunctions
 import { findSurfaceChanges } from './maneuvers/surfaceChanges';
 import { findTurnarounds } from './maneuvers/turnarounds';
 import type { MapLandmark } from './repository';
-import { buildRouteLine, type RouteLine } from './routeLine';
+import type { RouteLine } from './routeLine';
 
 export interface RouteAnalysis {
   line: RouteLine;
@@ -20,13 +21,19 @@ export interface RouteAnalysis {
   events: RouteEvent[];
 }
 
+/** What the map data holds along a route. */
+interface RouteSurroundings {
+  graph: RoadGraph;
+  pathJunctions: readonly PathJunction[];
+  landmarks: readonly MapLandmark[];
+}
+
 export function analyzeRoute(
-  path: MatchedPath,
-  landmarks: readonly MapLandmark[],
+  line: RouteLine,
+  { graph, pathJunctions, landmarks }: RouteSurroundings,
   junctionsOnly: boolean
 ): RouteAnalysis {
-  const line = buildRouteLine(path);
-  const roundabouts = findRoundabouts(line, measureJunctions(line, path.junctions));
+  const roundabouts = findRoundabouts(line, graph, measureJunctions(line, pathJunctions));
   const junctions = roundabouts.otherJunctions;
   const junctionEvents = sortByDistance([
     ...roundabouts.events,

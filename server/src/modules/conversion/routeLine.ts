@@ -58,7 +58,8 @@ export function buildRouteLine({ geometry, spans }: MatchedPath): RouteLine {
   }
   const spanIndexes = new Uint32Array(headingsDeg.length);
   spans.forEach(({ fromIdx, toIdx }, spanIndex) => spanIndexes.fill(spanIndex, fromIdx, toIdx));
-  return { ...measurePath(geometry), eastM, northM, headingsDeg, spans, spanIndexes };
+  const { positions, distancesM, lengthM } = measurePath(geometry);
+  return { positions, distancesM, lengthM, eastM, northM, headingsDeg, spans, spanIndexes };
 }
 
 /** Maneuvers stand at whole metres. Rounding down keeps the last one on the route. */
@@ -109,8 +110,12 @@ export function listSpanRuns<Value>(
     const value = getValue(span);
     const endDistM = getPointDistM(line, toIdx);
     const lastRun = runs.at(-1);
-    if (lastRun && lastRun.value === value) Object.assign(lastRun, { toIdx, endDistM });
-    else runs.push({ value, fromIdx, toIdx, startDistM: getPointDistM(line, fromIdx), endDistM });
+    if (lastRun && lastRun.value === value) {
+      lastRun.toIdx = toIdx;
+      lastRun.endDistM = endDistM;
+    } else {
+      runs.push({ value, fromIdx, toIdx, startDistM: getPointDistM(line, fromIdx), endDistM });
+    }
   }
   return runs;
 }

@@ -1,10 +1,17 @@
 import type { Turn } from '@dustbook/core/roadbook';
 import { findSpan, type RouteLine } from '../routeLine';
-import { CORNER_CHORD_LENGTH_M, findBends, type Bend, type DistanceRange } from './bends';
+import {
+  CORNER_CHORD_LENGTH_M,
+  MIN_AMBIGUOUS_SIDE_DEG,
+  findBends,
+  type Bend,
+  type DistanceRange,
+} from './bends';
 import {
   clampTurnDeg,
   classifyTurn,
   createVertexShape,
+  listTurnShapes,
   sliceByDistance,
   type RouteEvent,
   type TurnShape,
@@ -48,16 +55,17 @@ function createCornerEvent(line: RouteLine, bend: Bend): RouteEvent {
   return { kind: 'corner', distM, turn, shape };
 }
 
-/** The curves of a roundabout or a turnaround are not corners. */
+/** The curves of a roundabout, and of a junction that nearly reverses the route, are not corners. */
 function listIgnoredRanges(junctionEvents: readonly RouteEvent[]): DistanceRange[] {
-  return junctionEvents.flatMap(({ shape }) =>
-    shape && shape.form !== 'vertex'
-      ? {
-          startDistM: shape.startDistM - CORNER_CHORD_LENGTH_M,
-          endDistM: shape.endDistM + CORNER_CHORD_LENGTH_M,
-        }
-      : []
-  );
+  return listTurnShapes(junctionEvents)
+    .filter(
+      ({ form, entryHeadingDeg, exitHeadingDeg }) =>
+        form === 'ring' || Math.abs(exitHeadingDeg - entryHeadingDeg) >= MIN_AMBIGUOUS_SIDE_DEG
+    )
+    .map(({ startDistM, endDistM }) => ({
+      startDistM: startDistM - CORNER_CHORD_LENGTH_M,
+      endDistM: endDistM + CORNER_CHORD_LENGTH_M,
+    }));
 }
 
 /** Returns the junctions near the apex of `bend` that turn to its side. */

@@ -1,11 +1,13 @@
 import { measureTurnDeg } from '@dustbook/core/geometry';
 import type { Turn } from '@dustbook/core/roadbook';
-import type { WayAttributes } from '../../matching/matchedPath';
+import type { PathSpan, WayAttributes } from '../../matching/matchedPath';
 import { MAX_STRAIGHT_DEG, classifyTurn, createVertexShape, type RouteEvent } from './routeEvent';
 import type { MeasuredBranch, RouteJunction } from './routeJunctions';
 
 /** An equal way that turns less than this much more than the route could be taken for it. */
 const AMBIGUITY_MARGIN_DEG = 35;
+/** The same, for a way with the same surface that is one rank lower. */
+const LOWER_RANK_MARGIN_DEG = 15;
 const MIN_ROAD_CHANGE_TURN_DEG = 45;
 const MAX_FORK_TURN_DEG = 55;
 const MAX_FORK_SPREAD_DEG = 65;
@@ -30,10 +32,13 @@ function getRank({ highway }: WayAttributes): number {
   return HIGHWAY_RANKS[highway.replace('_link', '')] ?? 0;
 }
 
+function getRoadName({ ref, name }: WayAttributes): string | null {
+  return ref ?? name;
+}
+
 function isSameRoad(first: WayAttributes, second: WayAttributes): boolean {
   if (first.wayId === second.wayId) return true;
-  const roadName = first.ref ?? first.name;
-  return roadName !== null && roadName === (second.ref ?? second.name);
+  return getRoadName(first) !== null && getRoadName(first) === getRoadName(second);
 }
 
 /** Returns whether a rider without a note could take a wrong way, or must give way. */
@@ -57,9 +62,8 @@ function isDecision(junction: RouteJunction): boolean {
     const branchTurnDeg = Math.abs(measureTurnDeg(entryHeadingDeg, bearingDeg));
     if (rank > getRank(entryWay)) return true;
     if (rank >= routeRank) return branchTurnDeg < routeTurnDeg + AMBIGUITY_MARGIN_DEG;
-    return (
-      rank === routeRank - 1 && way.surface === exitWay.surface && branchTurnDeg < routeTurnDeg
-    );
+    const isSimilar = rank === routeRank - 1 && way.surface === exitWay.surface;
+    return isSimilar && branchTurnDeg < routeTurnDeg + LOWER_RANK_MARGIN_DEG;
   });
 }
 
@@ -84,25 +88,29 @@ function classifyJunctionTurn({ entryHeadingDeg, exitHeadingDeg, branches }: Rou
   return Math.abs(turn.angleDeg) < MAX_STRAIGHT_DEG ? { ...turn, type: 'keep_middle' } : turn;
 }
 
-/** Returns the fields of a maneuver that describe the change from `entry` to `exit`. */
-export function describeRoadChange({
-  entry,
-  exit,
-}: Pick<RouteJunction, 'entry' | 'exit'>): Pick<
-  RouteEvent,
-  'surface' | 'name' | 'previousRoadName'
-> {
-  const surfaceChange = entry.surface === exit.surface ? {} : { surface: exit.surface };
-  const previousRoadName = entry.way?.ref ?? entry.way?.name;
-  const name = exit.way?.ref ?? exit.way?.name;
-  if (name) return name === previousRoadName ? surfaceChange : { ...surfaceChange, name };
-  return previousRoadName ? { ...surfaceChange, previousRoadName } : surfaceChange;
+/** Returns the fields of a maneuver that name the change of road from `entry` to `exit`. */
+export function describeRoadChange(
+  entry: PathSpan,
+  exit: PathSpan
+): Pick<RouteEvent, 'name' | 'previousRoadName'> {
+  const previousRoadName = entry.way && getRoadName(entry.way);
+  const name = exit.way && getRoadName(exit.way);
+  if (name) return name === previousRoadName ? {} : { name };
+  return previousRoadName ? { previousRoadName } : {};
 }
 
 export function createJunctionEvent(junction: RouteJunction, turn: Turn): RouteEvent {
-  const { distM, exitHeadingDeg } = junction;
+  const { distM, entry, exit, exitHeadingDeg } = junction;
   const shape = createVertexShape(distM, exitHeadingDeg, turn);
-  return { kind: 'junction', distM, turn, shape, ...describeRoadChange(junction) };
+  const event: RouteEvent = {
+    kind: 'junction',
+    distM,
+    turn,
+    shape,
+    ...describeRoadChange(entry, exit),
+  };
+  if (exit.surface !== entry.surface) event.surface = exit.surface;
+  return event;
 }
 
 export function findDecisions(junctions: readonly RouteJunction[]): RouteEvent[] {

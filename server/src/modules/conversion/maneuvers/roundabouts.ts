@@ -1,6 +1,8 @@
 import { measureTurnDeg } from '@dustbook/core/geometry';
+import type { RoadGraph } from '../../road-graph/roadGraph';
 import { measureHeadingDeg, type RouteLine } from '../routeLine';
 import { createJunctionEvent, describeRoadChange } from './decisions';
+import { countLaterExits, createRingIndex, isRingArm, type RingIndex } from './ringExits';
 import { clampTurnDeg, sliceByDistance, type RouteEvent } from './routeEvent';
 import type { RouteJunction } from './routeJunctions';
 
@@ -48,11 +50,14 @@ function countSkippedExits(passage: RingPassage): number {
   return passage
     .slice(1, -1)
     .flatMap(({ branches }) => branches)
-    .filter(({ way, isOutbound }) => isOutbound && !way.isRoundabout && way.surface !== 'trail')
-    .length;
+    .filter((branch) => branch.isOutbound && isRingArm(branch)).length;
 }
 
-function createPassageEvents(line: RouteLine, passage: RingPassage): RouteEvent[] {
+function createPassageEvents(
+  line: RouteLine,
+  ringIndex: RingIndex,
+  passage: RingPassage
+): RouteEvent[] {
   const first = passage[0];
   const last = passage[passage.length - 1];
   const skippedExitCount = countSkippedExits(passage);
@@ -64,7 +69,7 @@ function createPassageEvents(line: RouteLine, passage: RingPassage): RouteEvent[
       angleDeg: clampTurnDeg(last.exitHeadingDeg - first.entryHeadingDeg),
     },
     exitNumber: skippedExitCount + 1,
-    ...describeRoadChange({ entry: first.entry, exit: last.exit }),
+    ...describeRoadChange(first.entry, last.exit),
     shape: {
       form: 'ring',
       startDistM: first.distM,
@@ -73,6 +78,11 @@ function createPassageEvents(line: RouteLine, passage: RingPassage): RouteEvent[
       exitHeadingDeg: last.exitHeadingDeg,
       isClockwise: isClockwise(line, last),
       skippedExitCount,
+      laterExitCount: countLaterExits(ringIndex, {
+        entry: line.positions[first.pointIndex],
+        afterEntry: line.positions[first.pointIndex + 1],
+        exit: line.positions[last.pointIndex],
+      }),
     },
   };
   if (last.distM - first.distM <= MAX_SINGLE_MANEUVER_LENGTH_M) return [roundabout];
@@ -91,13 +101,18 @@ function listSplitters(junctions: readonly RouteJunction[], passage: RingPassage
   );
 }
 
-export function findRoundabouts(line: RouteLine, junctions: readonly RouteJunction[]): Roundabouts {
+export function findRoundabouts(
+  line: RouteLine,
+  graph: RoadGraph,
+  junctions: readonly RouteJunction[]
+): Roundabouts {
+  const ringIndex = createRingIndex(graph);
   const passages = listRingPassages(junctions);
   const roundaboutJunctions = new Set(
     passages.flatMap((passage) => [...passage, ...listSplitters(junctions, passage)])
   );
   return {
-    events: passages.flatMap((passage) => createPassageEvents(line, passage)),
+    events: passages.flatMap((passage) => createPassageEvents(line, ringIndex, passage)),
     otherJunctions: junctions.filter((junction) => !roundaboutJunctions.has(junction)),
   };
 }

@@ -17,7 +17,9 @@ export interface TurnExtent {
 export interface RingShape extends TurnExtent {
   form: 'ring';
   isClockwise: boolean;
+  /** The exits before and after the route's own. */
   skippedExitCount: number;
+  laterExitCount: number;
 }
 
 /** How the tulip draws a turn. A `vertex` has no length. */
@@ -76,4 +78,8 @@ export function createVertexShape(
     entryHeadingDeg: exitHeadingDeg - angleDeg,
     exitHeadingDeg,
   };
+}
+
+export function listTurnShapes(events: readonly RouteEvent[]): TurnShape[] {
+  return events.map(({ shape }) => shape).filter((shape) => shape !== undefined);
 }

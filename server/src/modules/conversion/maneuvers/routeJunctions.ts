@@ -13,7 +13,7 @@ import type {
 import { getPointDistM, getSegmentSpan, measureHeadingDeg, type RouteLine } from '../routeLine';
 
 /** A rider sees nodes within this distance as one junction. */
-export const MAX_JUNCTION_LENGTH_M = 8;
+const MAX_JUNCTION_LENGTH_M = 8;
 const WAY_CHORD_LENGTH_M = 20;
 const UNMAPPED_CHORD_LENGTH_M = 50;
 const MIN_CHORD_LENGTH_M = 3;
@@ -31,6 +31,7 @@ export interface MeasuredBranch {
 
 /** A junction as the rider sees it, whether or not it needs a maneuver. */
 export interface RouteJunction {
+  pointIndex: number;
   distM: number;
   entry: PathSpan;
   exit: PathSpan;
@@ -45,17 +46,23 @@ interface NodeCluster {
   branches: JunctionBranch[];
 }
 
+function isRingSegment(line: RouteLine, segmentIndex: number): boolean {
+  return getSegmentSpan(line, segmentIndex).way?.isRoundabout ?? false;
+}
+
 /** The nodes of a roundabout stay separate, since its exits are counted. */
 function clusterNodes(line: RouteLine, junctions: readonly PathJunction[]): NodeCluster[] {
   const clusters: NodeCluster[] = [];
   let openCluster: NodeCluster | null = null;
   for (const { pointIndex, branches } of junctions) {
     if (pointIndex === 0 || pointIndex === line.positions.length - 1) continue;
-    const isOnRoundabout = [pointIndex - 1, pointIndex].some(
-      (segmentIndex) => getSegmentSpan(line, segmentIndex).way?.isRoundabout
-    );
-    const maxDistM = openCluster && line.distancesM[openCluster.firstIndex] + MAX_JUNCTION_LENGTH_M;
-    if (openCluster && maxDistM && !isOnRoundabout && line.distancesM[pointIndex] <= maxDistM) {
+    const isOnRoundabout = isRingSegment(line, pointIndex - 1) || isRingSegment(line, pointIndex);
+    const minStartDistM = line.distancesM[pointIndex] - MAX_JUNCTION_LENGTH_M;
+    if (
+      openCluster &&
+      !isOnRoundabout &&
+      line.distancesM[openCluster.firstIndex] >= minStartDistM
+    ) {
       openCluster.lastIndex = pointIndex;
       openCluster.branches.push(...branches);
       continue;
@@ -107,6 +114,7 @@ export function measureJunctions(
     const entryChordM = selectChordLengthM(line, entry, cluster, clusters[index - 1]);
     const exitChordM = selectChordLengthM(line, exit, cluster, clusters[index + 1]);
     return {
+      pointIndex: cluster.firstIndex,
       distM: getPointDistM(line, cluster.firstIndex),
       entry,
       exit,

@@ -1,14 +1,8 @@
 import { normalizeBearingDeg, toRadians, type PlanePoint } from '@dustbook/core/geometry';
 import type { TulipPose } from '@dustbook/core/roadbook';
-import type { Surface } from '@dustbook/core/route';
+import type { RingShape } from '../maneuvers/routeEvent';
 import type { MeasuredBranch, RouteJunction } from '../maneuvers/routeJunctions';
-import {
-  RING_RADIUS,
-  findArrivalPose,
-  findDeparturePose,
-  type RouteArc,
-  type RouteSketch,
-} from './routeSketch';
+import { RING_RADIUS, findArrivalPose, findDeparturePose, type RouteSketch } from './routeSketch';
 import {
   getArcPose,
   measureClearance,
@@ -17,13 +11,15 @@ import {
   type SurfacedArc,
 } from './tulipArcs';
 
-const DECISION_BRANCH_LENGTH = 66;
+const TURN_BRANCH_LENGTHS = { singleTurn: 66, severalTurns: 50 };
 const SIDE_BRANCH_LENGTH = 42;
 const RING_EXIT_LENGTH = 32;
 const MIN_SPREAD_DEG = 42;
 const MAX_CURVE_DEG = 35;
 const MIN_CURVE_DEG = 12;
-const MIN_CLEARANCE = 24;
+const MIN_CLEARANCE = 27;
+/** A side road with less clearance is left out, since it would obscure a turn. */
+const MIN_SIDE_BRANCH_CLEARANCE = 22;
 
 /** Factors for the curve and the length of a branch, tried until it touches no other line. */
 const BRANCH_VARIANTS = [
@@ -81,7 +77,7 @@ function sketchBranch(
   start: TulipPose,
   fullLength: number,
   obstacles: readonly PlanePoint[]
-): SurfacedArc {
+): { arc: SurfacedArc; clearance: number } {
   const isCurved = Math.abs(curveDeg) >= MIN_CURVE_DEG;
   const fullTurnDeg = isCurved ? Math.max(-MAX_CURVE_DEG, Math.min(MAX_CURVE_DEG, curveDeg)) : 0;
   return selectClearLayout(BRANCH_VARIANTS, MIN_CLEARANCE, (variant) => {
@@ -93,48 +89,57 @@ function sketchBranch(
       (fraction) => measureClearance(getArcPose(arc, fraction), obstacles) / fraction
     );
     return { arc, clearance: Math.min(...clearances) };
-  }).arc;
+  });
 }
 
-/** Draws the ways not taken. Those at a turn are longer than the side roads that the route passes. */
+function hasTurn({ arcs }: RouteSketch, { distM }: RouteJunction): boolean {
+  return arcs.some(({ shape }) => shape?.form === 'vertex' && shape.startDistM === distM);
+}
+
+/** Draws the ways not taken: first those at the turns, then the side roads that have space. */
 export function sketchBranches(
   sketch: RouteSketch,
-  junctions: readonly RouteJunction[]
+  junctions: readonly RouteJunction[],
+  occupiedPoints: readonly PlanePoint[]
 ): SurfacedArc[] {
   const arcs: SurfacedArc[] = [];
-  let obstacles = sketch.points;
-  for (const junction of junctions) {
-    const isDecision = sketch.arcs.some(
-      ({ shape }) => shape?.form === 'vertex' && shape.startDistM === junction.distM
-    );
-    const length = isDecision ? DECISION_BRANCH_LENGTH : SIDE_BRANCH_LENGTH;
+  const obstacles = sketch.points.concat(occupiedPoints);
+  const turns = junctions.filter((junction) => hasTurn(sketch, junction));
+  const sideRoads = junctions.filter((junction) => !turns.includes(junction));
+  const turnLength = TURN_BRANCH_LENGTHS[turns.length > 1 ? 'severalTurns' : 'singleTurn'];
+  for (const junction of [...turns, ...sideRoads]) {
+    const isTurn = turns.includes(junction);
+    const length = isTurn ? turnLength : SIDE_BRANCH_LENGTH;
     for (const { branch, start } of orientBranches(sketch, junction)) {
-      const arc = sketchBranch(branch, start, length, obstacles);
+      const { arc, clearance } = sketchBranch(branch, start, length, obstacles);
+      if (!isTurn && clearance < MIN_SIDE_BRANCH_CLEARANCE) continue;
       arcs.push(arc);
-      obstacles = obstacles.concat(sampleArcs([arc]));
+      obstacles.push(...sampleArcs([arc]));
     }
   }
   return arcs;
 }
 
-/** Draws the rest of the ring of which `ringArc` is the ridden part, and the exits that it skips. */
-export function sketchRing(
-  ringArc: RouteArc,
-  skippedExitCount: number,
-  surface: Surface
-): SurfacedArc[] {
-  const side = Math.sign(ringArc.turnDeg);
-  const restDeg = 360 - Math.abs(ringArc.turnDeg);
-  const rest = {
-    start: getArcPose(ringArc, 1),
-    length: RING_RADIUS * toRadians(restDeg),
-    turnDeg: side * restDeg,
-    surface,
-  };
-  const exits = Array.from({ length: skippedExitCount }, (_, index) => {
-    const { x, y, headingDeg } = getArcPose(ringArc, (index + 1) / (skippedExitCount + 1));
-    const start = { x, y, headingDeg: headingDeg - side * 90 };
-    return { start, length: RING_EXIT_LENGTH, turnDeg: 0, surface };
+function sketchRingExits(ringArc: SurfacedArc, exitCount: number): SurfacedArc[] {
+  return Array.from({ length: exitCount }, (_, index) => {
+    const { x, y, headingDeg } = getArcPose(ringArc, (index + 1) / (exitCount + 1));
+    const start = { x, y, headingDeg: headingDeg - Math.sign(ringArc.turnDeg) * 90 };
+    return { start, length: RING_EXIT_LENGTH, turnDeg: 0, surface: ringArc.surface };
   });
-  return [rest, ...exits];
+}
+
+/** Draws the rest of the ring of which `riddenArc` is a part, and the exits not taken. */
+export function sketchRing(riddenArc: SurfacedArc, ring: RingShape): SurfacedArc[] {
+  const restDeg = 360 - Math.abs(riddenArc.turnDeg);
+  const rest = {
+    start: getArcPose(riddenArc, 1),
+    length: RING_RADIUS * toRadians(restDeg),
+    turnDeg: Math.sign(riddenArc.turnDeg) * restDeg,
+    surface: riddenArc.surface,
+  };
+  return [
+    rest,
+    ...sketchRingExits(riddenArc, ring.skippedExitCount),
+    ...sketchRingExits(rest, ring.laterExitCount),
+  ];
 }

@@ -15,12 +15,17 @@ export interface RouteKnot {
   exitHeadingDeg: number;
   /** The turn that starts here. */
   shape: TurnShape | null;
-  /** The heading changes abruptly here, or other ways meet the route. */
-  isVertex: boolean;
+  /** Only a `vertex` changes the heading abruptly. A `note_end` is an event without a turn. */
+  kind: 'vertex' | 'curve_end' | 'note_end';
 }
 
-function createSmoothKnot(distM: number, headingDeg: number, shape: TurnShape | null): RouteKnot {
-  return { distM, entryHeadingDeg: headingDeg, exitHeadingDeg: headingDeg, shape, isVertex: false };
+function createSmoothKnot(
+  kind: RouteKnot['kind'],
+  distM: number,
+  headingDeg: number,
+  shape: TurnShape | null = null
+): RouteKnot {
+  return { distM, entryHeadingDeg: headingDeg, exitHeadingDeg: headingDeg, shape, kind };
 }
 
 function createVertexKnot(
@@ -31,7 +36,7 @@ function createVertexKnot(
 ): RouteKnot {
   const exitHeadingDeg =
     entryHeadingDeg + Math.max(-MAX_VERTEX_DEG, Math.min(MAX_VERTEX_DEG, turnDeg));
-  return { distM, entryHeadingDeg, exitHeadingDeg, shape, isVertex: true };
+  return { distM, entryHeadingDeg, exitHeadingDeg, shape, kind: 'vertex' };
 }
 
 function listShapeKnots(shape: TurnShape): RouteKnot[] {
@@ -41,8 +46,8 @@ function listShapeKnots(shape: TurnShape): RouteKnot[] {
     return [createVertexKnot(startDistM, entryHeadingDeg, turnDeg, shape)];
   if (shape.form !== 'ring') {
     return [
-      createSmoothKnot(startDistM, entryHeadingDeg, shape),
-      createSmoothKnot(endDistM, exitHeadingDeg, null),
+      createSmoothKnot('curve_end', startDistM, entryHeadingDeg, shape),
+      createSmoothKnot('curve_end', endDistM, exitHeadingDeg),
     ];
   }
   // The entry and the exit are drawn at right angles to the ring.
@@ -54,21 +59,25 @@ function listShapeKnots(shape: TurnShape): RouteKnot[] {
   ];
 }
 
+function isWithinJunction(
+  { distM }: RouteKnot,
+  { form, startDistM, endDistM }: TurnShape
+): boolean {
+  if (form !== 'vertex' && form !== 'ring') return false;
+  return distM >= startDistM - JUNCTION_REACH_M && distM <= endDistM + JUNCTION_REACH_M;
+}
+
 /** Returns at least one knot, in route order. */
 export function listRouteKnots(frame: NoteFrame): RouteKnot[] {
   const shapeKnots = sortByDistance(frame.shapes.flatMap(listShapeKnots));
-  const junctions = frame.shapes.filter(({ form }) => form === 'vertex' || form === 'ring');
-  const isNearJunction = ({ distM }: RouteKnot): boolean =>
-    junctions.some(
-      ({ startDistM, endDistM }) =>
-        distM >= startDistM - JUNCTION_REACH_M && distM <= endDistM + JUNCTION_REACH_M
-    );
-  const knots = shapeKnots.filter((knot) => knot.isVertex || !isNearJunction(knot));
+  const knots = shapeKnots.filter(
+    (knot) => knot.kind === 'vertex' || !frame.shapes.some((shape) => isWithinJunction(knot, shape))
+  );
   if (knots.length === 0 || knots[0].distM - frame.startDistM > JUNCTION_REACH_M) {
-    knots.unshift(createSmoothKnot(frame.startDistM, frame.entryHeadingDeg, null));
+    knots.unshift(createSmoothKnot('note_end', frame.startDistM, frame.entryHeadingDeg));
   }
   if (frame.endDistM - knots[knots.length - 1].distM > JUNCTION_REACH_M) {
-    knots.push(createSmoothKnot(frame.endDistM, frame.exitHeadingDeg, null));
+    knots.push(createSmoothKnot('note_end', frame.endDistM, frame.exitHeadingDeg));
   }
   return knots;
 }

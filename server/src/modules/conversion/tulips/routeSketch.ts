@@ -18,12 +18,12 @@ export const RING_RADIUS = 30;
 const REVERSAL_RADIUS = 13;
 /** The length of route that the entry and the exit of a tulip stand for. */
 export const END_ARC_LENGTH_M = 25;
-const STEM_LENGTHS = { singleTurn: 40, severalTurns: 14 };
-const ENTRY_LENGTHS = { vertex: 42, smooth: 18 };
-const EXIT_LENGTHS = { vertex: 50, smooth: 26 };
+const STEM_LENGTHS = { singleTurn: 40, severalTurns: 22 };
+const ENTRY_LENGTHS = { point: 42, curve: 14 };
+const EXIT_LENGTHS = { point: 50, curve: 26 };
 /** Drawn lengths grow with the square root of real ones, so that close turns stay apart. */
 const LENGTH_PER_ROOT_METER = 7.5;
-const MIN_LENGTH_BETWEEN_VERTICES = 34;
+const MIN_LENGTH_BETWEEN_VERTICES = 44;
 const CURVE_LENGTH_PER_ROOT_DEGREE = 5.4;
 /** A larger heading change between two knots is a loop, which is not drawn. */
 const MAX_ARC_TURN_DEG = 270;
@@ -57,6 +57,7 @@ export interface RouteSketch {
   clearance: number;
 }
 
+type ArcSize = Omit<TulipArc, 'start'>;
 type Proportions = (typeof PROPORTIONS)[number];
 
 function measureArcTurnDeg(startHeadingDeg: number, endHeadingDeg: number): number {
@@ -64,20 +65,12 @@ function measureArcTurnDeg(startHeadingDeg: number, endHeadingDeg: number): numb
   return Math.abs(turnDeg) > MAX_ARC_TURN_DEG ? normalizeSignedDeg(turnDeg) : turnDeg;
 }
 
-function selectArcSize(
-  turnDeg: number,
-  minLength: number,
-  proportions: Proportions
-): Omit<TulipArc, 'start'> {
+function selectArcSize(turnDeg: number, minLength: number, proportions: Proportions): ArcSize {
   const curveLength = CURVE_LENGTH_PER_ROOT_DEGREE * Math.sqrt(Math.abs(turnDeg));
   return { turnDeg, length: Math.max(minLength, proportions.curve * curveLength) };
 }
 
-function selectInnerArcSize(
-  from: RouteKnot,
-  to: RouteKnot,
-  proportions: Proportions
-): Omit<TulipArc, 'start'> {
+function selectInnerArcSize(from: RouteKnot, to: RouteKnot, proportions: Proportions): ArcSize {
   const form = from.shape?.form;
   if (form === 'ring' || form === 'reversal') {
     const turnDeg = to.entryHeadingDeg - from.exitHeadingDeg;
@@ -86,10 +79,23 @@ function selectInnerArcSize(
   }
   const straightLength = Math.max(
     LENGTH_PER_ROOT_METER * Math.sqrt(to.distM - from.distM),
-    from.isVertex && to.isVertex ? MIN_LENGTH_BETWEEN_VERTICES : 0
+    from.kind === 'vertex' && to.kind === 'vertex' ? MIN_LENGTH_BETWEEN_VERTICES : 0
   );
   const turnDeg = measureArcTurnDeg(from.exitHeadingDeg, to.entryHeadingDeg);
   return selectArcSize(turnDeg, proportions.straight * straightLength, proportions);
+}
+
+function appendArc(
+  arcs: RouteArc[],
+  from: RouteKnot | null,
+  endDistM: number,
+  { length, turnDeg }: ArcSize
+): void {
+  const previous = arcs[arcs.length - 1];
+  const start = getArcPose(previous, 1);
+  if (from) start.headingDeg += from.exitHeadingDeg - from.entryHeadingDeg;
+  const shape = from?.shape ?? null;
+  arcs.push({ start, length, turnDeg, startDistM: previous.endDistM, endDistM, shape });
 }
 
 function buildArcs(frame: NoteFrame, knots: RouteKnot[], proportions: Proportions): RouteArc[] {
@@ -105,35 +111,18 @@ function buildArcs(frame: NoteFrame, knots: RouteKnot[], proportions: Proportion
   };
   const arcs = [stem];
 
-  function appendArc(
-    from: RouteKnot | null,
-    endDistM: number,
-    size: Omit<TulipArc, 'start'>
-  ): void {
-    const previous = arcs[arcs.length - 1];
-    const start = getArcPose(previous, 1);
-    if (from) start.headingDeg += from.exitHeadingDeg - from.entryHeadingDeg;
-    const { length, turnDeg } = size;
-    const shape = from?.shape ?? null;
-    arcs.push({ start, length, turnDeg, startDistM: previous.endDistM, endDistM, shape });
-  }
-
-  const isEntrySmooth = first.shape !== null && !first.isVertex;
-  const entryLength = ENTRY_LENGTHS[isEntrySmooth ? 'smooth' : 'vertex'];
+  const entryLength = first.kind === 'curve_end' ? ENTRY_LENGTHS.curve : ENTRY_LENGTHS.point;
   const entryTurnDeg = measureArcTurnDeg(frame.entryHeadingDeg, first.entryHeadingDeg);
-  appendArc(null, first.distM, selectArcSize(entryTurnDeg, entryLength, proportions));
+  appendArc(arcs, null, first.distM, selectArcSize(entryTurnDeg, entryLength, proportions));
   for (let index = 1; index < knots.length; index++) {
-    const from = knots[index - 1];
-    appendArc(from, knots[index].distM, selectInnerArcSize(from, knots[index], proportions));
+    const [from, to] = [knots[index - 1], knots[index]];
+    appendArc(arcs, from, to.distM, selectInnerArcSize(from, to, proportions));
   }
   const last = knots[knots.length - 1];
-  const exitLength = EXIT_LENGTHS[last.isVertex || knots.length === 1 ? 'vertex' : 'smooth'];
+  const exitLength = last.kind === 'curve_end' ? EXIT_LENGTHS.curve : EXIT_LENGTHS.point;
   const exitTurnDeg = measureArcTurnDeg(last.exitHeadingDeg, frame.exitHeadingDeg);
-  appendArc(
-    last,
-    last.distM + END_ARC_LENGTH_M,
-    selectArcSize(exitTurnDeg, exitLength, proportions)
-  );
+  const exitSize = selectArcSize(exitTurnDeg, exitLength, proportions);
+  appendArc(arcs, last, last.distM + END_ARC_LENGTH_M, exitSize);
   return arcs;
 }
 
@@ -167,7 +156,7 @@ export function sketchRoute(frame: NoteFrame): RouteSketch {
   );
 }
 
-function getPoseAtDistance(arc: RouteArc, distM: number): TulipPose {
+export function getPoseAtDistance(arc: RouteArc, distM: number): TulipPose {
   return getArcPose(arc, (distM - arc.startDistM) / (arc.endDistM - arc.startDistM));
 }
 

@@ -1,5 +1,6 @@
 import { normalizeSignedDeg, type PlanePoint } from '@dustbook/core/geometry';
 import type { Tulip, TulipPose, TulipStroke } from '@dustbook/core/roadbook';
+import type { Surface } from '@dustbook/core/route';
 import {
   ARROWHEAD_LENGTH,
   PIN_LENGTH,
@@ -8,7 +9,7 @@ import {
   advancePose,
 } from '@dustbook/core/tulip';
 import { clampTurnDeg, sliceByDistance } from '../maneuvers/routeEvent';
-import { MAX_JUNCTION_LENGTH_M, type RouteJunction } from '../maneuvers/routeJunctions';
+import type { RouteJunction } from '../maneuvers/routeJunctions';
 import type { NoteFrame } from '../noteFrame';
 import type { NoteGroup } from '../noteGroups';
 import { findSpan, type RouteLine } from '../routeLine';
@@ -17,7 +18,9 @@ import {
   END_ARC_LENGTH_M,
   findArrivalPose,
   findDeparturePose,
+  getPoseAtDistance,
   sketchRoute,
+  type RouteArc,
   type RouteSketch,
 } from './routeSketch';
 import {
@@ -34,7 +37,9 @@ const PIN_ANGLES_DEG = [-135, 135, -90, 90, -45, 45, 0];
 const MIN_PIN_CLEARANCE = 19;
 const PIN_EDGE_ALLOWANCE = 12;
 /** Offsets across the route that a landmark's mark covers. */
-const LANDMARK_OFFSETS = [-40, -20, 20, 40];
+const LANDMARK_OFFSETS = [-36, -22, 22, 36];
+/** A mark with less clearance is left out. The text and the symbol still name the landmark. */
+const MIN_LANDMARK_CLEARANCE = 20;
 /** The end points of a longer arc are too close to define it after rounding. */
 const MAX_STORED_TURN_DEG = 180;
 
@@ -43,32 +48,42 @@ function listVisibleJunctions(
   junctions: readonly RouteJunction[],
   frame: NoteFrame
 ): RouteJunction[] {
+  if (frame.shapes.length === 0) return [];
   const entryDistM = Math.max(frame.startDistM - END_ARC_LENGTH_M, frame.previousEndDistM + 1);
   return sliceByDistance(junctions, Math.min(entryDistM, frame.startDistM), frame.endDistM);
 }
 
+function sliceArc(
+  arc: RouteArc,
+  startDistM: number,
+  endDistM: number,
+  surface: Surface
+): SurfacedArc {
+  const share = (endDistM - startDistM) / (arc.endDistM - arc.startDistM);
+  const start = getPoseAtDistance(arc, startDistM);
+  return { start, length: share * arc.length, turnDeg: share * arc.turnDeg, surface };
+}
+
 /** Divides the arcs of the route at the maneuvers that change the surface. */
 function assignSurfaces(line: RouteLine, sketch: RouteSketch, group: NoteGroup): SurfacedArc[] {
-  const changes = group.events.filter((event) => event.surface !== undefined);
+  const firstChange = group.events.find((event) => event.surface !== undefined);
   const surfacedArcs: SurfacedArc[] = [];
-  let { surface } = findSpan(line, (changes.at(0)?.distM ?? group.distM) - MAX_JUNCTION_LENGTH_M);
+  let { surface } = findSpan(line, (firstChange ?? group).distM - 1);
   for (const arc of sketch.arcs) {
-    const { startDistM, endDistM, length, turnDeg } = arc;
-    let startFraction = 0;
-    const appendPart = (endFraction: number): void => {
-      const share = endFraction - startFraction;
-      const start = getArcPose(arc, startFraction);
-      surfacedArcs.push({ start, length: share * length, turnDeg: share * turnDeg, surface });
-      startFraction = endFraction;
-    };
-    for (const change of changes) {
-      if (change.distM < startDistM || change.distM >= endDistM) continue;
-      appendPart((change.distM - startDistM) / (endDistM - startDistM));
-      surface = change.surface ?? surface;
+    let { startDistM } = arc;
+    for (const { distM, surface: nextSurface } of group.events) {
+      if (!nextSurface || distM < startDistM || distM >= arc.endDistM) continue;
+      if (distM > startDistM) surfacedArcs.push(sliceArc(arc, startDistM, distM, surface));
+      startDistM = distM;
+      surface = nextSurface;
     }
-    appendPart(1);
+    surfacedArcs.push(
+      startDistM === arc.startDistM
+        ? { start: arc.start, length: arc.length, turnDeg: arc.turnDeg, surface }
+        : sliceArc(arc, startDistM, arc.endDistM, surface)
+    );
   }
-  return surfacedArcs.filter(({ length }) => length > 0);
+  return surfacedArcs;
 }
 
 /** Joins consecutive arcs of one surface into a stroke. */
@@ -113,6 +128,50 @@ function fitWithArrowhead(points: readonly PlanePoint[], arrowBase: TulipPose): 
   return fitViewBox([...points, tip]);
 }
 
+function listMarkPoints({ x, y, headingDeg }: TulipPose): PlanePoint[] {
+  return LANDMARK_OFFSETS.map((offset) =>
+    advancePose({ x, y, headingDeg: headingDeg + 90 }, offset)
+  );
+}
+
+function listLandmarks(fit: ViewBoxFit, sketch: RouteSketch, group: NoteGroup): Tulip['landmarks'] {
+  return group.events
+    .filter(({ kind }) => kind === 'landmark' || kind === 'finish')
+    .map(({ landmark, distM }) => ({
+      kind: landmark ?? 'finish',
+      ...projectPose(fit, findDeparturePose(sketch, distM)),
+    }));
+}
+
+/** A ford has its own colour, so it stays legible across a branch. */
+function isLegible(
+  landmark: Tulip['landmarks'][number],
+  branchPoints: readonly PlanePoint[]
+): boolean {
+  return (
+    landmark.kind === 'ford' ||
+    listMarkPoints(landmark).every(
+      (point) => measureClearance(point, branchPoints) >= MIN_LANDMARK_CLEARANCE
+    )
+  );
+}
+
+function sketchRings(line: RouteLine, sketch: RouteSketch): SurfacedArc[] {
+  const ringArcs: SurfacedArc[] = [];
+  for (const { start, length, turnDeg, shape, startDistM, endDistM } of sketch.arcs) {
+    if (shape?.form !== 'ring') continue;
+    const { surface } = findSpan(line, (startDistM + endDistM) / 2);
+    ringArcs.push(...sketchRing({ start, length, turnDeg, surface }, shape));
+  }
+  return ringArcs;
+}
+
+function sampleEachArc(arcs: readonly SurfacedArc[]): PlanePoint[] {
+  const points: PlanePoint[] = [];
+  for (const arc of arcs) points.push(...sampleArcs([arc]));
+  return points;
+}
+
 export function layOutTulip(
   line: RouteLine,
   junctions: readonly RouteJunction[],
@@ -120,26 +179,19 @@ export function layOutTulip(
   frame: NoteFrame
 ): Tulip {
   const sketch = sketchRoute(frame);
-  const branches = sketchBranches(sketch, listVisibleJunctions(junctions, frame));
-  for (const arc of sketch.arcs) {
-    if (arc.shape?.form !== 'ring') continue;
-    const { surface } = findSpan(line, arc.endDistM);
-    branches.push(...sketchRing(arc, arc.shape.skippedExitCount, surface));
-  }
+  const ringArcs = sketchRings(line, sketch);
+  const visibleJunctions = listVisibleJunctions(junctions, frame);
+  const branches = ringArcs.concat(
+    sketchBranches(sketch, visibleJunctions, sampleEachArc(ringArcs))
+  );
 
-  const points = sketch.points.concat(...branches.map((branch) => sampleArcs([branch])));
+  const branchPoints = sampleEachArc(branches);
   const arrowBase = getArcPose(sketch.arcs[sketch.arcs.length - 1], 1);
-  const fit = fitWithArrowhead(points, arrowBase);
-  const obstacles = points.map((point) => projectPoint(fit, point));
-
-  const landmarks: Tulip['landmarks'] = [];
-  for (const { landmark, distM } of group.events) {
-    if (!landmark) continue;
-    const pose = projectPose(fit, findDeparturePose(sketch, distM));
-    const across = { ...pose, headingDeg: pose.headingDeg + 90 };
-    landmarks.push({ kind: landmark, ...pose });
-    obstacles.push(...LANDMARK_OFFSETS.map((offset) => advancePose(across, offset)));
-  }
+  const fit = fitWithArrowhead(sketch.points.concat(branchPoints), arrowBase);
+  const obstacles = branchPoints.map((point) => projectPoint(fit, point));
+  const landmarks = listLandmarks(fit, sketch, group).filter((mark) => isLegible(mark, obstacles));
+  for (const point of sketch.points) obstacles.push(projectPoint(fit, point));
+  for (const landmark of landmarks) obstacles.push(...listMarkPoints(landmark));
 
   return {
     route: encodeStrokes(fit, assignSurfaces(line, sketch, group)),
