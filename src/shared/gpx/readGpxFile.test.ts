@@ -261,6 +261,7 @@ describe('errors', () => {
     ['doctype_entities', 'unreadable_file', '<!DOCTYPE gpx [<!ENTITY a "b">]><gpx>&a;</gpx>'],
     ['nesting_too_deep', 'unreadable_file', `<gpx>${'<a>'.repeat(100_000)}`],
     ['element_too_large', 'unreadable_file', formatNamedFile('a'.repeat(5_000_000))],
+    ['element_too_large', 'unreadable_file', `<gpx><wpt>${'<a/>'.repeat(20_001)}</wpt></gpx>`],
     ['no_track', 'no_track', '<gpx><trk><trkseg/></trk></gpx>'],
     [
       'too_many_waypoints',

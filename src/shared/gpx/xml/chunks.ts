@@ -4,6 +4,8 @@ import { getLocalName, readToken, type XmlToken } from './tokens';
 
 /** About 400 track points, which Hermes parses in a few frames. */
 const CHUNK_LENGTH = 48 * 1024;
+/** More than `CHUNK_LENGTH` can hold, so only a single oversized point reaches it. */
+const MAX_CHUNK_TOKEN_COUNT = 20_000;
 const MAX_PROLOG_LENGTH = 64 * 1024;
 const HTML_START = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype )?html/i;
 const POINT_NAMES = new Set(['trkpt', 'rtept', 'wpt']);
@@ -45,6 +47,14 @@ function requireNoElementAfter(text: string, rootEndIndex: number): void {
   }
 }
 
+function requireParsableSize(length: number, tokenCount: number): void {
+  if (length <= MAX_XML_ELEMENT_LENGTH && tokenCount <= MAX_CHUNK_TOKEN_COUNT) return;
+  throw new FileError(
+    'element_too_large',
+    `One element exceeds length=${MAX_XML_ELEMENT_LENGTH} or tagCount=${MAX_CHUNK_TOKEN_COUNT}`
+  );
+}
+
 function updateOpenTags(openTags: XmlToken[], token: XmlToken): void {
   if (token.kind === 'start' && openTags.push(token) > MAX_XML_DEPTH) {
     throw new FileError('nesting_too_deep', `Elements are nested beyond depth=${MAX_XML_DEPTH}`);
@@ -62,19 +72,15 @@ function updateOpenTags(openTags: XmlToken[], token: XmlToken): void {
 export function* splitIntoChunks(text: string): Generator<XmlChunk> {
   const openTags: XmlToken[] = [];
   let token = readRootToken(text);
-  let chunk = { xml: '', reopenedCount: 0, startIndex: token.startIndex };
+  let chunk = { xml: '', reopenedCount: 0, startIndex: token.startIndex, tokenCount: 0 };
   let copyIndex = token.startIndex;
   let point: { name: string; depth: number } | null = null;
   let omittedDepth: number | null = null;
 
   for (;;) {
     const chunkLength = token.startIndex - chunk.startIndex;
-    if (chunkLength > MAX_XML_ELEMENT_LENGTH) {
-      throw new FileError(
-        'element_too_large',
-        `The element before offset=${token.startIndex} exceeds length=${MAX_XML_ELEMENT_LENGTH}`
-      );
-    }
+    chunk.tokenCount++;
+    requireParsableSize(chunkLength, chunk.tokenCount);
 
     const isElementStart = token.kind === 'start' || token.kind === 'empty';
     const name = isElementStart ? getLocalName(token.name) : '';
@@ -90,7 +96,12 @@ export function* splitIntoChunks(text: string): Generator<XmlChunk> {
       if (startTags.length > CHUNK_LENGTH) {
         throw new FileError('element_too_large', `The open tags have length=${startTags.length}`);
       }
-      chunk = { xml: startTags, reopenedCount: openTags.length, startIndex: token.startIndex };
+      chunk = {
+        xml: startTags,
+        reopenedCount: openTags.length,
+        startIndex: token.startIndex,
+        tokenCount: 0,
+      };
       copyIndex = token.startIndex;
     }
 
