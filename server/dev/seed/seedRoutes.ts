@@ -33,7 +33,7 @@ async function seedDraftRoute(
 }
 
 /** Runs the conversion job directly, because the worker starts after the seed. */
-async function seedReadyRoute(
+export async function seedReadyRoute(
   context: ServerContext,
   ownerId: string,
   itinerary: DemoItinerary,

@@ -189,6 +189,13 @@ describe('replacement', () => {
     expect(await selectRows('SELECT way_id FROM osm.ways')).toEqual([{ way_id: 2 }]);
   });
 
+  it('leaves no working schema after a failure', async () => {
+    await expect(importExtracts({ nodes: {}, ways: {} })).rejects.toThrow('no road');
+
+    const schemas = await selectRows("SELECT nspname FROM pg_namespace WHERE nspname LIKE 'osm%'");
+    expect(schemas).toEqual([{ nspname: 'osm' }]);
+  });
+
   it('imports a way once when two files contain it', async () => {
     expect(await importExtracts(ONE_TRACK, ONE_TRACK)).toMatchObject({ wayCount: 1 });
   });

@@ -3,13 +3,14 @@ import { once } from 'node:events';
 import { access } from 'node:fs/promises';
 import path from 'node:path';
 import type { ServerContext } from '../../common/context';
+import { runTransaction } from '../../common/database/database';
 import {
   alignNodeIds,
   copyOsm2pgsqlOutput,
   dropOsm2pgsqlSchema,
   recreateOsm2pgsqlSchema,
 } from './osm2pgsqlRepository';
-import type { MapDataCounts } from './repository';
+import { tryLockMapData, type MapDataCounts } from './repository';
 import { replaceMapData } from './service';
 
 const STYLE_PATH = path.join(import.meta.dirname, 'osmImport.lua');
@@ -49,16 +50,17 @@ export async function importOsmFiles(
   filePaths: string[]
 ): Promise<MapDataCounts> {
   for (const filePath of filePaths) await access(filePath);
-  return replaceMapData(database, async (transaction) => {
-    await recreateOsm2pgsqlSchema(database);
-    try {
+  try {
+    return await replaceMapData(database, async (transaction) => {
+      await recreateOsm2pgsqlSchema(database);
       await runOsm2pgsql(config.DATABASE_URL, filePaths);
-    } catch (error) {
-      await dropOsm2pgsqlSchema(database);
-      throw error;
-    }
-    await copyOsm2pgsqlOutput(transaction);
-    await alignNodeIds(transaction);
-    await dropOsm2pgsqlSchema(transaction);
-  });
+      await copyOsm2pgsqlOutput(transaction);
+      await alignNodeIds(transaction);
+    });
+  } finally {
+    await runTransaction(database, async (transaction) => {
+      // While another import holds the lock, the schema is in use by it.
+      if (await tryLockMapData(transaction)) await dropOsm2pgsqlSchema(transaction);
+    });
+  }
 }
