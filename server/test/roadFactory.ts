@@ -14,6 +14,14 @@ export interface TestWay extends Partial<WayAttributes> {
   positions: Position[];
 }
 
+/** Parses `east,north` pairs that are separated by spaces, like the points of an SVG polyline. */
+export function parseLine(text: string): PlaneCoordinates[] {
+  return text.split(' ').map((pair) => {
+    const [eastM, northM] = pair.split(',').map(Number);
+    return [eastM, northM];
+  });
+}
+
 export function toPositions(line: PlaneCoordinates[], origin = DEFAULT_ORIGIN): Position[] {
   const { toPosition } = createLocalProjection(origin);
   return line.map(([x, y]) => roundPosition(toPosition({ x, y })));

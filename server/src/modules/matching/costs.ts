@@ -1,99 +1,97 @@
-import type { RoadProjection } from '../road-graph/edgeIndex';
-import { isAgainstOneway, type RoadEdge } from '../road-graph/roadGraph';
-import { computeMedian } from './median';
-import type { Observation } from './trackCleaning';
+import type { PlanePoint } from '@dustbook/core/geometry';
+import type { TrackProfile } from './trackProfile';
 
 // Costs are negative log-likelihoods, so they add up along a path.
 
+/** The cost of each observation that is on no way. */
+export const OFF_PISTE_COST = 4;
 /** The cost of leaving the ways, and again of joining them. */
-export const OFF_PISTE_SWITCH_COST = 16;
+export const OFF_PISTE_SWITCH_COST = 14;
 export const TURNAROUND_COST = 8;
 
-const MIN_NOISE_M = 4;
-const MAX_NOISE_M = 12;
-const NOISE_SAMPLE_LAG = 20;
-/** The median of ||X| - |Y|| for independent standard normal X and Y is 0.53. */
-const MEDIAN_OFFSET_CHANGE_PER_NOISE = 0.42;
-/** Beyond this many standard deviations the cost grows linearly: map errors have a heavy tail. */
-const GAUSSIAN_LIMIT = 2.5;
-
-const OFF_PISTE_OFFSET_PER_NOISE = 3.5;
-const MIN_OFF_PISTE_OFFSET_M = 20;
+/** In standard deviations. Beyond it the cost grows linearly, since map errors have a heavy tail. */
+const MAX_GAUSSIAN_DRIFT = 1.5;
+/** In standard deviations. A smaller offset costs only its drift. */
+const MAX_FREE_OFFSET = 3;
+const COST_PER_EXCESS_OFFSET = 2;
 
 const DETOUR_SCALE_PER_NOISE = 0.4;
-const DETOUR_SCALE_PER_STEP = 0.15;
-const MAX_ROUTE_PER_STEP = 1.3;
+const DETOUR_SCALE_PER_STEP = 0.12;
+/** Above this cost a detour's cost grows logarithmically: a hairpin can hide between two points. */
+const MAX_LINEAR_DETOUR_COST = 4;
+
+const MAX_ROUTE_PER_STEP = 1.1;
 const DETOUR_ALLOWANCE_PER_SPACING = 3;
 const MIN_DETOUR_ALLOWANCE_M = 120;
-const MAX_DETOUR_ALLOWANCE_M = 900;
+const MAX_DETOUR_ALLOWANCE_M = 700;
 
-// These two only decide between ways that fit the track about equally well.
-const AGAINST_ONEWAY_COST = 0.3;
-const TRAIL_COST = 0.5;
-
-/** The properties of one track that scale its costs. */
-export interface TrackProfile {
-  /** Standard deviation of the distance between the track and the way that it follows. */
-  noiseM: number;
-  /** Median distance between observations. */
-  spacingM: number;
+/** What travel against a one-way tag costs. */
+export interface OnewayPenalty {
+  costPerObservation: number;
+  /** Multiplies the length of the edges between two observations. */
+  lengthFactor: number;
 }
 
-/**
- * Noise is estimated from how the offset to the nearest way changes, not from its size, so that a
- * line at a steady distance beside a road does not count as a noisy ride on it.
- */
-export function estimateTrackProfile(
-  observations: readonly Observation[],
-  candidates: readonly RoadProjection[][]
-): TrackProfile {
-  const offsetChangesM: number[] = [];
-  for (let index = NOISE_SAMPLE_LAG; index < candidates.length; index++) {
-    const earlier = candidates[index - NOISE_SAMPLE_LAG].at(0);
-    const later = candidates[index].at(0);
-    if (earlier && later) offsetChangesM.push(Math.abs(later.offsetM - earlier.offsetM));
-  }
-  const noiseM = computeMedian(offsetChangesM) / MEDIAN_OFFSET_CHANGE_PER_NOISE;
-  const matchableSteps = observations.filter(({ isStepMatchable }) => isStepMatchable);
-  return {
-    noiseM: Math.min(MAX_NOISE_M, Math.max(MIN_NOISE_M, noiseM)),
-    spacingM: computeMedian(matchableSteps.map(({ stepM }) => stepM)),
-  };
-}
+/** Only decides between ways that fit the track equally well. */
+export const LENIENT_ONEWAY_PENALTY: OnewayPenalty = { costPerObservation: 0, lengthFactor: 1.01 };
+export const STRICT_ONEWAY_PENALTY: OnewayPenalty = { costPerObservation: 1, lengthFactor: 3 };
 
 /** The emission cost of an observation that is `offsetM` from its candidate. */
 export function computeOffsetCost({ noiseM }: TrackProfile, offsetM: number): number {
-  const deviation = offsetM / noiseM;
-  return deviation <= GAUSSIAN_LIMIT
-    ? (deviation * deviation) / 2
-    : GAUSSIAN_LIMIT * (deviation - GAUSSIAN_LIMIT / 2);
+  return COST_PER_EXCESS_OFFSET * Math.max(0, offsetM / noiseM - MAX_FREE_OFFSET);
 }
 
-/** The emission cost of an observation that is on no way. */
-export function computeOffPisteCost(profile: TrackProfile): number {
-  const offsetM = Math.max(MIN_OFF_PISTE_OFFSET_M, OFF_PISTE_OFFSET_PER_NOISE * profile.noiseM);
-  return computeOffsetCost(profile, offsetM);
+/** The parameters of the transition costs for one step between two observations. */
+export interface StepModel {
+  stepM: number;
+  /** A longer route would be an invention, so the step then stays off-piste. */
+  maxRouteM: number;
+  detourScaleM: number;
+  correlation: number;
+  /** Standard deviation of the part of the offset that the previous offset does not predict. */
+  driftM: number;
 }
 
-/** The prior cost of an observation on `edge`. */
-export function computeEdgeCost(edge: RoadEdge): number {
-  const directionCost = isAgainstOneway(edge) ? AGAINST_ONEWAY_COST : 0;
-  return directionCost + (edge.way.surface === 'trail' ? TRAIL_COST : 0);
-}
-
-/** The cost of covering `routeM` on ways between two observations that are `stepM` apart. */
-export function computeTransitionCost(
-  { noiseM, spacingM }: TrackProfile,
-  stepM: number,
-  routeM: number
-): number {
-  const scaleM =
-    DETOUR_SCALE_PER_NOISE * noiseM + DETOUR_SCALE_PER_STEP * Math.max(stepM, spacingM);
-  return Math.abs(routeM - stepM) / scaleM;
-}
-
-/** A longer route between two observations would be an invention, so the step stays off-piste. */
-export function computeMaxRouteM({ spacingM }: TrackProfile, stepM: number): number {
+export function createStepModel(profile: TrackProfile, stepM: number): StepModel {
+  const { noiseM, spacingM } = profile;
   const allowanceM = Math.max(MIN_DETOUR_ALLOWANCE_M, DETOUR_ALLOWANCE_PER_SPACING * spacingM);
-  return MAX_ROUTE_PER_STEP * stepM + Math.min(MAX_DETOUR_ALLOWANCE_M, allowanceM);
+  const correlation = profile.correlation ** (stepM > spacingM ? stepM / spacingM : 1);
+  return {
+    stepM,
+    maxRouteM: MAX_ROUTE_PER_STEP * stepM + Math.min(MAX_DETOUR_ALLOWANCE_M, allowanceM),
+    detourScaleM:
+      DETOUR_SCALE_PER_NOISE * noiseM + DETOUR_SCALE_PER_STEP * Math.max(stepM, spacingM),
+    correlation,
+    driftM: noiseM * Math.sqrt(1 - correlation ** 2),
+  };
+}
+
+/** The cost of covering the step by a route of length `routeM`. */
+export function computeDetourCost({ stepM, detourScaleM }: StepModel, routeM: number): number {
+  const detour = Math.abs(routeM - stepM) / detourScaleM;
+  return detour <= MAX_LINEAR_DETOUR_COST
+    ? detour
+    : MAX_LINEAR_DETOUR_COST * (1 + Math.log(detour / MAX_LINEAR_DETOUR_COST));
+}
+
+/**
+ * The cost of a change of the offset. GPS error drifts slowly, so the true way is the one whose
+ * shape the track follows, which is not always the nearest of two parallel ones.
+ */
+export function computeDriftCost(
+  { correlation, driftM }: StepModel,
+  previousOffset: PlanePoint,
+  offset: PlanePoint
+): number {
+  const x = offset.x - correlation * previousOffset.x;
+  const y = offset.y - correlation * previousOffset.y;
+  const drift = Math.sqrt(x * x + y * y) / driftM;
+  return drift <= MAX_GAUSSIAN_DRIFT
+    ? (drift * drift) / 2
+    : MAX_GAUSSIAN_DRIFT * (drift - MAX_GAUSSIAN_DRIFT / 2);
+}
+
+/** The counterpart of the drift cost for the first observation on a way. */
+export function computeEntryCost({ noiseM }: TrackProfile, offsetM: number): number {
+  return offsetM / noiseM;
 }

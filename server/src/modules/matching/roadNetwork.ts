@@ -9,6 +9,8 @@ import type { CleanedTrack, Observation } from './trackCleaning';
 
 const MIN_CORRIDOR_MARGIN_M = 75;
 const MAX_CORRIDOR_MARGIN_M = 500;
+/** A longer step is matched only to a road that runs straight along it. */
+const MAX_WINDING_STEP_M = 3000;
 /** Bounds the memory of one conversion. */
 const MAX_WAY_COUNT = 200_000;
 
@@ -26,7 +28,7 @@ function computeSearchArea(observations: readonly Observation[]): Bounds[] {
     const previous = observations[index - 1];
     if (!previous.isStepMatchable) matchableLines.push([previous.point]);
     matchableLines[matchableLines.length - 1].push(point);
-    if (stepM > 2 * MIN_CORRIDOR_MARGIN_M) {
+    if (stepM > 2 * MIN_CORRIDOR_MARGIN_M && stepM <= MAX_WINDING_STEP_M) {
       const marginM = Math.min(MAX_CORRIDOR_MARGIN_M, stepM / 2);
       longStepBounds.push(...computeCorridorBounds([previous.point, point], marginM));
     }

@@ -1,9 +1,9 @@
 import type { EdgeTraversal } from '../road-graph/edgeGeometry';
 import { reverseLocation, type RoadLocation } from '../road-graph/roadGraph';
-import { listPathEdges } from '../road-graph/shortestPaths';
-import type { TrackProfile } from './costs';
+import { listPathLabels } from '../road-graph/shortestPaths';
 import type { ElevationSample } from './elevation';
 import type { Observation } from './trackCleaning';
+import type { TrackProfile } from './trackProfile';
 import type { Match } from './viterbi';
 
 const MAX_BOUNDARY_OFFSET_PER_NOISE = 1.5;
@@ -17,18 +17,17 @@ export interface RoadSection {
   elevations: ElevationSample[];
 }
 
-interface RoadMatch {
+interface IndexedMatch {
   observationIndex: number;
-  location: RoadLocation;
   match: Match;
 }
 
-function groupConnectedMatches(matches: readonly Match[]): RoadMatch[][] {
-  const groups: RoadMatch[][] = [];
+function groupConnectedMatches(matches: readonly (Match | null)[]): IndexedMatch[][] {
+  const groups: IndexedMatch[][] = [];
   matches.forEach((match, observationIndex) => {
-    if (!match.location) return;
+    if (!match) return;
     if (!match.route) groups.push([]);
-    groups[groups.length - 1].push({ observationIndex, location: match.location, match });
+    groups[groups.length - 1].push({ observationIndex, match });
   });
   return groups;
 }
@@ -38,13 +37,13 @@ function groupConnectedMatches(matches: readonly Match[]): RoadMatch[][] {
  * the ends of the group that already diverge from it, so the path leaves it where the rider did.
  */
 function trimDivergingEnds(
-  group: readonly RoadMatch[],
+  group: readonly IndexedMatch[],
   observations: readonly Observation[],
   { noiseM }: TrackProfile
-): RoadMatch[] {
+): IndexedMatch[] {
   const isDiverging = (outerIndex: number, innerIndex: number): boolean =>
-    group[outerIndex].match.offsetM >
-    Math.max(MAX_BOUNDARY_OFFSET_PER_NOISE * noiseM, group[innerIndex].match.offsetM);
+    group[outerIndex].match.location.offsetM >
+    Math.max(MAX_BOUNDARY_OFFSET_PER_NOISE * noiseM, group[innerIndex].match.location.offsetM);
 
   let first = 0;
   let last = group.length - 1;
@@ -57,54 +56,49 @@ function trimDivergingEnds(
   return group.slice(first, last + 1);
 }
 
-function startTraversal({ edge, distM }: RoadLocation): EdgeTraversal {
-  return { edge, startDistM: distM, endDistM: distM };
-}
-
-function listTraversals(group: readonly RoadMatch[]): EdgeTraversal[] {
-  const traversals = [startTraversal(group[0].location)];
-  group.forEach(({ location, match: { route, isTurnaround } }, index) => {
-    if (index > 0 && route?.path) {
-      const [currentEdge, ...nextEdges] = listPathEdges(route.path);
-      traversals[traversals.length - 1].endDistM = currentEdge.lengthM;
-      for (const edge of nextEdges) {
-        traversals.push({ edge, startDistM: 0, endDistM: edge.lengthM });
-      }
-    }
-    traversals[traversals.length - 1].endDistM = location.distM;
-    if (isTurnaround) traversals.push(startTraversal(reverseLocation(location)));
-  });
-  return traversals.filter(
-    ({ startDistM, endDistM }) => endDistM - startDistM >= MIN_TRAVERSAL_LENGTH_M
-  );
-}
-
-function listElevations(
-  group: readonly RoadMatch[],
+function buildSection(
+  group: readonly IndexedMatch[],
   observations: readonly Observation[]
-): ElevationSample[] {
-  const samples: ElevationSample[] = [];
-  let distM = 0;
-  group.forEach(({ observationIndex, match: { route } }, index) => {
-    if (index > 0 && route) distM += route.lengthM;
+): RoadSection {
+  const traversals: EdgeTraversal[] = [];
+  const elevations: ElevationSample[] = [];
+  let start: RoadLocation = group[0].match.location;
+  let completedM = 0;
+
+  function completeTraversal(endDistM: number): void {
+    if (endDistM - start.distM < MIN_TRAVERSAL_LENGTH_M) return;
+    traversals.push({ edge: start.edge, startDistM: start.distM, endDistM });
+    completedM += endDistM - start.distM;
+  }
+
+  group.forEach(({ observationIndex, match: { location, route, isTurnaround } }, index) => {
+    const nextLabels = index > 0 && route?.path ? listPathLabels(route.path).slice(1) : [];
+    for (const { edge } of nextLabels) {
+      completeTraversal(start.edge.lengthM);
+      start = { edge, distM: 0 };
+    }
     const { ele } = observations[observationIndex].point;
-    if (ele !== null) samples.push({ distM, ele });
+    if (ele !== null) elevations.push({ distM: completedM + location.distM - start.distM, ele });
+    if (isTurnaround || index === group.length - 1) {
+      completeTraversal(location.distM);
+      start = reverseLocation(location);
+    }
   });
-  return samples;
+  return {
+    firstObservationIndex: group[0].observationIndex,
+    lastObservationIndex: group[group.length - 1].observationIndex,
+    traversals,
+    elevations,
+  };
 }
 
 export function listRoadSections(
   observations: readonly Observation[],
-  matches: readonly Match[],
+  matches: readonly (Match | null)[],
   profile: TrackProfile
 ): RoadSection[] {
   return groupConnectedMatches(matches)
     .map((group) => trimDivergingEnds(group, observations, profile))
-    .map((group) => ({
-      firstObservationIndex: group[0].observationIndex,
-      lastObservationIndex: group[group.length - 1].observationIndex,
-      traversals: listTraversals(group),
-      elevations: listElevations(group, observations),
-    }))
+    .map((group) => buildSection(group, observations))
     .filter(({ traversals }) => traversals.length > 0);
 }

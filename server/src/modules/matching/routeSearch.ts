@@ -1,16 +1,16 @@
-import type { RoadEdge, RoadLocation } from '../road-graph/roadGraph';
+import { isAgainstOneway, type RoadEdge, type RoadLocation } from '../road-graph/roadGraph';
 import { findShortestPaths, type PathLabel, type ShortestPaths } from '../road-graph/shortestPaths';
 
 /** Noise can place an observation this far behind the previous one without a turnaround. */
-const MAX_BACKWARD_STEP_M = 15;
+const MAX_BACKWARD_STEP_M = 35;
 /** A search reaches this much farther than required, so that the next observation can reuse it. */
 const SEARCH_RADIUS_RESERVE_M = 60;
 const MAX_CACHED_PATH_COUNT = 50_000;
 
 /** The way from one location to another. */
 export interface Route {
-  /** Negative for a step backward. */
-  lengthM: number;
+  /** The length, with the factor for edges against a one-way tag. Negative for a step backward. */
+  weightedLengthM: number;
   /** Null when the route stays on one edge. */
   path: PathLabel | null;
 }
@@ -22,14 +22,14 @@ export type RouteSearch = (
   maxLengthM: number
 ) => Route | null;
 
-function getEdgeLengthM(edge: RoadEdge): number {
-  return edge.lengthM;
-}
-
 /** Consecutive observations mostly start from the same edges, so searches are cached by edge. */
-export function createRouteSearch(): RouteSearch {
+export function createRouteSearch(againstOnewayFactor: number): RouteSearch {
   const cache = new Map<RoadEdge, { radiusM: number; paths: ShortestPaths }>();
   let cachedPathCount = 0;
+
+  function getWeightedLengthM(edge: RoadEdge): number {
+    return isAgainstOneway(edge) ? againstOnewayFactor * edge.lengthM : edge.lengthM;
+  }
 
   /** Path costs are distances from the end of `edge`. */
   function findPathsFrom(edge: RoadEdge, radiusM: number): ShortestPaths {
@@ -39,9 +39,9 @@ export function createRouteSearch(): RouteSearch {
       cache.clear();
       cachedPathCount = 0;
     }
-    const source = { edge, cost: -edge.lengthM, previous: null };
+    const source = { edge, cost: -getWeightedLengthM(edge), previous: null };
     const searchRadiusM = radiusM + SEARCH_RADIUS_RESERVE_M;
-    const paths = findShortestPaths([source], getEdgeLengthM, searchRadiusM);
+    const paths = findShortestPaths([source], getWeightedLengthM, searchRadiusM);
     cache.set(edge, { radiusM: searchRadiusM, paths });
     cachedPathCount += paths.size;
     return paths;
@@ -50,12 +50,12 @@ export function createRouteSearch(): RouteSearch {
   return (from, to, maxLengthM) => {
     if (from.edge === to.edge && to.distM >= from.distM - MAX_BACKWARD_STEP_M) {
       const lengthM = to.distM - from.distM;
-      return lengthM <= maxLengthM ? { lengthM, path: null } : null;
+      return lengthM <= maxLengthM ? { weightedLengthM: lengthM, path: null } : null;
     }
     const endEdgesM = from.edge.lengthM - from.distM + to.distM;
     if (endEdgesM > maxLengthM) return null;
     const path = findPathsFrom(from.edge, maxLengthM - endEdgesM).get(to.edge);
     if (!path || endEdgesM + path.cost > maxLengthM) return null;
-    return { lengthM: endEdgesM + path.cost, path };
+    return { weightedLengthM: endEdgesM + path.cost, path };
   };
 }

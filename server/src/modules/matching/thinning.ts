@@ -1,6 +1,7 @@
 import { measureDistanceM, projectOntoSegment, type Position } from '@dustbook/core/geometry';
 
 const MIN_APEX_OFFSET_PER_SPACING = 0.35;
+const LONG_STEP_PER_SPACING = 3;
 
 /** Returns the index of the point between the two indexes that is farthest from their chord. */
 function findApexIndex(
@@ -21,16 +22,21 @@ function findApexIndex(
   return apexIndex;
 }
 
-/** Returns the indexes of both ends, of points `spacingM` apart, and of the apex of sharp turns. */
+/**
+ * Returns the indexes of points about `spacingM` apart, of both ends of the line and of each long
+ * step, and of the apex of each sharp turn.
+ */
 export function selectSpacedIndexes(points: readonly Position[], spacingM: number): number[] {
   const indexes = [0];
   for (let index = 1; index < points.length; index++) {
     const previousIndex = indexes[indexes.length - 1];
-    const isLast = index === points.length - 1;
-    if (!isLast && measureDistanceM(points[previousIndex], points[index]) < spacingM) continue;
-    const minOffsetM = spacingM * MIN_APEX_OFFSET_PER_SPACING;
-    const apexIndex = findApexIndex(points, previousIndex, index, minOffsetM);
-    if (apexIndex !== null) indexes.push(apexIndex);
+    const distanceM = measureDistanceM(points[previousIndex], points[index]);
+    if (distanceM < spacingM && index < points.length - 1) continue;
+    const innerIndex =
+      distanceM > LONG_STEP_PER_SPACING * spacingM
+        ? index - 1
+        : findApexIndex(points, previousIndex, index, MIN_APEX_OFFSET_PER_SPACING * spacingM);
+    if (innerIndex !== null && innerIndex > previousIndex) indexes.push(innerIndex);
     indexes.push(index);
   }
   return indexes;

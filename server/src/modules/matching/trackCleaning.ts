@@ -1,6 +1,6 @@
 import { measureDistanceM } from '@dustbook/core/geometry';
 import type { Leg, TrackPoint } from '@dustbook/core/track';
-import { isSamePosition } from '../road-graph/edgeGeometry';
+import { removeRepeatedPositions } from '../road-graph/edgeGeometry';
 import { removeSpikes } from './spikeRemoval';
 import { collapseStops } from './stopCollapsing';
 import { selectSpacedIndexes } from './thinning';
@@ -8,7 +8,7 @@ import { selectSpacedIndexes } from './thinning';
 const OBSERVATION_SPACING_M = 25;
 const MIN_TRACK_EXTENT_M = 1;
 /** Two points farther apart than this are no evidence for any road between them. */
-const MAX_MATCHED_STEP_M = 5000;
+const MAX_MATCHED_STEP_M = 50_000;
 
 /** A track point that the hidden Markov model explains. */
 export interface Observation {
@@ -24,10 +24,6 @@ export interface Observation {
 export interface CleanedTrack {
   points: TrackPoint[];
   observations: Observation[];
-}
-
-function removeRepeatedPoints(points: readonly TrackPoint[]): TrackPoint[] {
-  return points.filter((point, index) => index === 0 || !isSamePosition(points[index - 1], point));
 }
 
 /** Appends a leg. Its first point is skipped unless the track is empty, since legs share it. */
@@ -59,14 +55,16 @@ export function cleanTrack(input: { points: TrackPoint[]; legs: Leg[] | null }):
   const track: CleanedTrack = { points: [], observations: [] };
   let fromIdx = 0;
   for (const { toIdx, mode } of mergedLegs) {
-    const legPoints = removeRepeatedPoints(input.points.slice(fromIdx, toIdx + 1));
+    const legPoints = removeRepeatedPositions(input.points.slice(fromIdx, toIdx + 1));
     const cleanedPoints = mode === 'original' ? collapseStops(removeSpikes(legPoints)) : legPoints;
     if (cleanedPoints.length > 1) appendLeg(track, cleanedPoints, mode === 'straight');
     fromIdx = toIdx;
   }
 
   const [start] = track.points;
-  if (!track.points.some((point) => measureDistanceM(start, point) >= MIN_TRACK_EXTENT_M)) {
+  if (
+    !track.observations.some(({ point }) => measureDistanceM(start, point) >= MIN_TRACK_EXTENT_M)
+  ) {
     throw new RangeError(
       `The track has no length: its pointCount=${input.points.length} points are at one position`
     );

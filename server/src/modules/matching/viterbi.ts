@@ -1,114 +1,136 @@
 import type { RoadProjection } from '../road-graph/edgeIndex';
-import { reverseLocation, type RoadLocation } from '../road-graph/roadGraph';
+import { isAgainstOneway } from '../road-graph/roadGraph';
 import {
+  OFF_PISTE_COST,
   OFF_PISTE_SWITCH_COST,
   TURNAROUND_COST,
-  computeEdgeCost,
-  computeMaxRouteM,
-  computeOffPisteCost,
+  computeDetourCost,
+  computeDriftCost,
+  computeEntryCost,
   computeOffsetCost,
-  computeTransitionCost,
-  type TrackProfile,
+  createStepModel,
+  type OnewayPenalty,
+  type StepModel,
 } from './costs';
 import { createRouteSearch, type Route, type RouteSearch } from './routeSearch';
 import type { Observation } from './trackCleaning';
+import type { TrackProfile } from './trackProfile';
 
-/** The explanation of one observation. */
+/** A state that costs this much more than the cheapest one on a way is not continued. */
+const BEAM_WIDTH = 18;
+
+/** The location of one observation on a way. */
 export interface Match {
-  /** The location in the direction of arrival. Null off-piste. */
-  location: RoadLocation | null;
-  /** The route from the previous match. Null when that step follows no way. */
+  /** In the direction of arrival. */
+  location: RoadProjection;
+  /** The route from the previous observation. Null when that step follows no way. */
   route: Route | null;
-  /** Distance from the observation to `location`. */
-  offsetM: number;
   isTurnaround: boolean;
 }
 
-interface State extends Match {
-  /** The location in the direction of departure. */
-  departure: RoadLocation | null;
+interface State {
+  /** Null off-piste. */
+  match: Match | null;
   /** The cost of the cheapest sequence of states that ends in this one. */
   cost: number;
   previous: State | null;
 }
 
+interface RoadState extends State {
+  match: Match;
+  /** The location of the match in the direction of departure. */
+  departure: RoadProjection;
+}
+
 /** What the states of one observation are computed from. */
 interface Step {
   profile: TrackProfile;
+  onewayPenalty: OnewayPenalty;
   findRoute: RouteSearch;
-  observation: Observation;
-  /** The states on ways of the previous observation, cheapest first. */
-  roadStates: State[];
-  /** The cheapest way to be off-piste during the step. */
-  offPiste: Pick<State, 'cost' | 'previous'>;
+  model: StepModel;
+  /** The states of the previous observation from which a route may start, cheapest first. */
+  origins: RoadState[];
+  /** The cheapest way to reach a candidate without a route. */
+  entry: Omit<State, 'match'>;
 }
 
-function findCheapestArrival(step: Step, location: RoadLocation, offsetM: number): State {
-  const { profile, observation } = step;
-  const maxRouteM = computeMaxRouteM(profile, observation.stepM);
-  let cost = step.offPiste.cost + (observation.isStepMatchable ? OFF_PISTE_SWITCH_COST : 0);
-  let previous = step.offPiste.previous;
+/** Returns the cheapest state that arrives at `location`, or null if it costs `maxCost` or more. */
+function findCheapestArrival(
+  step: Step,
+  location: RoadProjection,
+  maxCost: number
+): RoadState | null {
+  const { profile, model } = step;
+  const onewayCost = isAgainstOneway(location.edge) ? step.onewayPenalty.costPerObservation : 0;
+  const emissionCost = computeOffsetCost(profile, location.offsetM) + onewayCost;
+  const entryCost = step.entry.cost + emissionCost + computeEntryCost(profile, location.offsetM);
+
+  let cost = Math.min(entryCost, maxCost);
+  let previous = step.entry.previous;
   let cheapestRoute: Route | null = null;
-  for (const state of step.roadStates) {
-    if (state.cost >= cost) break;
-    const route = state.departure && step.findRoute(state.departure, location, maxRouteM);
+  for (const origin of step.origins) {
+    if (origin.cost + emissionCost >= cost) break;
+    const driftCost = computeDriftCost(model, origin.departure.offset, location.offset);
+    const costWithoutDetour = origin.cost + emissionCost + driftCost;
+    if (costWithoutDetour >= cost) continue;
+    const route = step.findRoute(origin.departure, location, model.maxRouteM);
     if (!route) continue;
-    const routeCost = state.cost + computeTransitionCost(profile, observation.stepM, route.lengthM);
-    if (routeCost < cost) {
-      cost = routeCost;
-      previous = state;
-      cheapestRoute = route;
-    }
+    const routeCost = costWithoutDetour + computeDetourCost(model, route.weightedLengthM);
+    if (routeCost >= cost) continue;
+    cost = routeCost;
+    previous = origin;
+    cheapestRoute = route;
   }
+  if (cost >= maxCost) return null;
+  const match = { location, route: cheapestRoute, isTurnaround: false };
+  return { match, cost, previous, departure: location };
+}
+
+function reverseProjection({ edge, distM, offsetM, offset }: RoadProjection): RoadProjection {
+  return { edge: edge.reverse, distM: edge.lengthM - distM, offsetM, offset };
+}
+
+function addTurnaround({ match: { location, route }, cost, previous }: RoadState): RoadState {
   return {
-    location,
-    route: cheapestRoute,
-    offsetM,
-    isTurnaround: false,
-    departure: location,
-    cost: cost + computeOffsetCost(profile, offsetM) + computeEdgeCost(location.edge),
+    match: { location, route, isTurnaround: true },
+    cost: cost + TURNAROUND_COST,
     previous,
+    departure: reverseProjection(location),
   };
 }
 
 /** Returns the cheaper way to depart like `arrival`: itself, or `opposite` with a turnaround. */
-function selectDeparture(arrival: State, opposite: State): State {
-  const cost = opposite.cost + TURNAROUND_COST;
-  if (arrival.cost <= cost) return arrival;
-  const { location, route, offsetM, previous } = opposite;
-  const { departure } = arrival;
-  return { location, route, offsetM, isTurnaround: true, departure, cost, previous };
+function selectDeparture(arrival: RoadState | null, opposite: RoadState | null): RoadState | null {
+  if (!opposite) return arrival;
+  return arrival && arrival.cost <= opposite.cost + TURNAROUND_COST
+    ? arrival
+    : addTurnaround(opposite);
 }
 
-function computeRoadStates(step: Step, candidates: readonly RoadProjection[]): State[] {
-  const states: State[] = [];
-  for (const { edge, distM, offsetM } of candidates) {
-    const location = { edge, distM };
-    const forward = findCheapestArrival(step, location, offsetM);
-    const backward = findCheapestArrival(step, reverseLocation(location), offsetM);
-    states.push(selectDeparture(forward, backward), selectDeparture(backward, forward));
+/** Returns the states within the beam, cheapest first. */
+function computeRoadStates(step: Step, candidates: readonly RoadProjection[]): RoadState[] {
+  const states: RoadState[] = [];
+  let maxCost = Infinity;
+  for (const candidate of candidates) {
+    const forward = findCheapestArrival(step, candidate, maxCost);
+    const backward = findCheapestArrival(step, reverseProjection(candidate), maxCost);
+    for (const state of [selectDeparture(forward, backward), selectDeparture(backward, forward)]) {
+      if (!state) continue;
+      states.push(state);
+      maxCost = Math.min(maxCost, state.cost + BEAM_WIDTH);
+    }
   }
-  return states.sort((first, second) => first.cost - second.cost);
-}
-
-function createOffPisteState(cost: number, previous: State | null): State {
-  return {
-    location: null,
-    route: null,
-    offsetM: 0,
-    isTurnaround: false,
-    departure: null,
-    cost,
-    previous,
-  };
+  return states
+    .filter(({ cost }) => cost < maxCost)
+    .sort((first, second) => first.cost - second.cost);
 }
 
 /** Returns the cheaper of staying off-piste and leaving the ways for `switchCost`. */
 function findCheapestExit(
   offPisteState: State | null,
-  roadStates: readonly State[],
+  roadStates: readonly RoadState[],
   switchCost: number
-): Step['offPiste'] {
+): Omit<State, 'match'> {
   const stayCost = offPisteState?.cost ?? 0;
   const roadState = roadStates.at(0);
   return roadState && roadState.cost + switchCost < stayCost
@@ -117,30 +139,36 @@ function findCheapestExit(
 }
 
 /**
- * Returns the most likely match of each observation. The states of an observation are both
- * directions of each of its candidates, and off-piste.
+ * Returns the most likely match of each observation, or null where it is off-piste. The states of
+ * an observation are both directions of each of its candidates, and off-piste.
  */
 export function findMostLikelyMatches(
   observations: readonly Observation[],
   candidates: readonly RoadProjection[][],
-  profile: TrackProfile
-): Match[] {
-  const findRoute = createRouteSearch();
-  const offPisteCost = computeOffPisteCost(profile);
-  let roadStates: State[] = [];
+  profile: TrackProfile,
+  onewayPenalty: OnewayPenalty
+): (Match | null)[] {
+  const findRoute = createRouteSearch(onewayPenalty.lengthFactor);
+  let roadStates: RoadState[] = [];
   let offPisteState: State | null = null;
   for (let index = 0; index < observations.length; index++) {
-    const observation = observations[index];
-    const switchCost = observation.isStepMatchable ? OFF_PISTE_SWITCH_COST : 0;
-    const offPiste = findCheapestExit(offPisteState, roadStates, switchCost);
-    if (!observation.isStepMatchable) roadStates = [];
-    const step = { profile, findRoute, observation, roadStates, offPiste };
+    const { stepM, isStepMatchable } = observations[index];
+    const switchCost = isStepMatchable ? OFF_PISTE_SWITCH_COST : 0;
+    const { cost, previous } = findCheapestExit(offPisteState, roadStates, switchCost);
+    const step: Step = {
+      profile,
+      onewayPenalty,
+      findRoute,
+      model: createStepModel(profile, stepM),
+      origins: isStepMatchable ? roadStates : [],
+      entry: { cost: cost + switchCost, previous },
+    };
     roadStates = computeRoadStates(step, candidates[index]);
-    offPisteState = createOffPisteState(offPiste.cost + offPisteCost, offPiste.previous);
+    offPisteState = { match: null, cost: cost + OFF_PISTE_COST, previous };
   }
 
-  const matches: Match[] = [];
+  const matches: (Match | null)[] = [];
   const lastState = findCheapestExit(offPisteState, roadStates, 0).previous;
-  for (let state = lastState; state; state = state.previous) matches.push(state);
+  for (let state = lastState; state; state = state.previous) matches.push(state.match);
   return matches.reverse();
 }

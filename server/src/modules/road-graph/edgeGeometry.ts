@@ -23,6 +23,10 @@ export function isSamePosition(first: Position, second: Position): boolean {
   return first.lat === second.lat && (first.lon - second.lon) % 360 === 0;
 }
 
+export function removeRepeatedPositions<Point extends Position>(line: readonly Point[]): Point[] {
+  return line.filter((point, index) => index === 0 || !isSamePosition(line[index - 1], point));
+}
+
 function measureVertexDistM({ wayDistancesM }: RoadGraph, edge: RoadEdge, vertex: number): number {
   return Math.abs(wayDistancesM[vertex] - wayDistancesM[edge.from.vertex]);
 }

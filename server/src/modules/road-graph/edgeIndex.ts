@@ -1,7 +1,14 @@
-import { projectOntoSegment, type Bounds, type Position } from '@dustbook/core/geometry';
+import {
+  METERS_PER_DEGREE,
+  normalizeSignedDeg,
+  toRadians,
+  type Bounds,
+  type PlanePoint,
+  type Position,
+} from '@dustbook/core/geometry';
 import { createBoundsSearch, type BoundsSearch } from './boundsSearch';
 import { expandBounds } from './corridor';
-import { getVertexPosition, type RoadEdge, type RoadGraph, type RoadLocation } from './roadGraph';
+import type { RoadEdge, RoadGraph, RoadLocation } from './roadGraph';
 
 const SEGMENTS_PER_CHUNK = 6;
 
@@ -19,8 +26,10 @@ export interface EdgeIndex {
 }
 
 export interface RoadProjection extends RoadLocation {
-  /** Distance from the projected position to the location. */
+  /** The length of `offset`. */
   offsetM: number;
+  /** The vector from the projected position to the location. */
+  offset: PlanePoint;
 }
 
 function createChunk({ lats, lons }: RoadGraph, edge: RoadEdge, firstVertex: number): EdgeChunk {
@@ -45,24 +54,43 @@ export function buildEdgeIndex(graph: RoadGraph): EdgeIndex {
   return { graph, chunks, searchChunks: createBoundsSearch(chunks) };
 }
 
-/** Returns the projection onto the segment that starts at `vertex`, if it is a local minimum. */
+/** A circle, with the scale of the equirectangular projection around its centre. */
+interface SearchCircle extends Position {
+  radiusM: number;
+  metersPerLonDegree: number;
+}
+
+/**
+ * Returns the projection of the circle's centre onto the segment that starts at `vertex`, if it is
+ * inside the circle and a local minimum. A minimum at an inner vertex counts for the later segment.
+ */
 function findLocalMinimum(
-  graph: RoadGraph,
+  { lats, lons, wayDistancesM }: RoadGraph,
   edge: RoadEdge,
   vertex: number,
-  position: Position
+  { lat, lon, radiusM, metersPerLonDegree }: SearchCircle
 ): RoadProjection | null {
-  const end = getVertexPosition(graph, vertex + 1);
-  const { fraction, offsetM } = projectOntoSegment(position, getVertexPosition(graph, vertex), end);
-  // A minimum at an inner vertex belongs to the segment that ends there.
-  if (fraction === 0 && vertex !== edge.from.vertex) return null;
-  if (fraction === 1 && vertex + 1 !== edge.to.vertex) {
-    const next = projectOntoSegment(position, end, getVertexPosition(graph, vertex + 2));
-    if (next.fraction > 0) return null;
+  const startX = normalizeSignedDeg(lons[vertex] - lon) * metersPerLonDegree;
+  const startY = (lats[vertex] - lat) * METERS_PER_DEGREE;
+  const segmentX = (lons[vertex + 1] - lons[vertex]) * metersPerLonDegree;
+  const segmentY = (lats[vertex + 1] - lats[vertex]) * METERS_PER_DEGREE;
+  const approach = -(startX * segmentX + startY * segmentY);
+  const squaredLength = segmentX * segmentX + segmentY * segmentY;
+  if (approach >= squaredLength && vertex + 1 !== edge.to.vertex) return null;
+  if (approach <= 0 && vertex !== edge.from.vertex) {
+    const previousX = (lons[vertex] - lons[vertex - 1]) * metersPerLonDegree;
+    const previousY = (lats[vertex] - lats[vertex - 1]) * METERS_PER_DEGREE;
+    const wasReceding = startX * previousX + startY * previousY > 0;
+    if (wasReceding) return null;
   }
-  const { wayDistancesM } = graph;
+
+  const fraction = approach <= 0 ? 0 : Math.min(1, approach / squaredLength);
+  const x = startX + fraction * segmentX;
+  const y = startY + fraction * segmentY;
+  const offsetM = Math.sqrt(x * x + y * y);
+  if (offsetM > radiusM) return null;
   const wayDistM = (1 - fraction) * wayDistancesM[vertex] + fraction * wayDistancesM[vertex + 1];
-  return { edge, distM: wayDistM - wayDistancesM[edge.from.vertex], offsetM };
+  return { edge, distM: wayDistM - wayDistancesM[edge.from.vertex], offsetM, offset: { x, y } };
 }
 
 /**
@@ -74,14 +102,15 @@ export function projectOntoRoads(
   { lat, lon }: Position,
   radiusM: number
 ): RoadProjection[] {
-  const position = { lat, lon };
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(toRadians(lat));
+  const circle = { lat, lon, radiusM, metersPerLonDegree };
   const projections: RoadProjection[] = [];
   for (const bounds of expandBounds({ south: lat, west: lon, north: lat, east: lon }, radiusM)) {
     for (const chunkIndex of searchChunks(bounds)) {
       const { edge, firstVertex, lastVertex } = chunks[chunkIndex];
       for (let vertex = firstVertex; vertex < lastVertex; vertex++) {
-        const projection = findLocalMinimum(graph, edge, vertex, position);
-        if (projection && projection.offsetM <= radiusM) projections.push(projection);
+        const projection = findLocalMinimum(graph, edge, vertex, circle);
+        if (projection) projections.push(projection);
       }
     }
   }

@@ -39,11 +39,11 @@ export function findShortestPaths(
   return paths;
 }
 
-/** Returns the edges from the source to `label.edge`, both included. */
-export function listPathEdges(label: PathLabel): RoadEdge[] {
-  const edges: RoadEdge[] = [];
+/** Returns the labels from the source to `label`, both included. */
+export function listPathLabels(label: PathLabel): PathLabel[] {
+  const labels: PathLabel[] = [];
   for (let current: PathLabel | null = label; current; current = current.previous) {
-    edges.push(current.edge);
+    labels.push(current);
   }
-  return edges.reverse();
+  return labels.reverse();
 }

@@ -1,0 +1,58 @@
+import type { RoadProjection } from '../road-graph/edgeIndex';
+import { computeMedian } from './median';
+import type { Observation } from './trackCleaning';
+
+/** The error of the map itself. */
+const MIN_NOISE_M = 5;
+const MAX_NOISE_M = 12;
+/** The errors of observations this many steps apart are about independent. */
+const INDEPENDENT_LAG = 20;
+/**
+ * The median of |X - Y| for independent standard normal X and Y is 0.95. The nearest way is
+ * sometimes nearer than the true one, which lowers it.
+ */
+const MEDIAN_CHANGE_PER_NOISE = 0.9;
+const MAX_CORRELATION = 0.85;
+
+/** The properties of one track that scale its costs. */
+export interface TrackProfile {
+  /** Standard deviation of the offset between the track and the way that it follows. */
+  noiseM: number;
+  /** Correlation of the offsets of two observations that are `spacingM` apart. */
+  correlation: number;
+  /** Median distance between observations. */
+  spacingM: number;
+}
+
+/** Returns the median change of the offset from the nearest way over `lag` observations. */
+function measureOffsetChangeM(candidates: readonly RoadProjection[][], lag: number): number {
+  const changesM: number[] = [];
+  for (let index = lag; index < candidates.length; index++) {
+    const earlier = candidates[index - lag].at(0)?.offset;
+    const later = candidates[index].at(0)?.offset;
+    if (earlier && later) changesM.push(Math.hypot(later.x - earlier.x, later.y - earlier.y));
+  }
+  return computeMedian(changesM);
+}
+
+/**
+ * Noise is estimated from how the offset from the nearest way changes, not from its size, so that
+ * a line at a steady distance beside a road does not count as a noisy ride on it.
+ */
+export function estimateTrackProfile(
+  observations: readonly Observation[],
+  candidates: readonly RoadProjection[][]
+): TrackProfile {
+  const independentLag = Math.min(INDEPENDENT_LAG, Math.floor(candidates.length / 2));
+  const independentChangeM = measureOffsetChangeM(candidates, independentLag);
+  const stepChangeM = measureOffsetChangeM(candidates, 1);
+  const measuredNoiseM = independentChangeM / MEDIAN_CHANGE_PER_NOISE;
+  const noiseM = Math.min(MAX_NOISE_M, Math.max(MIN_NOISE_M, measuredNoiseM));
+  const correlation = 1 - (stepChangeM / (MEDIAN_CHANGE_PER_NOISE * noiseM)) ** 2;
+  const matchableSteps = observations.filter(({ isStepMatchable }) => isStepMatchable);
+  return {
+    noiseM,
+    correlation: Math.min(MAX_CORRELATION, Math.max(0, correlation)),
+    spacingM: computeMedian(matchableSteps.map(({ stepM }) => stepM)),
+  };
+}
