@@ -7,8 +7,8 @@ import {
   prepareRoute,
   reduceRide,
   selectInstruments,
+  selectRideSummary,
   selectSpeedZoneAlert,
-  summarizeRide,
   type RideSummary,
   type SpeedZoneAlert,
 } from '@dustbook/core/navigation';
@@ -64,7 +64,7 @@ function replayFile(filePath: string): { states: ReplayedState[]; summary: RideS
     const speedZone = selectSpeedZoneAlert(route, state)?.status ?? 'none';
     return { progressM, totalM, isOffTrack, speedZone };
   });
-  return { states, summary: summarizeRide(route, ride.fixes) };
+  return { states, summary: selectRideSummary(route, state) };
 }
 
 // npm runs a script in the project's root, and passes the caller's directory as INIT_CWD.

@@ -72,11 +72,16 @@ function isSameBend(line: RouteLine, first: Vertex, second: Vertex): boolean {
   return (arcAngleDeg * CORNER_WINDOW_M) / gapM >= MIN_BEND_ANGLE_DEG;
 }
 
-/** Simplification also leaves vertices in a wide curve, so this measures the line itself. */
+/**
+ * Simplification also leaves vertices in a wide curve, so this measures the line itself. The longer
+ * chords measure an even curve, and the shorter ones a corner that an opposite corner follows.
+ */
 function isSharp(line: RouteLine, { point }: Vertex): boolean {
-  const before = getPositionAtDistance(line, point.distM - CORNER_WINDOW_M);
-  const after = getPositionAtDistance(line, point.distM + CORNER_WINDOW_M);
-  return Math.round(Math.abs(measureAngleDeg(before, point, after))) >= MIN_CORNER_ANGLE_DEG;
+  return [CORNER_WINDOW_M, CORNER_WINDOW_M / 2].some((chordM) => {
+    const before = getPositionAtDistance(line, point.distM - chordM);
+    const after = getPositionAtDistance(line, point.distM + chordM);
+    return Math.round(Math.abs(measureAngleDeg(before, point, after))) >= MIN_CORNER_ANGLE_DEG;
+  });
 }
 
 function createCorner(bend: readonly Vertex[]): Corner {

@@ -1,12 +1,13 @@
-import { measureBearingDeg, measureTurnDeg, type PathProjection } from '../geometry';
+import type { PathProjection } from '../geometry';
 import type { Motion } from './motion';
 import { MIN_MOVING_SPEED_MPS } from './odometer';
 import {
   getSignificantOffsetM,
   MAX_ON_ROUTE_OFFSET_M,
   MAX_SAME_WAY_OFFSET_M,
+  measureHeadingErrorDeg,
 } from './progressCandidates';
-import { createRouteMatch, type RouteMatch } from './progressTracking';
+import { createTracking, type RouteMatch } from './progressTracking';
 import type { RouteLine } from './routeLine';
 
 // These costs start the hypotheses of progressTracking.ts, and have the same unit.
@@ -25,7 +26,7 @@ const BACKWARD_WEIGHT = 2;
 const PREDICTION_WEIGHT = 0.1;
 const MAX_PARALLEL_ANGLE_DEG = 30;
 
-export interface ProgressSearch {
+interface ProgressSearch {
   motion: Motion;
   /** The direction of travel, where it is reliable. */
   headingDeg: number | null;
@@ -55,8 +56,9 @@ export function searchProgress(
       ...candidate,
       cost: RANK_COST * rank + computeCandidateCost(line, candidate, search),
     }));
-  const best = hypotheses.reduce((least, next) => (next.cost < least.cost ? next : least));
-  return isJoining(line, best, search) ? createRouteMatch(search.motion.fix, hypotheses) : null;
+  const tracking = createTracking(search.motion.fix, hypotheses);
+  const best = tracking.hypotheses[0];
+  return isJoining(line, best, search) ? { distM: best.distM, tracking } : null;
 }
 
 /** Measures how badly `distM` continues the ride. Of equal passes, the next one ahead is best. */
@@ -76,7 +78,7 @@ function computeCandidateCost(
   candidate: PathProjection,
   search: ProgressSearch
 ): number {
-  const headingErrorDeg = measureHeadingErrorDeg(line, candidate, search) ?? 0;
+  const headingErrorDeg = measureHeadingErrorDeg(line, candidate, search.headingDeg) ?? 0;
   const isAtDeparturePoint =
     search.prefersDeparturePoint && isWithinRange(candidate, search, DEPARTURE_POINT_RANGE_M);
   return (
@@ -92,7 +94,7 @@ function isJoining(line: RouteLine, candidate: PathProjection, search: ProgressS
   if (candidate.offsetM > MAX_ON_ROUTE_OFFSET_M) return false;
   if (isWithinRange(candidate, search, computeReachM(search.travelM))) return true;
   if (candidate.offsetM > MAX_SAME_WAY_OFFSET_M) return false;
-  const errorDeg = measureHeadingErrorDeg(line, candidate, search);
+  const errorDeg = measureHeadingErrorDeg(line, candidate, search.headingDeg);
   const isParallel =
     errorDeg !== null && Math.min(errorDeg, 180 - errorDeg) <= MAX_PARALLEL_ANGLE_DEG;
   const isAtFinish = line.lengthM - candidate.distM <= MAX_ON_ROUTE_OFFSET_M;
@@ -106,14 +108,4 @@ function isWithinRange(
   rangeM: number
 ): boolean {
   return lastDistM === null || Math.abs(distM - lastDistM) <= rangeM;
-}
-
-function measureHeadingErrorDeg(
-  { positions }: RouteLine,
-  { segmentIndex }: PathProjection,
-  { headingDeg }: ProgressSearch
-): number | null {
-  if (headingDeg === null) return null;
-  const routeBearingDeg = measureBearingDeg(positions[segmentIndex], positions[segmentIndex + 1]);
-  return Math.abs(measureTurnDeg(headingDeg, routeBearingDeg));
 }

@@ -52,7 +52,7 @@ function matchRoute(
 ): RouteMatch | null {
   const isContinuous = motion.previousFix !== null && motion.intervalS <= MAX_TRACKING_INTERVAL_S;
   if (isContinuous && progress.tracking !== null) {
-    const match = trackProgress(progress.tracking, candidates, motion.fix);
+    const match = trackProgress(line, progress.tracking, candidates, motion);
     if (match !== null) return match;
   }
   const mayBeOutlier = progress.tracking !== null;

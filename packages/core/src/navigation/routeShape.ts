@@ -5,8 +5,11 @@ import type { RouteLine } from './routeLine';
 const SECTION_SEGMENT_COUNT = 100;
 const CLEAN_TOLERANCE_M = 4;
 const NOISY_TOLERANCE_M = 20;
-const MAX_NOISY_SEGMENT_LENGTH_M = 40;
-const MIN_NOISY_REVERSAL_RATIO = 0.5;
+const MIN_NOISY_POINT_COUNT = 20;
+const MIN_NOISY_REVERSAL_RATIO = 0.42;
+/** How much the spacing of a recording's points varies, through noise and through speed. */
+const SPACING_NOISE_M = 3;
+const SPACING_FACTOR = 1.4;
 
 export interface ShapePoint extends Position {
   distM: number;
@@ -37,10 +40,27 @@ export function listShapePoints(line: RouteLine, simplifyLine: SimplifyLine): Sh
   return shapePoints;
 }
 
-/** A road keeps turning one way for several points. A raw recording reverses at most of them. */
+/** Recognises a raw recording, as opposed to a drawn line or a mapped way. */
 function isNoisy(points: readonly ShapePoint[]): boolean {
-  const lengthM = points[points.length - 1].distM - points[0].distM;
-  if (lengthM / (points.length - 1) > MAX_NOISY_SEGMENT_LENGTH_M) return false;
+  return (
+    points.length >= MIN_NOISY_POINT_COUNT &&
+    measureReversalRatio(points) >= MIN_NOISY_REVERSAL_RATIO &&
+    isEvenlySpaced(points)
+  );
+}
+
+/** A mapped way has close points in its bends and distant ones between them. */
+function isEvenlySpaced(points: readonly ShapePoint[]): boolean {
+  const lengthsM = new Float64Array(
+    points.slice(1).map(({ distM }, index) => distM - points[index].distM)
+  ).sort();
+  const getQuantileM = (fraction: number): number =>
+    lengthsM[Math.floor(fraction * lengthsM.length)];
+  return getQuantileM(0.65) <= SPACING_FACTOR * getQuantileM(0.15) + SPACING_NOISE_M;
+}
+
+/** A bend turns one way at several points in a row, whereas noise reverses at most points. */
+function measureReversalRatio(points: readonly ShapePoint[]): number {
   let reversalCount = 0;
   let previousDirection = 0;
   for (let index = 2; index < points.length; index++) {
@@ -48,7 +68,7 @@ function isNoisy(points: readonly ShapePoint[]): boolean {
     if (direction === -previousDirection) reversalCount++;
     previousDirection = direction;
   }
-  return reversalCount / points.length >= MIN_NOISY_REVERSAL_RATIO;
+  return reversalCount / points.length;
 }
 
 /** Returns the sign of the cross product: 1 for a left turn and -1 for a right turn. */
