@@ -31,7 +31,7 @@ function renderThumbnail(database: Database, content: ThumbnailContent): Promise
     pixelRatio: PIXEL_RATIO,
     // The denser pixels resolve finer features than a tile of the same scale has.
     detailZoom: Math.round(viewport.zoom) + 1,
-    labelKinds: ['city', 'town', 'village', 'hamlet', 'locality'],
+    labelKinds: ['city', 'town', 'village', 'hamlet'],
   });
 }
 

@@ -7,6 +7,8 @@ import type { MapScene, Pixel, Viewport } from './mapScene';
 import { BACKGROUND_COLOR, type LabelStyle } from './mapStyle';
 import { paintOverlay, sampleLine } from './overlayPainter';
 
+/** Under an overlay, ways have the widths of a lower zoom, so that the overlay stands out. */
+const OVERLAY_WIDTH_ZOOM_OFFSET = -2;
 const ATTRIBUTION_TEXT = '© OpenStreetMap contributors';
 const ATTRIBUTION_STYLE: LabelStyle = {
   fontFamily: 'Inter Medium',
@@ -48,7 +50,7 @@ export function paintScene(scene: MapScene): Promise<Buffer> {
   context.fillRect(0, 0, width, height);
   context.scale(pixelRatio, pixelRatio);
 
-  paintLayers(context, layers, viewport.zoom);
+  paintLayers(context, layers, viewport.zoom + (overlay ? OVERLAY_WIDTH_ZOOM_OFFSET : 0));
   for (const label of placeLabels(context, scene)) paintLabel(context, label);
   if (overlay) paintOverlay(context, overlay);
   if (overlay && layers.length > 0) {
