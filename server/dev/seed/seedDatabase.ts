@@ -4,10 +4,12 @@ import { insertTestUser } from '../testLogins/repository';
 import { TEST_USERS } from '../testLogins/testUsers';
 import { listCompletedSeedNames, markSeedCompleted } from './repository';
 import { seedRoutes } from './seedRoutes';
+import { seedShares } from './seedShares';
 
 /** They run in this order, and each one once per database, so deleted records stay deleted. */
 const SEEDS: Record<string, (context: ServerContext) => Promise<void>> = {
   routes: seedRoutes,
+  shares: seedShares,
 };
 
 export async function seedDatabase(context: ServerContext): Promise<void> {
