@@ -19,7 +19,7 @@ CREATE INDEX ON group_members (user_id);
 -- The earliest remaining member becomes the owner. A group without one is deleted by the cascade.
 CREATE FUNCTION transfer_groups_of_deleted_user() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  -- The API also locks a group before its members, so the two cannot deadlock.
+  -- The lock order is that of the API: a group before its members.
   PERFORM 1 FROM groups WHERE owner_id = OLD.id FOR NO KEY UPDATE;
   UPDATE groups
   SET owner_id = coalesce(

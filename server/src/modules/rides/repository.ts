@@ -2,6 +2,8 @@ import { queryFirstRow, type Queryable } from '../../common/database/database';
 import { createPage, type Page, type PageQuery } from '../../common/pagination';
 import type { Ride, RideSummary } from './schemas';
 
+export type StoredRide = Omit<Ride, 'points'> & { pointsJson: string };
+
 const SUMMARY_COLUMNS = `
   id, user_id AS "userId", name, content_id AS "contentId", route_id AS "routeId",
   route_version AS "routeVersion", route_name AS "routeName", trip_id AS "tripId",
@@ -36,10 +38,15 @@ export async function listRideSummariesByIds(
   return rows;
 }
 
-export function findRide(database: Queryable, userId: string, id: string): Promise<Ride | null> {
+export function findRide(
+  database: Queryable,
+  userId: string,
+  id: string
+): Promise<StoredRide | null> {
   return queryFirstRow(
     database,
-    `SELECT ${SUMMARY_COLUMNS}, points, waypoints, exceeded_speed_zones AS "exceededSpeedZones"
+    `SELECT ${SUMMARY_COLUMNS}, points::text AS "pointsJson", waypoints,
+            exceeded_speed_zones AS "exceededSpeedZones"
      FROM rides WHERE user_id = $1 AND id = $2 AND deleted_at IS NULL`,
     [userId, id]
   );
@@ -48,7 +55,7 @@ export function findRide(database: Queryable, userId: string, id: string): Promi
 /** Returns false when the id belongs to another user. Supersedes a scoring that is in progress. */
 export async function upsertRide(
   database: Queryable,
-  ride: Omit<Ride, 'scoredBy'>
+  ride: Omit<StoredRide, 'scoredBy'>
 ): Promise<boolean> {
   const { rowCount } = await database.query(
     `INSERT INTO rides (id, user_id, name, content_id, route_id, route_version, route_name, trip_id,
@@ -79,7 +86,7 @@ export async function upsertRide(
       ride.routeName,
       ride.tripId,
       ride.startedAt,
-      JSON.stringify(ride.points),
+      ride.pointsJson,
       ride.pointCount,
       ride.outline,
       ride.distanceM,

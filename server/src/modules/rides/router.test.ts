@@ -95,6 +95,18 @@ describe('storage', () => {
     }
   );
 
+  it.each([
+    ['malformed JSON', 'json', '{'],
+    ['an empty body', 'json', ''],
+    ['another content type', 'text', '{}'],
+  ])('returns 400 for %s', async (_description, contentType, body) => {
+    const rider = await server.createUser();
+
+    const response = await rider.api.put(`/rides/${randomUUID()}`).type(contentType).send(body);
+
+    expect(response.status).toBe(400);
+  });
+
   it('refuses more than the maximum point count', async () => {
     const rider = await server.createUser();
     const points = Array(MAX_RIDE_POINT_COUNT + 1).fill(buildRideInput().points[0]);

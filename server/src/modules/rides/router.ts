@@ -1,17 +1,24 @@
 import { defineOperation } from '../../common/http/operation';
-import { defineJsonResponse } from '../../common/http/responses';
+import { defineJsonResponse, type ResponseContract } from '../../common/http/responses';
 import { pageQuerySchema } from '../../common/pagination';
 import { idParamsSchema, renameSchema } from '../../common/schemas';
 import type { ServerModule } from '../../common/serverModule';
 import { defineEditOperation } from '../../common/sync/editOperation';
 import { DELETED_RECORD_RETENTION_DAYS } from '../../common/sync/edits';
-import { listRides, purgeDeletedRides } from './repository';
-import { rideInputSchema, ridePageSchema, rideSchema } from './schemas';
+import { putRideOperation } from './putRideOperation';
+import { listRides, purgeDeletedRides, type StoredRide } from './repository';
+import { ridePageSchema, rideSchema } from './schemas';
 import { endAbandonedScoringsJob, scoreRideJob } from './scoringJobs';
-import { deleteRide, getRide, putRide, renameRide } from './service';
+import { deleteRide, getRide, renameRide } from './service';
 
-/** Holds the maximum point count with every number at full precision. */
-const RIDE_BODY_LIMIT_BYTES = 48 * 1024 * 1024;
+/** Sends the stored points as they are, because parsing the largest ride blocks other requests. */
+const rideResponse: ResponseContract<StoredRide> = {
+  ...defineJsonResponse(rideSchema),
+  sendResult(response, { pointsJson, ...fields }) {
+    const membersJson = JSON.stringify(fields).slice(1, -1);
+    response.type('json').send(`{${membersJson},"points":${pointsJson}}`);
+  },
+};
 
 export const ridesModule: ServerModule = {
   name: 'rides',
@@ -31,19 +38,10 @@ export const ridesModule: ServerModule = {
       path: '/rides/{id}',
       summary: 'Get a ride with its points, waypoint results and speed zone results',
       params: idParamsSchema,
-      response: defineJsonResponse(rideSchema),
+      response: rideResponse,
       handleRequest: ({ database, user, params }) => getRide(database, user.id, params.id),
     }),
-    defineEditOperation({
-      operationId: 'putRide',
-      method: 'put',
-      path: '/rides/{id}',
-      summary: 'Create or replace a ride, and queue its scoring',
-      params: idParamsSchema,
-      body: rideInputSchema,
-      bodyLimitBytes: RIDE_BODY_LIMIT_BYTES,
-      handleEdit: ({ database, edit, body }) => putRide(database, edit, body),
-    }),
+    putRideOperation,
     defineEditOperation({
       operationId: 'renameRide',
       method: 'patch',

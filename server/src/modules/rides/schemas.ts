@@ -1,4 +1,8 @@
-import { MAX_NAME_LENGTH, MAX_RIDE_POINT_COUNT } from '@dustbook/core/limits';
+import {
+  MAX_NAME_LENGTH,
+  MAX_RIDE_POINT_COUNT,
+  MAX_TRACK_POINT_COUNT,
+} from '@dustbook/core/limits';
 import { z } from 'zod';
 import { createPageSchema } from '../../common/pagination';
 import {
@@ -71,8 +75,8 @@ const figureFields = {
 
 const listFields = {
   points: z.array(ridePointSchema).max(MAX_RIDE_POINT_COUNT),
-  waypoints: z.array(rideWaypointSchema),
-  exceededSpeedZones: z.array(exceededSpeedZoneSchema),
+  waypoints: z.array(rideWaypointSchema).max(MAX_TRACK_POINT_COUNT),
+  exceededSpeedZones: z.array(exceededSpeedZoneSchema).max(MAX_TRACK_POINT_COUNT),
 };
 
 export const rideInputSchema = z

@@ -8,11 +8,11 @@ export type UnscoredRide = Pick<
 >;
 
 export async function markRideScoring(
-  transaction: Transaction,
+  database: Queryable,
   id: string,
   scoringId: string
 ): Promise<void> {
-  await transaction.query('UPDATE rides SET scoring_id = $2 WHERE id = $1', [id, scoringId]);
+  await database.query('UPDATE rides SET scoring_id = $2 WHERE id = $1', [id, scoringId]);
 }
 
 /** Returns null when the scoring has ended or has been superseded. */
