@@ -3,12 +3,14 @@ import { loadDemoRegion } from '../demoRegion/demoRegion';
 import { insertTestUser } from '../testLogins/repository';
 import { TEST_USERS } from '../testLogins/testUsers';
 import { listCompletedSeedNames, markSeedCompleted } from './repository';
+import { seedGroups } from './seedGroups';
 import { seedRoutes } from './seedRoutes';
 import { seedShares } from './seedShares';
 
 /** They run in this order, and each one once per database, so deleted records stay deleted. */
 const SEEDS: Record<string, (context: ServerContext) => Promise<void>> = {
   routes: seedRoutes,
+  groups: seedGroups,
   shares: seedShares,
 };
 
