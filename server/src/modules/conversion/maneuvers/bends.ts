@@ -13,6 +13,10 @@ const SAMPLE_STEP_M = 5;
 const CHORD_SAMPLE_COUNT = CORNER_CHORD_LENGTH_M / SAMPLE_STEP_M;
 /** No sample of a bend is further than 70 m from its apex. */
 const MAX_APEX_OFFSET = 70 / SAMPLE_STEP_M;
+/** A vertex midway between two samples shows only this fraction of its angle at them. */
+const MIN_SAMPLED_FRACTION = 1 - SAMPLE_STEP_M / 2 / CORNER_CHORD_LENGTH_M;
+/** A bend of at most this length is a single vertex. */
+export const MAX_VERTEX_LENGTH_M = 2 * SAMPLE_STEP_M;
 const MARGIN_SAMPLE_COUNT = 2;
 const STRAIGHT_TOLERANCE_DEG = 8;
 /** The headings at the ends of a bend are those of chords that reach this far out of it and into it. */
@@ -152,7 +156,7 @@ function measureBend(
   range: SampleRange
 ): Bend | null {
   const peakTurnDeg = turnsDeg[findMaxIndex(range, (index) => Math.abs(turnsDeg[index]))];
-  if (Math.abs(peakTurnDeg) < MIN_CORNER_DEG) return null;
+  if (Math.abs(peakTurnDeg) < MIN_SAMPLED_FRACTION * MIN_CORNER_DEG) return null;
 
   const side = Math.sign(peakTurnDeg);
   const apex = locateApex(turnsDeg, range);
@@ -169,6 +173,9 @@ function measureBend(
     endDistM - END_CHORD_INNER_M,
     endDistM + END_CHORD_OUTER_M
   );
+  const vertexTurnDeg = endDistM - startDistM <= MAX_VERTEX_LENGTH_M ? exitDeg - entryDeg : 0;
+  if (Math.max(side * peakTurnDeg, side * vertexTurnDeg) < MIN_CORNER_DEG) return null;
+
   // An opposite bend next to this one makes the end chords underestimate the angle.
   const missingDeg = side * Math.max(0, side * (peakTurnDeg - (exitDeg - entryDeg)));
   return {

@@ -2,6 +2,7 @@ import type { Turn } from '@dustbook/core/roadbook';
 import { findSpan, type RouteLine } from '../routeLine';
 import {
   CORNER_CHORD_LENGTH_M,
+  MAX_VERTEX_LENGTH_M,
   MIN_AMBIGUOUS_SIDE_DEG,
   findBends,
   type Bend,
@@ -23,7 +24,6 @@ const MAX_HAIRPIN_LENGTH_M = 110;
 const MIN_LONG_BEND_LENGTH_M = 90;
 /** A junction that turns less than this does not account for a bend around it. */
 const MIN_JUNCTION_TURN_DEG = 15;
-const MAX_VERTEX_LENGTH_M = 10;
 
 function classifyBend({ startDistM, endDistM, entryHeadingDeg, exitHeadingDeg }: Bend): Turn {
   const angleDeg = clampTurnDeg(exitHeadingDeg - entryHeadingDeg);

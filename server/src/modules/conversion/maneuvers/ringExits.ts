@@ -73,7 +73,6 @@ export function countLaterExits(ringIndex: RingIndex, ride: RingRide): number {
   if (exitIndex === -1) return 0;
 
   const arms = listArms(lap.slice(exitIndex + 1, -1));
-  if (isOtherLane(arms.at(0), listArms([lap[exitIndex]]).at(0))) arms.shift();
   if (isOtherLane(arms.at(-1), listArms(lap.slice(-1)).at(0))) arms.pop();
   return arms.filter((arm) => !isAgainstOneway(arm)).length;
 }

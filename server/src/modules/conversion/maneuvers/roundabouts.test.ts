@@ -1,0 +1,73 @@
+import { toRadians } from '@dustbook/core/geometry';
+import { describe, expect, it } from 'vitest';
+import { listInnerTexts, setUpConversion } from '../../../../test/conversionFactory';
+import { buildWay, type PlaneCoordinates } from '../../../../test/roadFactory';
+
+const convertRide = setUpConversion();
+
+const VERTICES_PER_ARM = 4;
+const RING_VERTEX_COUNT = 4 * VERTICES_PER_ARM;
+const ARM_END_RADIUS_M = 500;
+
+/** Rides from the south through a roundabout with four arms. */
+function convertRoundabout({ exitNumber = 2, radiusM = 15, isClockwise = false }) {
+  function getPoint(vertex: number, distanceM: number): PlaneCoordinates {
+    const angleRad = toRadians(((isClockwise ? -360 : 360) * vertex) / RING_VERTEX_COUNT);
+    return [distanceM * Math.sin(angleRad), -distanceM * Math.cos(angleRad)];
+  }
+  const ring = Array.from({ length: RING_VERTEX_COUNT + 1 }, (_, vertex) =>
+    getPoint(vertex, radiusM)
+  );
+  const armEnds = [0, 1, 2, 3].map((arm) => getPoint(arm * VERTICES_PER_ARM, ARM_END_RADIUS_M));
+  const arms = armEnds.map((end, arm) => buildWay([ring[arm * VERTICES_PER_ARM], end]));
+  const ride = [
+    armEnds[0],
+    ...ring.slice(0, exitNumber * VERTICES_PER_ARM + 1),
+    armEnds[exitNumber],
+  ];
+  return convertRide(ride, { ways: [buildWay(ring, { isRoundabout: true, oneway: 1 }), ...arms] });
+}
+
+describe('roundabouts', () => {
+  it.each([
+    { exitNumber: 1, isClockwise: false, turnAngleDeg: 90 },
+    { exitNumber: 2, isClockwise: false, turnAngleDeg: 0 },
+    { exitNumber: 1, isClockwise: true, turnAngleDeg: -90 },
+  ])('makes one note for %j', async ({ turnAngleDeg, ...roundabout }) => {
+    const { notes } = await convertRoundabout(roundabout);
+
+    expect(notes.slice(1, -1)).toMatchObject([
+      { text: `Roundabout exit ${roundabout.exitNumber}`, turnAngleDeg },
+    ]);
+  });
+
+  it.each([
+    [false, -180],
+    [true, 180],
+  ])('draws the direction of travel when isClockwise=%s', async (isClockwise, expectedTurnDeg) => {
+    const { notes } = await convertRoundabout({ isClockwise });
+
+    const turnsDeg = notes[1].tulip?.route[0].arcs.filter(
+      (value, index) => index % 3 === 2 && value
+    );
+    expect(turnsDeg).toEqual([expectedTurnDeg]);
+  });
+
+  it('draws the rest of the ring and the exits before and after its own', async () => {
+    const { notes } = await convertRoundabout({ exitNumber: 2 });
+
+    expect(notes[1].tulip?.branches).toHaveLength(3);
+  });
+
+  it('does not word the exit again within the same note', async () => {
+    const result = await convertRoundabout({ exitNumber: 2, radiusM: 28 });
+
+    expect(listInnerTexts(result)).toEqual(['Roundabout exit 2']);
+  });
+
+  it('adds a note at the exit of a large roundabout', async () => {
+    const result = await convertRoundabout({ exitNumber: 3, radiusM: 50 });
+
+    expect(listInnerTexts(result)).toEqual(['Roundabout exit 3', 'Take the exit']);
+  });
+});
