@@ -54,6 +54,13 @@ describe('junctions', () => {
     expect(notes[1]).toMatchObject({ text: 'Keep left', turnAngleDeg: 0 });
   });
 
+  it('does not say "Bear right" for the left of two ways that both lead right', async () => {
+    const ride = parseLine('0,0 0,500 230,1000');
+    const ways = [buildWay(ride), buildWay(parseLine('0,500 500,800'))];
+
+    expect(listInnerTexts(await convertRide(ride, { ways }))).toEqual(['Keep left']);
+  });
+
   it('makes a note where the route crosses a larger road', async () => {
     const ride = parseLine('-500,500 0,500 500,500');
 

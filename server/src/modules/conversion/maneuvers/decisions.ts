@@ -2,7 +2,7 @@ import { measureTurnDeg } from '@dustbook/core/geometry';
 import type { Turn } from '@dustbook/core/roadbook';
 import type { PathSpan, WayAttributes } from '../../matching/matchedPath';
 import { MAX_STRAIGHT_DEG, classifyTurn, createVertexShape, type RouteEvent } from './routeEvent';
-import type { MeasuredBranch, RouteJunction } from './routeJunctions';
+import type { RouteJunction } from './routeJunctions';
 
 /** An equal way that turns less than this much more than the route could be taken for it. */
 const AMBIGUITY_MARGIN_DEG = 35;
@@ -67,12 +67,16 @@ function isDecision(junction: RouteJunction): boolean {
   });
 }
 
+/** "Bear right" would also describe a way that turns further right, so that way forms a fork too. */
+function isForkCandidate(branchTurnDeg: number, routeTurn: Turn): boolean {
+  if (Math.abs(branchTurnDeg) <= MAX_FORK_TURN_DEG) return true;
+  return routeTurn.type !== 'straight' && branchTurnDeg * routeTurn.angleDeg > 0;
+}
+
 function classifyJunctionTurn({ entryHeadingDeg, exitHeadingDeg, branches }: RouteJunction): Turn {
   const turn = classifyTurn(measureTurnDeg(entryHeadingDeg, exitHeadingDeg));
-  const isAhead = ({ bearingDeg }: MeasuredBranch): boolean =>
-    Math.abs(measureTurnDeg(entryHeadingDeg, bearingDeg)) <= MAX_FORK_TURN_DEG;
   const spreadsDeg = branches
-    .filter(isAhead)
+    .filter(({ bearingDeg }) => isForkCandidate(measureTurnDeg(entryHeadingDeg, bearingDeg), turn))
     .map(({ bearingDeg }) => measureTurnDeg(exitHeadingDeg, bearingDeg))
     .filter((spreadDeg) => Math.abs(spreadDeg) <= MAX_FORK_SPREAD_DEG);
   if (Math.abs(turn.angleDeg) > MAX_FORK_TURN_DEG || spreadsDeg.length === 0) return turn;

@@ -1,7 +1,8 @@
 import { toRadians } from '@dustbook/core/geometry';
 import { describe, expect, it } from 'vitest';
-import { listInnerTexts, setUpConversion } from '../../../../test/conversionFactory';
+import { listInnerTexts, parseLine, setUpConversion } from '../../../../test/conversionFactory';
 import { buildWay, type PlaneCoordinates } from '../../../../test/roadFactory';
+import { noteSchema } from '../../notes/schemas';
 
 const convertRide = setUpConversion();
 
@@ -57,6 +58,15 @@ describe('roundabouts', () => {
     const { notes } = await convertRoundabout({ exitNumber: 2 });
 
     expect(notes[1].tulip?.branches).toHaveLength(3);
+  });
+
+  it('recognizes a roundabout whose entry and exit share a node', async () => {
+    const ride = parseLine('-350,-350 0,0 350,-350');
+    const ring = buildWay(parseLine('0,0 15,15 0,30 -15,15 0,0'), { isRoundabout: true });
+
+    const { notes } = await convertRide(ride, { ways: [ring, buildWay(ride)] });
+
+    expect(noteSchema.parse(notes[1]).text).toBe('Roundabout exit 1');
   });
 
   it('does not word the exit again within the same note', async () => {

@@ -25,21 +25,26 @@ interface Roundabouts {
 function listRingPassages(junctions: readonly RouteJunction[]): RingPassage[] {
   const passages: RingPassage[] = [];
   let entryIndex: number | null = null;
-  for (const [index, { entry, exit }] of junctions.entries()) {
+  for (const [index, { entry, exit, branches }] of junctions.entries()) {
     if (exit.way?.isRoundabout) {
       if (!entry.way?.isRoundabout) entryIndex = index;
       continue;
     }
-    if (entryIndex !== null && entry.way?.isRoundabout) {
-      passages.push(junctions.slice(entryIndex, index + 1));
+    if (entry.way?.isRoundabout) {
+      if (entryIndex !== null) passages.push(junctions.slice(entryIndex, index + 1));
+    } else if (branches.some(({ way }) => way.isRoundabout)) {
+      // The entry and the exit share one node of the ring.
+      passages.push([junctions[index]]);
     }
     entryIndex = null;
   }
   return passages;
 }
 
-/** At the exit, the rest of the ring curves to the side of its centre. */
-function isClockwise(line: RouteLine, { distM, branches }: RouteJunction): boolean {
+function isClockwise(line: RouteLine, passage: RingPassage): boolean {
+  const { distM, branches, entryHeadingDeg, exitHeadingDeg } = passage[passage.length - 1];
+  if (passage.length === 1) return exitHeadingDeg < entryHeadingDeg;
+  // At the exit, the rest of the ring curves to the side of its centre.
   const headingDeg = measureHeadingDeg(line, distM - RING_CHORD_LENGTH_M, distM);
   return branches.some(
     ({ way, bearingDeg }) => way.isRoundabout && measureTurnDeg(headingDeg, bearingDeg) > 0
@@ -76,7 +81,7 @@ function createPassageEvents(
       endDistM: last.distM,
       entryHeadingDeg: first.entryHeadingDeg,
       exitHeadingDeg: last.exitHeadingDeg,
-      isClockwise: isClockwise(line, last),
+      isClockwise: isClockwise(line, passage),
       skippedExitCount,
       laterExitCount: countLaterExits(ringIndex, {
         entry: line.positions[first.pointIndex],
