@@ -40,7 +40,7 @@ interface RoadbookContent {
 }
 
 /** Returns the index of the first note after `distM`, or `notes.length` when there is none. */
-export function findNextNoteIndex(notes: readonly RoadbookNote[], distM: number): number {
+export function findNextNoteIndex(notes: readonly { totalDistM: number }[], distM: number): number {
   return findPartitionIndex(notes, ({ totalDistM }) => totalDistM <= distM);
 }
 

@@ -30,7 +30,7 @@ export interface RouteLine extends MeasuredPath {
 }
 
 /** Consecutive spans that have the same `value`. Distances are whole metres. */
-export interface SpanRun<Value> {
+interface SpanRun<Value> {
   value: Value;
   fromIdx: number;
   toIdx: number;
