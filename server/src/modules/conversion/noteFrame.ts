@@ -96,6 +96,6 @@ export function measureNoteFrames(line: RouteLine, groups: readonly NoteGroup[])
     };
     const exitHeadingDeg = measureExitHeadingDeg(line, extent);
     const entryHeadingDeg = measureEntryHeadingDeg(line, extent, exitHeadingDeg);
-    return { entryHeadingDeg, exitHeadingDeg, ...extent };
+    return Object.assign(extent, { entryHeadingDeg, exitHeadingDeg });
   });
 }

@@ -43,8 +43,6 @@ export function groupEvents(events: readonly RouteEvent[]): NoteGroup[] {
     if (group) group.events.push(bend);
     else bendGroups.push({ distM: bend.distM, events: [bend] });
   }
-  return sortByDistance([...mainGroups, ...bendGroups]).map((group) => ({
-    distM: group.distM,
-    events: sortByDistance(group.events),
-  }));
+  for (const group of mainGroups) group.events = sortByDistance(group.events);
+  return sortByDistance([...mainGroups, ...bendGroups]);
 }

@@ -40,36 +40,50 @@ function spreadAngles(anglesDeg: readonly number[], sectorDeg: number): number[]
   });
 }
 
-/** Returns where each branch starts. It keeps its side of the route and its order on that side. */
+/** One direction of the route at a junction, on the map and in the tulip. */
+interface RouteDirection {
+  realDeg: number;
+  drawnDeg: number;
+}
+
+interface OrientedBranch {
+  branch: MeasuredBranch;
+  headingDeg: number;
+}
+
+/** Returns the drawn heading of each branch that lies clockwise between `from` and `to`. */
+function orientSector(
+  branches: readonly MeasuredBranch[],
+  from: RouteDirection,
+  to: RouteDirection
+): OrientedBranch[] {
+  const realSectorDeg = normalizeBearingDeg(to.realDeg - from.realDeg);
+  const drawnSectorDeg = normalizeBearingDeg(to.drawnDeg - from.drawnDeg);
+  const members = branches
+    .map((branch) => ({
+      branch,
+      fraction: normalizeBearingDeg(branch.bearingDeg - from.realDeg) / realSectorDeg,
+    }))
+    .filter(({ fraction }) => fraction < 1)
+    .sort((first, second) => first.fraction - second.fraction);
+  const anglesDeg = members.map(({ fraction }) => fraction * drawnSectorDeg);
+  return spreadAngles(anglesDeg, drawnSectorDeg).map((angleDeg, index) => ({
+    branch: members[index].branch,
+    headingDeg: from.drawnDeg + angleDeg,
+  }));
+}
+
+/** Each branch keeps its side of the route and its order on that side. */
 function orientBranches(
-  sketch: RouteSketch,
-  junction: RouteJunction
-): { branch: MeasuredBranch; start: TulipPose }[] {
-  const { x, y, headingDeg: arrivalDeg } = findArrivalPose(sketch, junction.distM);
-  const ahead = {
-    realDeg: junction.exitHeadingDeg,
-    drawnDeg: findDeparturePose(sketch, junction.distM).headingDeg,
-  };
-  const behind = { realDeg: junction.entryHeadingDeg + 180, drawnDeg: arrivalDeg + 180 };
-  // Clockwise, the right side runs from ahead to behind, and the left side from behind to ahead.
-  const sides = [
-    { from: ahead, to: behind },
-    { from: behind, to: ahead },
-  ];
-  return sides.flatMap(({ from, to }) => {
-    const realSectorDeg = normalizeBearingDeg(to.realDeg - from.realDeg);
-    const drawnSectorDeg = normalizeBearingDeg(to.drawnDeg - from.drawnDeg);
-    const getFraction = ({ bearingDeg }: MeasuredBranch): number =>
-      normalizeBearingDeg(bearingDeg - from.realDeg) / realSectorDeg;
-    const branches = junction.branches
-      .filter((branch) => getFraction(branch) < 1)
-      .sort((first, second) => getFraction(first) - getFraction(second));
-    const anglesDeg = branches.map((branch) => getFraction(branch) * drawnSectorDeg);
-    return spreadAngles(anglesDeg, drawnSectorDeg).map((angleDeg, index) => ({
-      branch: branches[index],
-      start: { x, y, headingDeg: from.drawnDeg + angleDeg },
-    }));
-  });
+  junction: RouteJunction,
+  arrival: TulipPose,
+  departure: TulipPose
+): OrientedBranch[] {
+  const ahead = { realDeg: junction.exitHeadingDeg, drawnDeg: departure.headingDeg };
+  const behind = { realDeg: junction.entryHeadingDeg + 180, drawnDeg: arrival.headingDeg + 180 };
+  const rightSide = orientSector(junction.branches, ahead, behind);
+  const leftSide = orientSector(junction.branches, behind, ahead);
+  return rightSide.concat(leftSide);
 }
 
 function sketchBranch(
@@ -102,6 +116,7 @@ export function sketchBranches(
   junctions: readonly RouteJunction[],
   occupiedPoints: readonly PlanePoint[]
 ): SurfacedArc[] {
+  if (junctions.length === 0) return [];
   const arcs: SurfacedArc[] = [];
   const obstacles = sketch.points.concat(occupiedPoints);
   const turns = junctions.filter((junction) => hasTurn(sketch, junction));
@@ -110,7 +125,10 @@ export function sketchBranches(
   for (const junction of [...turns, ...sideRoads]) {
     const isTurn = turns.includes(junction);
     const length = isTurn ? turnLength : SIDE_BRANCH_LENGTH;
-    for (const { branch, start } of orientBranches(sketch, junction)) {
+    const arrival = findArrivalPose(sketch, junction.distM);
+    const departure = findDeparturePose(sketch, junction.distM);
+    for (const { branch, headingDeg } of orientBranches(junction, arrival, departure)) {
+      const start = { x: arrival.x, y: arrival.y, headingDeg };
       const { arc, clearance } = sketchBranch(branch, start, length, obstacles);
       if (!isTurn && clearance < MIN_SIDE_BRANCH_CLEARANCE) continue;
       arcs.push(arc);

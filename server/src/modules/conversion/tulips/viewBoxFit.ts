@@ -14,7 +14,10 @@ export interface ViewBoxFit {
 
 /** Aligns `points` with the bottom margin, and keeps x = 0 as near to the middle as they allow. */
 export function fitViewBox(points: readonly PlanePoint[]): ViewBoxFit {
-  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
+  let left = Infinity;
+  let right = -Infinity;
+  let top = Infinity;
+  let bottom = -Infinity;
   for (const { x, y } of points) {
     left = Math.min(left, x);
     right = Math.max(right, x);
