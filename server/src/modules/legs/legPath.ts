@@ -13,10 +13,10 @@ import {
   type RoadGraph,
   type RoadLocation,
 } from '../road-graph/roadGraph';
-import { findShortestPaths, listPathLabels, type PathLabel } from '../road-graph/shortestPaths';
+import { ShortestPathSearch, listPathLabels, type PathLabel } from '../road-graph/shortestPaths';
 import type { LegRouteInput } from './schemas';
 
-/** About a thumb's width on a map that shows a whole leg. */
+/** A control point farther than this from every road is not moved onto one. */
 const SNAP_RADIUS_M = 500;
 /** The nearest road can be an isolated fragment, so roads this much farther are tried too. */
 const MAX_EXTRA_SNAP_M = 100;
@@ -82,7 +82,7 @@ function listConnections({ starts, finishes }: LegEnds, mode: LegRouteInput['mod
     cost: getStartCost(start),
     previous: null,
   }));
-  const paths = findShortestPaths(sources, getEdgeCost, Infinity);
+  const search = new ShortestPathSearch(sources, getEdgeCost);
 
   const connections: Connection[] = [];
   for (const finish of finishes) {
@@ -91,7 +91,7 @@ function listConnections({ starts, finishes }: LegEnds, mode: LegRouteInput['mod
       const cost = getStartCost(start) + getFinishCost(finish);
       connections.push({ start, finish, edges: [finish.edge], cost });
     }
-    const path = paths.get(finish.edge);
+    const path = search.findPath(finish.edge, Infinity);
     if (!path) continue;
     const labels = listPathLabels(path);
     const start = starts[sources.indexOf(labels[0])];
@@ -109,7 +109,7 @@ function listTraversals({ start, finish, edges }: Connection): EdgeTraversal[] {
   }));
 }
 
-/** Returns the cheapest path that obeys one-way tags, or null when none of any length exists. */
+/** Returns the cheapest path that obeys one-way tags, or null when none exists or it has no length. */
 export function findLegPath(
   graph: RoadGraph,
   ends: LegEnds,

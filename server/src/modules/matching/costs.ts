@@ -22,7 +22,7 @@ const MAX_LINEAR_DETOUR_COST = 4;
 
 const MAX_ROUTE_PER_STEP = 1.1;
 const DETOUR_ALLOWANCE_PER_SPACING = 3;
-const MIN_DETOUR_ALLOWANCE_M = 120;
+const MIN_DETOUR_ALLOWANCE_M = 100;
 const MAX_DETOUR_ALLOWANCE_M = 700;
 
 /** What travel against a one-way tag costs. */
@@ -72,6 +72,15 @@ export function computeDetourCost({ stepM, detourScaleM }: StepModel, routeM: nu
   return detour <= MAX_LINEAR_DETOUR_COST
     ? detour
     : MAX_LINEAR_DETOUR_COST * (1 + Math.log(detour / MAX_LINEAR_DETOUR_COST));
+}
+
+/** Returns the length of the longest permitted route whose detour cost is at most `maxCost`. */
+export function computeMaxRouteM(model: StepModel, maxCost: number): number {
+  const detour =
+    maxCost <= MAX_LINEAR_DETOUR_COST
+      ? maxCost
+      : MAX_LINEAR_DETOUR_COST * Math.exp(maxCost / MAX_LINEAR_DETOUR_COST - 1);
+  return Math.min(model.maxRouteM, model.stepM + detour * model.detourScaleM);
 }
 
 /**

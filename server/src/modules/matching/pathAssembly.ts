@@ -69,15 +69,15 @@ function appendRoadSection(
     const { way } = traversal.edge;
     const positions = listTraversalPositions(graph, traversal);
     const distancesM = computeCumulativeDistancesM(positions);
-    const points = positions.map(({ lat, lon }, positionIndex) => ({
-      lat,
-      lon,
-      ele: readElevation(sectionDistM + distancesM[positionIndex]),
-    }));
-    if (index === 0) appendOffPisteStep(path, points[0], isCovered);
+    if (index === 0)
+      appendOffPisteStep(path, { ...positions[0], ele: readElevation(0) }, isCovered);
     const arrival = index === 0 ? null : traversals[index - 1];
     appendBranches(path, listBranches(graph, arrival, traversal));
-    for (const point of points.slice(1)) appendPoint(path, point, way.surface, way);
+    for (let positionIndex = 1; positionIndex < positions.length; positionIndex++) {
+      const { lat, lon } = positions[positionIndex];
+      const ele = readElevation(sectionDistM + distancesM[positionIndex]);
+      appendPoint(path, { lat, lon, ele }, way.surface, way);
+    }
     sectionDistM += distancesM[positions.length - 1];
   });
 }

@@ -1,13 +1,11 @@
 import { isAgainstOneway, type RoadEdge, type RoadLocation } from '../road-graph/roadGraph';
-import { findShortestPaths, type PathLabel, type ShortestPaths } from '../road-graph/shortestPaths';
+import { ShortestPathSearch, type PathLabel } from '../road-graph/shortestPaths';
 
 /** Noise can place an observation this far behind the previous one without a turnaround. */
 const MAX_BACKWARD_STEP_M = 35;
-/** A search reaches this much farther than required, so that the next observation can reuse it. */
-const SEARCH_RADIUS_RESERVE_M = 60;
-const MAX_CACHED_PATH_COUNT = 50_000;
+const MAX_CACHED_SEARCH_COUNT = 100;
 
-/** The way from one location to another. */
+/** The path from one location to another. */
 export interface Route {
   /** The length, with the factor for edges against a one-way tag. Negative for a step backward. */
   weightedLengthM: number;
@@ -24,27 +22,21 @@ export type RouteSearch = (
 
 /** Consecutive observations mostly start from the same edges, so searches are cached by edge. */
 export function createRouteSearch(againstOnewayFactor: number): RouteSearch {
-  const cache = new Map<RoadEdge, { radiusM: number; paths: ShortestPaths }>();
-  let cachedPathCount = 0;
+  const searchesByEdge = new Map<RoadEdge, ShortestPathSearch>();
 
   function getWeightedLengthM(edge: RoadEdge): number {
     return isAgainstOneway(edge) ? againstOnewayFactor * edge.lengthM : edge.lengthM;
   }
 
   /** Path costs are distances from the end of `edge`. */
-  function findPathsFrom(edge: RoadEdge, radiusM: number): ShortestPaths {
-    const cached = cache.get(edge);
-    if (cached && cached.radiusM >= radiusM) return cached.paths;
-    if (cachedPathCount > MAX_CACHED_PATH_COUNT) {
-      cache.clear();
-      cachedPathCount = 0;
-    }
+  function getSearch(edge: RoadEdge): ShortestPathSearch {
+    const cachedSearch = searchesByEdge.get(edge);
+    if (cachedSearch) return cachedSearch;
+    if (searchesByEdge.size === MAX_CACHED_SEARCH_COUNT) searchesByEdge.clear();
     const source = { edge, cost: -getWeightedLengthM(edge), previous: null };
-    const searchRadiusM = radiusM + SEARCH_RADIUS_RESERVE_M;
-    const paths = findShortestPaths([source], getWeightedLengthM, searchRadiusM);
-    cache.set(edge, { radiusM: searchRadiusM, paths });
-    cachedPathCount += paths.size;
-    return paths;
+    const search = new ShortestPathSearch([source], getWeightedLengthM);
+    searchesByEdge.set(edge, search);
+    return search;
   }
 
   return (from, to, maxLengthM) => {
@@ -54,8 +46,7 @@ export function createRouteSearch(againstOnewayFactor: number): RouteSearch {
     }
     const endEdgesM = from.edge.lengthM - from.distM + to.distM;
     if (endEdgesM > maxLengthM) return null;
-    const path = findPathsFrom(from.edge, maxLengthM - endEdgesM).get(to.edge);
-    if (!path || endEdgesM + path.cost > maxLengthM) return null;
-    return { weightedLengthM: endEdgesM + path.cost, path };
+    const path = getSearch(from.edge).findPath(to.edge, maxLengthM - endEdgesM);
+    return path && { weightedLengthM: endEdgesM + path.cost, path };
   };
 }

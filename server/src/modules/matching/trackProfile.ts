@@ -12,6 +12,7 @@ const INDEPENDENT_LAG = 20;
  * sometimes nearer than the true one, which lowers it.
  */
 const MEDIAN_CHANGE_PER_NOISE = 0.9;
+const MAX_NOISE_SAMPLE_COUNT = 2000;
 const MAX_CORRELATION = 0.85;
 
 /** The properties of one track that scale its costs. */
@@ -26,11 +27,13 @@ export interface TrackProfile {
 
 /** Returns the median change of the offset from the nearest way over `lag` observations. */
 function measureOffsetChangeM(candidates: readonly RoadProjection[][], lag: number): number {
+  const stride = Math.ceil(candidates.length / MAX_NOISE_SAMPLE_COUNT);
   const changesM: number[] = [];
-  for (let index = lag; index < candidates.length; index++) {
+  for (let index = lag; index < candidates.length; index += stride) {
     const earlier = candidates[index - lag].at(0)?.offset;
     const later = candidates[index].at(0)?.offset;
-    if (earlier && later) changesM.push(Math.hypot(later.x - earlier.x, later.y - earlier.y));
+    if (!earlier || !later) continue;
+    changesM.push(Math.hypot(later.x - earlier.x, later.y - earlier.y));
   }
   return computeMedian(changesM);
 }

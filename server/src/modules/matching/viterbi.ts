@@ -7,6 +7,7 @@ import {
   computeDetourCost,
   computeDriftCost,
   computeEntryCost,
+  computeMaxRouteM,
   computeOffsetCost,
   createStepModel,
   type OnewayPenalty,
@@ -50,7 +51,7 @@ interface Step {
   model: StepModel;
   /** The states of the previous observation from which a route may start, cheapest first. */
   origins: RoadState[];
-  /** The cheapest way to reach a candidate without a route. */
+  /** The cheapest predecessor of a candidate that is reached without a route. */
   entry: Omit<State, 'match'>;
 }
 
@@ -73,7 +74,8 @@ function findCheapestArrival(
     const driftCost = computeDriftCost(model, origin.departure.offset, location.offset);
     const costWithoutDetour = origin.cost + emissionCost + driftCost;
     if (costWithoutDetour >= cost) continue;
-    const route = step.findRoute(origin.departure, location, model.maxRouteM);
+    const maxRouteM = computeMaxRouteM(model, cost - costWithoutDetour);
+    const route = step.findRoute(origin.departure, location, maxRouteM);
     if (!route) continue;
     const routeCost = costWithoutDetour + computeDetourCost(model, route.weightedLengthM);
     if (routeCost >= cost) continue;
@@ -99,7 +101,7 @@ function addTurnaround({ match: { location, route }, cost, previous }: RoadState
   };
 }
 
-/** Returns the cheaper way to depart like `arrival`: itself, or `opposite` with a turnaround. */
+/** Returns the cheaper state that departs like `arrival`: itself, or `opposite` with a turnaround. */
 function selectDeparture(arrival: RoadState | null, opposite: RoadState | null): RoadState | null {
   if (!opposite) return arrival;
   return arrival && arrival.cost <= opposite.cost + TURNAROUND_COST

@@ -2,7 +2,7 @@ import type { Bounds } from '@dustbook/core/geometry';
 import type { Queryable } from '../../common/database/database';
 import type { EncodedWay } from './roadWays';
 
-export interface CoveragePolygon extends Bounds {
+interface CoveragePolygon extends Bounds {
   /** GeoJSON rings of `[lon, lat]` pairs. */
   rings: number[][][];
 }

@@ -48,6 +48,23 @@ function readNodeId(nodeIds: DataView, index: number): number {
   return nodeIds.getInt32(offset + 4) * 2 ** 32 + nodeIds.getUint32(offset + 8);
 }
 
+/** Lists the fields, because a rest pattern is several times slower. */
+function copyAttributes(way: WayAttributes): WayAttributes {
+  return {
+    wayId: way.wayId,
+    highway: way.highway,
+    surface: way.surface,
+    name: way.name,
+    ref: way.ref,
+    oneway: way.oneway,
+    motorAccess: way.motorAccess,
+    isRoundabout: way.isRoundabout,
+    isBridge: way.isBridge,
+    isTunnel: way.isTunnel,
+    isFord: way.isFord,
+  };
+}
+
 export function decodeWays(encodedWays: readonly EncodedWay[]): RoadWays {
   const vertexCount = encodedWays.reduce((sum, { line }) => sum + countPoints(line), 0);
   const decoded: RoadWays = {
@@ -57,17 +74,21 @@ export function decodeWays(encodedWays: readonly EncodedWay[]): RoadWays {
     nodeIds: new Float64Array(vertexCount),
   };
   let firstVertex = 0;
-  for (const { line, nodeIds, ...attributes } of encodedWays) {
-    const lineView = createView(line);
-    const nodeIdView = createView(nodeIds);
-    const pointCount = countPoints(line);
+  for (const way of encodedWays) {
+    const lineView = createView(way.line);
+    const nodeIdView = createView(way.nodeIds);
+    const pointCount = countPoints(way.line);
     for (let index = 0; index < pointCount; index++) {
       const offset = WKB_HEADER_BYTES + index * WKB_POINT_BYTES;
       decoded.lons[firstVertex + index] = lineView.getFloat64(offset, true);
       decoded.lats[firstVertex + index] = lineView.getFloat64(offset + 8, true);
       decoded.nodeIds[firstVertex + index] = readNodeId(nodeIdView, index);
     }
-    decoded.ways.push({ attributes, firstVertex, lastVertex: firstVertex + pointCount - 1 });
+    decoded.ways.push({
+      attributes: copyAttributes(way),
+      firstVertex,
+      lastVertex: firstVertex + pointCount - 1,
+    });
     firstVertex += pointCount;
   }
   return decoded;

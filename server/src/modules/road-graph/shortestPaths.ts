@@ -10,33 +10,46 @@ export interface PathLabel {
   previous: PathLabel | null;
 }
 
-export type ShortestPaths = Map<RoadEdge, PathLabel>;
-
 /**
- * Runs Dijkstra's algorithm over edges, without U-turns. Returns the cheapest path to the start of
- * every edge that costs less than `maxCost` to reach; a source's own edge only by way of a loop.
- * An edge whose cost is Infinity is never passed.
+ * Dijkstra's algorithm over edges, without U-turns. It explores only as far as a query requires,
+ * and the next query resumes from there. An edge whose cost is Infinity is never passed.
  */
-export function findShortestPaths(
-  sources: readonly PathLabel[],
-  getEdgeCost: (edge: RoadEdge) => number,
-  maxCost: number
-): ShortestPaths {
-  const paths: ShortestPaths = new Map();
-  const queue = new FlatQueue<PathLabel>();
-  for (const source of sources) queue.push(source, source.cost + getEdgeCost(source.edge));
+export class ShortestPathSearch {
+  private readonly labels = new Map<RoadEdge, PathLabel>();
+  /** Ordered by the cost up to the end of each label's edge. */
+  private readonly queue = new FlatQueue<PathLabel>();
 
-  for (let previous = queue.pop(); previous; previous = queue.pop()) {
-    const cost = previous.cost + getEdgeCost(previous.edge);
-    if (cost >= maxCost) break;
+  constructor(
+    sources: readonly PathLabel[],
+    private readonly getEdgeCost: (edge: RoadEdge) => number
+  ) {
+    for (const source of sources) this.queue.push(source, source.cost + getEdgeCost(source.edge));
+  }
+
+  /**
+   * Returns the cheapest path to the start of `target`, or null if none costs less than `maxCost`.
+   * The path to a source's own edge is a loop.
+   */
+  findPath(target: RoadEdge, maxCost: number): PathLabel | null {
+    let path = this.labels.get(target);
+    while (!path && (this.queue.peekValue() ?? Infinity) < maxCost) {
+      this.extendCheapestPath();
+      path = this.labels.get(target);
+    }
+    return path && path.cost < maxCost ? path : null;
+  }
+
+  private extendCheapestPath(): void {
+    const previous = this.queue.pop();
+    if (!previous) return;
+    const cost = previous.cost + this.getEdgeCost(previous.edge);
     for (const edge of previous.edge.to.node.outgoingEdges) {
-      if (edge === previous.edge.reverse || paths.has(edge)) continue;
+      if (edge === previous.edge.reverse || this.labels.has(edge)) continue;
       const label = { edge, cost, previous };
-      paths.set(edge, label);
-      queue.push(label, cost + getEdgeCost(edge));
+      this.labels.set(edge, label);
+      this.queue.push(label, cost + this.getEdgeCost(edge));
     }
   }
-  return paths;
 }
 
 /** Returns the labels from the source to `label`, both included. */
