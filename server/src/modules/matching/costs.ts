@@ -1,4 +1,5 @@
-import type { PlanePoint } from '@dustbook/core/geometry';
+import { measureTurnDeg, type PlanePoint } from '@dustbook/core/geometry';
+import type { PathLabel } from '../road-graph/shortestPaths';
 import type { TrackProfile } from './trackProfile';
 
 // Costs are negative log-likelihoods, so they add up along a path.
@@ -7,7 +8,7 @@ import type { TrackProfile } from './trackProfile';
 export const OFF_PISTE_COST = 4;
 /** The cost of leaving the ways, and again of joining them. */
 export const OFF_PISTE_SWITCH_COST = 14;
-export const TURNAROUND_COST = 8;
+export const TURNAROUND_COST = 10;
 
 /** In standard deviations. Beyond it the cost grows linearly, since map errors have a heavy tail. */
 const MAX_GAUSSIAN_DRIFT = 1.5;
@@ -19,6 +20,9 @@ const DETOUR_SCALE_PER_NOISE = 0.4;
 const DETOUR_SCALE_PER_STEP = 0.12;
 /** Above this cost a detour's cost grows logarithmically: a hairpin can hide between two points. */
 const MAX_LINEAR_DETOUR_COST = 4;
+
+const MAX_FREE_TURN_DEG = 45;
+const COST_PER_EXCESS_TURN_DEG = 0.025;
 
 const MAX_ROUTE_PER_STEP = 1.1;
 const DETOUR_ALLOWANCE_PER_SPACING = 3;
@@ -81,6 +85,17 @@ export function computeMaxRouteM(model: StepModel, maxCost: number): number {
       ? maxCost
       : MAX_LINEAR_DETOUR_COST * Math.exp(maxCost / MAX_LINEAR_DETOUR_COST - 1);
   return Math.min(model.maxRouteM, model.stepM + detour * model.detourScaleM);
+}
+
+/** The cost of the turns at the nodes of a path. A wrong lane shows as sharp turns into it. */
+export function computeTurnCost(path: PathLabel | null): number {
+  let excessDeg = 0;
+  for (let label = path; label?.previous; label = label.previous) {
+    const entryDeg = label.previous.edge.to.bearingDeg + 180;
+    const turnDeg = Math.abs(measureTurnDeg(entryDeg, label.edge.from.bearingDeg));
+    excessDeg += Math.max(0, turnDeg - MAX_FREE_TURN_DEG);
+  }
+  return COST_PER_EXCESS_TURN_DEG * excessDeg;
 }
 
 /**

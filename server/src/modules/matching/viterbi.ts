@@ -9,6 +9,7 @@ import {
   computeEntryCost,
   computeMaxRouteM,
   computeOffsetCost,
+  computeTurnCost,
   createStepModel,
   type OnewayPenalty,
   type StepModel,
@@ -72,12 +73,15 @@ function findCheapestArrival(
   for (const origin of step.origins) {
     if (origin.cost + emissionCost >= cost) break;
     const driftCost = computeDriftCost(model, origin.departure.offset, location.offset);
-    const costWithoutDetour = origin.cost + emissionCost + driftCost;
-    if (costWithoutDetour >= cost) continue;
-    const maxRouteM = computeMaxRouteM(model, cost - costWithoutDetour);
+    const costWithoutRoute = origin.cost + emissionCost + driftCost;
+    if (costWithoutRoute >= cost) continue;
+    const maxRouteM = computeMaxRouteM(model, cost - costWithoutRoute);
     const route = step.findRoute(origin.departure, location, maxRouteM);
     if (!route) continue;
-    const routeCost = costWithoutDetour + computeDetourCost(model, route.weightedLengthM);
+    const routeCost =
+      costWithoutRoute +
+      computeDetourCost(model, route.weightedLengthM) +
+      computeTurnCost(route.path);
     if (routeCost >= cost) continue;
     cost = routeCost;
     previous = origin;
