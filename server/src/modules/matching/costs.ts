@@ -21,8 +21,9 @@ const DETOUR_SCALE_PER_STEP = 0.12;
 /** Above this cost a detour's cost grows logarithmically: a hairpin can hide between two points. */
 const MAX_LINEAR_DETOUR_COST = 4;
 
-const MAX_FREE_TURN_DEG = 45;
-const COST_PER_EXCESS_TURN_DEG = 0.025;
+/** Ordinary turns are free, since a cost would remove real ones from the roadbook. */
+const MAX_FREE_TURN_DEG = 90;
+const COST_PER_EXCESS_TURN_DEG = 0.05;
 
 const MAX_ROUTE_PER_STEP = 1.1;
 const DETOUR_ALLOWANCE_PER_SPACING = 3;
@@ -87,7 +88,7 @@ export function computeMaxRouteM(model: StepModel, maxCost: number): number {
   return Math.min(model.maxRouteM, model.stepM + detour * model.detourScaleM);
 }
 
-/** The cost of the turns at the nodes of a path. A wrong lane shows as sharp turns into it. */
+/** The cost of the sharp turns at the nodes of a path. They often lead into a wrong lane. */
 export function computeTurnCost(path: PathLabel | null): number {
   let excessDeg = 0;
   for (let label = path; label?.previous; label = label.previous) {

@@ -6,7 +6,6 @@ import type { Observation } from './trackCleaning';
 import type { TrackProfile } from './trackProfile';
 import type { Match } from './viterbi';
 
-const MAX_BOUNDARY_OFFSET_PER_NOISE = 1.5;
 const MIN_TRAVERSAL_LENGTH_M = 0.05;
 
 /** A part of the track that follows ways without interruption. */
@@ -42,8 +41,7 @@ function trimDivergingEnds(
   { noiseM }: TrackProfile
 ): IndexedMatch[] {
   const isDiverging = (outerIndex: number, innerIndex: number): boolean =>
-    group[outerIndex].match.location.offsetM >
-    Math.max(MAX_BOUNDARY_OFFSET_PER_NOISE * noiseM, group[innerIndex].match.location.offsetM);
+    group[outerIndex].match.location.offsetM > group[innerIndex].match.location.offsetM + noiseM;
 
   let first = 0;
   let last = group.length - 1;

@@ -1,6 +1,6 @@
 import { measureDistanceM, projectOntoSegment, type Position } from '@dustbook/core/geometry';
 
-const MIN_APEX_OFFSET_PER_SPACING = 0.3;
+const MIN_APEX_OFFSET_PER_SPACING = 0.2;
 const LONG_STEP_PER_SPACING = 3;
 
 /** Returns the index of the point between the two indexes that is farthest from their chord. */
