@@ -1,0 +1,3 @@
+export const explore = {};
+
+export const exploreErrors = {};

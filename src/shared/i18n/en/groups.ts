@@ -1,0 +1,3 @@
+export const groups = {};
+
+export const groupsErrors = {};

@@ -1,0 +1,1 @@
+export { createNameSchema, useNameForm } from './nameForm';

@@ -1,0 +1,1 @@
+export { decodeOutline, encodeOutline, simplifyLine } from './lineSimplification';

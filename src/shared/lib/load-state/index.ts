@@ -1,0 +1,1 @@
+export { getLoadState, type LoadState } from './loadState';
