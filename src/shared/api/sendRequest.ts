@@ -59,7 +59,10 @@ function createAxiosConfig(url: string, options: RequestOptions): AxiosRequestCo
 /** Sends every request of the generated client, and validates the response. */
 export async function sendRequest<Result>(url: string, options: RequestOptions): Promise<Result> {
   try {
-    const { data } = await axios.request(createAxiosConfig(url, options));
+    const { data, status } = await axios.request(createAxiosConfig(url, options));
+    // A captive portal answers a write with its own page, which must not count as an acknowledgement.
+    if (!options.schema && status !== 204)
+      throw new Error(`Expected status 204, received ${status}`);
     return options.schema?.parse(data) as Result;
   } catch (error) {
     throw convertToApiError(error);

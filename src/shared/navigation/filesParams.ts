@@ -1,0 +1,4 @@
+export type FilesParams = {
+  Import: undefined;
+  Export: { routeId: string };
+};

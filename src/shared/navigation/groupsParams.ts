@@ -1,0 +1,3 @@
+export type GroupsParams = {
+  GroupDetail: { groupId: string };
+};

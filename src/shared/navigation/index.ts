@@ -1,0 +1,1 @@
+export type { PageProps, ScreenParams, TabParams } from './screenParams';

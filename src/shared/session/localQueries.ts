@@ -1,0 +1,78 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { User } from '../api';
+import type { Change, QueueEntry, Records, RecordType, Summaries, SyncStatus } from '../sync';
+import { LOCAL_QUERY_KEY } from './sessionLifecycle';
+import { useSession } from './SessionProvider';
+
+interface SyncState {
+  status: SyncStatus;
+  /** False until the first pull on this phone has succeeded. */
+  hasPulled: boolean;
+  waitingEntries: QueueEntry[];
+  refusedEntries: QueueEntry[];
+}
+
+/** Subscribes to a value that the store holds in memory, so it has no loading state. */
+function useStoreValue<Value extends object>(key: string, readValue: () => Value): Value {
+  const { userId } = useSession();
+  const { data } = useQuery({
+    queryKey: [LOCAL_QUERY_KEY, userId, key],
+    queryFn: readValue,
+    initialData: readValue,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  return data ?? readValue();
+}
+
+export function useCurrentUser(): User {
+  const { store } = useSession();
+  return useStoreValue('user', () => store.getUser());
+}
+
+export function useSummaries<Type extends RecordType>(recordType: Type): Summaries[Type][] {
+  const { store } = useSession();
+  return useStoreValue(recordType, () => store.listSummaries(recordType));
+}
+
+export function useSyncState(): SyncState {
+  const { store, scheduler } = useSession();
+  return useStoreValue('sync', () => {
+    const entries = store.tables.listQueueEntries();
+    return {
+      status: scheduler.getStatus(),
+      hasPulled: store.tables.getPullState().serverTimeMs > 0,
+      waitingEntries: entries.filter(({ state }) => state === 'waiting'),
+      refusedEntries: entries.filter(({ state }) => state === 'refused'),
+    };
+  });
+}
+
+/** Reads a whole record from its file. The data is null when the record does not exist. */
+export function useRecord<Type extends RecordType>(
+  recordType: Type,
+  id: string
+): UseQueryResult<Records[Type] | null> {
+  const { store, userId } = useSession();
+  return useQuery({
+    queryKey: [LOCAL_QUERY_KEY, userId, recordType, id],
+    queryFn: () => store.readRecord(recordType, id),
+    staleTime: Infinity,
+    gcTime: 0,
+    // Comparing two lists of 50,000 points would stall the screen.
+    structuralSharing: false,
+  });
+}
+
+/** Returns the function through which every edit of the rider's own data goes. It works offline. */
+export function useSaveChanges(): (changes: Change[]) => Promise<void> {
+  const { store, requestSync } = useSession();
+  return useCallback(
+    async (changes) => {
+      await store.saveChanges(changes);
+      void requestSync();
+    },
+    [store, requestSync]
+  );
+}

@@ -1,0 +1,2 @@
+export { recordingIntervalSetting, soundsSetting, themeSetting } from './deviceSettings';
+export { readSetting, useSetting, type Setting } from './useSetting';

@@ -1,0 +1,182 @@
+import { randomUUID } from 'expo-crypto';
+import type { RoadbookNote, Route, User } from '../api';
+import type { DeviceStorage } from '../storage';
+import { applyChangeToRoute, applyChangeToSummary, putRouteNote } from './changeEffects';
+import type { Change, QueuedChange, QueueEntry } from './changes';
+import {
+  getContentId,
+  type Records,
+  type RecordType,
+  type Summaries,
+  type Summary,
+} from './records';
+import { StoreTables } from './storeTables';
+
+/**
+ * The rider's data as the screens see it: the server's records with the queued edits applied.
+ * An edit only adds to the queue, so a phone with an empty queue shows exactly the server's state.
+ */
+export class LocalStore {
+  /** Keeps the lists of the open record identical between reads, so that they are not drawn again. */
+  private readonly latestContents = new Map<RecordType, { contentId: string; content: object }>();
+
+  constructor(readonly tables: StoreTables) {}
+
+  /** A refused edit has no effect, except that a record which exists only here stays visible. */
+  private listEffectiveChanges(): QueuedChange[] {
+    return this.tables
+      .listQueueEntries()
+      .filter(
+        ({ state, change }) =>
+          state !== 'refused' ||
+          (change.kind === 'put' && !this.tables.serverRecords.findRow(change.recordId))
+      )
+      .map(({ change }) => change);
+  }
+
+  getUser(): User {
+    const profileChange = this.listEffectiveChanges().findLast(
+      (change) => change.kind === 'updateProfile'
+    );
+    return { ...this.tables.getPullState().user, ...profileChange?.profile };
+  }
+
+  listSummaries<Type extends RecordType>(recordType: Type): Summaries[Type][] {
+    const summariesById = new Map<string, Summary | null>();
+    for (const record of this.tables.serverRecords.listRows()) {
+      if (record.recordType === recordType) summariesById.set(record.summary.id, record.summary);
+    }
+    for (const change of this.listEffectiveChanges()) {
+      if (change.recordType !== recordType) continue;
+      summariesById.set(
+        change.recordId,
+        applyChangeToSummary(summariesById.get(change.recordId) ?? null, change)
+      );
+    }
+    return [...summariesById.values()].filter(
+      (summary): summary is Summaries[Type] => summary !== null
+    );
+  }
+
+  findSummary<Type extends RecordType>(recordType: Type, id: string): Summaries[Type] | null {
+    return this.listSummaries(recordType).find((summary) => summary.id === id) ?? null;
+  }
+
+  private async readContent(recordType: RecordType, contentId: string): Promise<object> {
+    const latest = this.latestContents.get(recordType);
+    if (latest?.contentId === contentId) return latest.content;
+    const content = await this.tables.files.readJson<object>(contentId);
+    this.latestContents.set(recordType, { contentId, content });
+    return content;
+  }
+
+  private async applyRouteChanges(storedRoute: Route): Promise<Route> {
+    let route = storedRoute;
+    for (const change of this.listEffectiveChanges()) {
+      if (change.recordId !== route.id) continue;
+      route =
+        change.kind === 'putNote'
+          ? putRouteNote(route, await this.tables.files.readJson<RoadbookNote>(change.contentId))
+          : applyChangeToRoute(route, change);
+    }
+    return route;
+  }
+
+  readRecord<Type extends RecordType>(recordType: Type, id: string): Promise<Records[Type] | null> {
+    return this.tables.runRead(async () => {
+      const summary = this.findSummary(recordType, id);
+      if (!summary) return null;
+      const contentId = getContentId(summary);
+      const record = {
+        ...(contentId && (await this.readContent(recordType, contentId))),
+        ...summary,
+      };
+      // The file of a content id holds a record of the same type as the summary that names it.
+      return (
+        recordType === 'route' ? await this.applyRouteChanges(record as Route) : record
+      ) as Records[Type];
+    });
+  }
+
+  private getRecordName(change: QueuedChange): string {
+    if (change.kind === 'put') return change.summary.name;
+    if (change.kind === 'uploadFile') return change.file.name;
+    if (change.kind === 'updateProfile') return change.profile.displayName;
+    return this.findSummary(change.recordType, change.recordId)?.name ?? '';
+  }
+
+  /** Even with a wrong clock, an edit is later than the phone's earlier edits and its last pull. */
+  private getNextEditTimeMs(): number {
+    const { clockOffsetMs, serverTimeMs } = this.tables.getPullState();
+    const latestEditTimeMs = this.tables.listQueueEntries().at(-1)?.editedAtMs ?? 0;
+    return Math.max(
+      this.tables.getPhoneTimeMs() + clockOffsetMs,
+      serverTimeMs + 1,
+      latestEditTimeMs + 1
+    );
+  }
+
+  private async writeChanges(changes: Change[]): Promise<void> {
+    const storedContentIds = this.tables.getReferencedContentIds();
+    const firstEditTimeMs = this.getNextEditTimeMs();
+    const entries: QueueEntry[] = [];
+    for (const { content, ...change } of changes) {
+      if (content && change.contentId && !storedContentIds.has(change.contentId)) {
+        await this.tables.files.writeContent(change.contentId, content);
+      }
+      entries.push({
+        editId: randomUUID(),
+        editedAtMs: firstEditTimeMs + entries.length,
+        change,
+        recordName: this.getRecordName(change),
+        state: 'waiting',
+      });
+    }
+    await this.tables.saveQueueEntries(entries);
+
+    const deletedIds = changes
+      .filter(({ kind }) => kind === 'delete')
+      .map(({ recordId }) => recordId);
+    await this.tables.deleteQueueEntries(
+      this.tables
+        .listQueueEntries()
+        .filter(({ state, change }) => state === 'refused' && deletedIds.includes(change.recordId))
+    );
+  }
+
+  /** Stores `changes` and queues them for the server, in order. It needs no connection. */
+  saveChanges(changes: Change[]): Promise<void> {
+    return this.tables.runWrite(async () => {
+      try {
+        await this.writeChanges(changes);
+      } catch (error) {
+        await this.tables.deleteUnreferencedFiles();
+        throw error;
+      }
+    });
+  }
+
+  retryRefusedEntry(entry: QueueEntry): Promise<void> {
+    return this.tables.runWrite(() =>
+      this.tables.saveQueueEntries([{ ...entry, state: 'waiting', refusalCode: undefined }])
+    );
+  }
+
+  discardRefusedEntry(entry: QueueEntry): Promise<void> {
+    return this.tables.runWrite(async () => {
+      await this.tables.deleteQueueEntries([entry]);
+      await this.tables.deleteUnreferencedFiles();
+    });
+  }
+}
+
+export async function openLocalStore(
+  storage: DeviceStorage,
+  user: User,
+  getPhoneTimeMs: () => number = Date.now
+): Promise<LocalStore> {
+  const tables = new StoreTables(storage, user, getPhoneTimeMs);
+  await tables.loadTables();
+  await tables.deleteUnreferencedFiles();
+  return new LocalStore(tables);
+}
