@@ -1,0 +1,54 @@
+const fileAssociations = require('./fileAssociations');
+
+const APPLICATION_ID = 'app.dustbook';
+const LOCATION_PURPOSE = 'Dustbook uses your location to navigate and to record your ride.';
+
+function createAppConfig(apiUrl) {
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+  return {
+    name: 'Dustbook',
+    slug: 'dustbook',
+    scheme: 'dustbook',
+    version: '0.1.0',
+    platforms: ['ios', 'android'],
+    userInterfaceStyle: 'automatic',
+    ios: { bundleIdentifier: APPLICATION_ID, infoPlist: fileAssociations.infoPlist },
+    android: {
+      package: APPLICATION_ID,
+      // expo-task-manager schedules persisted jobs, which need RECEIVE_BOOT_COMPLETED.
+      permissions: ['RECEIVE_BOOT_COMPLETED', 'VIBRATE'],
+      intentFilters: fileAssociations.intentFilters,
+    },
+    plugins: [
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_PURPOSE,
+          locationAlwaysPermission: LOCATION_PURPOSE,
+          locationAlwaysAndWhenInUsePermission:
+            'Dustbook keeps recording your ride while the screen is off.',
+          isIosBackgroundLocationEnabled: true,
+          isAndroidBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+        },
+      ],
+      ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-font',
+      'expo-iap',
+      'expo-web-browser',
+    ],
+    extra: {
+      apiUrl,
+      hasGoogleMapsKey: {
+        android: Boolean(androidGoogleMapsApiKey),
+        ios: Boolean(iosGoogleMapsApiKey),
+      },
+    },
+  };
+}
+
+module.exports = { createAppConfig };

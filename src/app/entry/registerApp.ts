@@ -1,0 +1,12 @@
+import '../styles/global.css';
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import type { AppServices } from '@/shared/platform';
+import { App } from './App';
+import { installServices } from './installServices';
+
+export function registerApp(services: AppServices): void {
+  installServices(services);
+  void SplashScreen.preventAutoHideAsync();
+  registerRootComponent(App);
+}

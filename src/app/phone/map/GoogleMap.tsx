@@ -1,0 +1,101 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import NativeMapView, { PROVIDER_GOOGLE, UrlTile, type Camera } from 'react-native-maps';
+import {
+  MapAttribution,
+  NO_INSETS,
+  resolveCamera,
+  useViewSize,
+  type MapViewProps,
+  type ViewSize,
+} from '@/shared/map';
+import { getFileStoreUri } from '../expoFileStore';
+import { convertToPosition, convertToViewport } from './coordinates';
+import { GoogleMapLine, GoogleMapMarker } from './GoogleMapOverlays';
+
+function SizedGoogleMap({
+  size,
+  camera,
+  coveredInsets = NO_INSETS,
+  lines = [],
+  markers = [],
+  tilePack,
+  isInteractive = true,
+  onPress,
+  onMarkerPress,
+  onMarkerDragEnd,
+  onViewportChange,
+}: MapViewProps & { size: ViewSize }): ReactElement {
+  const mapRef = useRef<NativeMapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const {
+    center: { lat, lon },
+    zoom,
+  } = resolveCamera(camera, size, coveredInsets);
+  const nativeCamera = useMemo<Camera>(
+    () => ({ center: { latitude: lat, longitude: lon }, zoom, heading: 0, pitch: 0 }),
+    [lat, lon, zoom]
+  );
+
+  useEffect(() => {
+    if (isReady) mapRef.current?.setCamera(nativeCamera);
+  }, [isReady, nativeCamera]);
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      mapType={tilePack ? 'none' : 'terrain'}
+      userInterfaceStyle="light"
+      minZoomLevel={tilePack?.minZoom}
+      maxZoomLevel={tilePack?.maxZoom}
+      initialCamera={nativeCamera}
+      // Android has no map object to pad until the map is ready.
+      mapPadding={isReady ? { ...coveredInsets, left: 0, right: 0 } : undefined}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press')
+          onPress?.(convertToPosition(nativeEvent.coordinate));
+      }}
+      onPoiClick={({ nativeEvent }) => onPress?.(convertToPosition(nativeEvent.coordinate))}
+      onRegionChangeComplete={(region) => onViewportChange?.(convertToViewport(region, size.width))}
+    >
+      {tilePack && (
+        <UrlTile
+          key={tilePack.id}
+          urlTemplate={getFileStoreUri(tilePack.pathTemplate)}
+          zIndex={0}
+        />
+      )}
+      {lines.map((line, index) => (
+        <GoogleMapLine key={line.id} line={line} zIndex={index + 1} />
+      ))}
+      {markers.map((marker, index) => (
+        <GoogleMapMarker
+          key={marker.id}
+          marker={marker}
+          zIndex={index}
+          onMarkerPress={onMarkerPress}
+          onMarkerDragEnd={onMarkerDragEnd}
+        />
+      ))}
+    </NativeMapView>
+  );
+}
+
+export function GoogleMap(props: MapViewProps): ReactElement {
+  const { size, onLayout } = useViewSize();
+  return (
+    <View testID="google-map" onLayout={onLayout} className="flex-1 bg-sand">
+      {size && <SizedGoogleMap {...props} size={size} />}
+      <MapAttribution bottomInset={props.coveredInsets?.bottom} />
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+export const accountScreens = <></>;
+
+export function AccountEffects(): null {
+  return null;
+}

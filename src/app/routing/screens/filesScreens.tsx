@@ -1,0 +1,5 @@
+export const filesScreens = <></>;
+
+export function FilesEffects(): null {
+  return null;
+}

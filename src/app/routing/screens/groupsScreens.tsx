@@ -1,0 +1,5 @@
+export const groupsScreens = <></>;
+
+export function GroupsEffects(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export const offlineScreens = <></>;
+
+export function OfflineEffects(): null {
+  return null;
+}

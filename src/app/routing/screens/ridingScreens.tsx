@@ -1,0 +1,5 @@
+export const ridingScreens = <></>;
+
+export function RidingEffects(): null {
+  return null;
+}

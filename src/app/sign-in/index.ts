@@ -1,0 +1,1 @@
+export const requestSessionFromServer = async (): Promise<null> => null;

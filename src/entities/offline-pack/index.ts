@@ -1,0 +1,1 @@
+export { useTilePack } from './model/useTilePack';

@@ -1,0 +1,7 @@
+export { buildRoute } from './model/buildRoute';
+export { createRouteLines, createRouteMarkers } from './model/routeOverlays';
+export { RouteCard } from './ui/RouteCard';
+export { RouteMap } from './ui/RouteMap';
+export { RoadbookWarning } from './ui/RoadbookWarning';
+export { RouteStatusPill } from './ui/RouteStatusPill';
+export { SurfaceBar } from './ui/SurfaceBar';

@@ -1,0 +1,42 @@
+import { computeRouteStatistics } from '@dustbook/core/route';
+import { buildFirstRouteVersion } from '@dustbook/core/route-version';
+import { randomUUID } from 'expo-crypto';
+import type { RoadbookInput, Route, Track } from '@/shared/api';
+
+interface RouteFields {
+  ownerId: string;
+  name: string;
+  /** Null builds a roadbook-only route. */
+  track: Track | null;
+  roadbook?: RoadbookInput;
+}
+
+/** Returns a new route as the server will create it. */
+export function buildRoute({ ownerId, name, track, roadbook }: RouteFields): Route {
+  const firstVersion = buildFirstRouteVersion(track?.points ?? [], roadbook);
+  const createdAt = new Date().toISOString();
+  return {
+    ...firstVersion,
+    ...computeRouteStatistics(firstVersion),
+    id: randomUUID(),
+    ownerId,
+    name,
+    trackId: track?.id ?? null,
+    sourceShareId: track?.sourceShareId ?? null,
+    outline: track?.outline ?? '',
+    roadbookOnly: track === null,
+    status: firstVersion.version === 0 ? 'draft' : 'ready',
+    contentId: randomUUID(),
+    junctionsOnly: false,
+    conversionStep: null,
+    hasConversionFailed: false,
+    noteCount: firstVersion.notes.length,
+    plan: {
+      waypoints: firstVersion.waypoints.filter(({ generated }) => !generated),
+      speedZones: firstVersion.speedZones,
+    },
+    previousVersion: null,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}

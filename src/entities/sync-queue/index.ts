@@ -1,0 +1,1 @@
+export { SyncBanner, type SyncBannerProps } from './ui/SyncBanner';

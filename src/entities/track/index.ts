@@ -1,0 +1,2 @@
+export { buildTrack } from './model/buildTrack';
+export { TrackRow } from './ui/TrackRow';

@@ -1,0 +1,1 @@
+export { useCreateRoute } from './model/useCreateRoute';

@@ -1,0 +1,2 @@
+export { useRecordActions } from './model/useRecordActions';
+export { RecordDialog, type RecordActions } from './ui/RecordDialog';

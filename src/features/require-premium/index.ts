@@ -1,0 +1,1 @@
+export { usePremiumGate } from './model/usePremiumGate';

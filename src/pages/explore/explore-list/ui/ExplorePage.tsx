@@ -1,0 +1,3 @@
+export function ExplorePage(): null {
+  return null;
+}

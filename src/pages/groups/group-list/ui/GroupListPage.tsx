@@ -1,0 +1,3 @@
+export function GroupListPage(): null {
+  return null;
+}

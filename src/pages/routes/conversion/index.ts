@@ -1,0 +1,1 @@
+export { ConversionPage } from './ui/ConversionPage';

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RouteCard } from '@/entities/route';
+import { TrackRow } from '@/entities/track';
+import type { RideSummary } from '@/shared/api';
+import { formatDate, formatDuration, useUnitFormatter } from '@/shared/i18n';
+import { OutlineRow } from '@/shared/map';
+import { AppText } from '@/shared/ui';
+import type { LibraryItem } from '../model/libraryItems';
+
+function RideRow({ ride, onPress }: { ride: RideSummary; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useUnitFormatter();
+  const facts = [
+    formatDate(ride.startedAt),
+    formatDistance(ride.distanceM).text,
+    t('routes.library.duration', { duration: formatDuration(ride.durationS) }),
+  ];
+  const score = (
+    <AppText variant="headline" aria-label={t('routes.library.score', { score: ride.score })}>
+      {ride.score}
+    </AppText>
+  );
+  return (
+    <OutlineRow
+      outline={ride.outline}
+      title={ride.name}
+      facts={facts}
+      trailing={ride.routeVersion === null ? null : score}
+      onPress={onPress}
+    />
+  );
+}
+
+export function LibraryItemCard({
+  item: { recordType, summary },
+  onPress,
+}: {
+  item: LibraryItem;
+  onPress: () => void;
+}): ReactElement {
+  switch (recordType) {
+    case 'route':
+      return <RouteCard route={summary} onPress={onPress} />;
+    case 'track':
+      return <TrackRow track={summary} onPress={onPress} />;
+    case 'ride':
+      return <RideRow ride={summary} onPress={onPress} />;
+    case 'place':
+      return (
+        <OutlineRow
+          title={summary.name}
+          facts={[summary.note || formatDate(summary.createdAt)]}
+          onPress={onPress}
+        />
+      );
+  }
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useSession, useSyncState } from '@/shared/session';
+import type { RecordType } from '@/shared/sync';
+import { useLibraryItems, type LibraryItem } from '../model/libraryItems';
+import { LibraryScreen, type LibraryScreenProps } from './LibraryScreen';
+
+export function LibraryPage(): ReactElement {
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState<RecordType>('route');
+  const items = useLibraryItems(filter);
+  const sync = useSyncState();
+  const refresh = useMutation({ mutationFn: useSession().requestSync });
+
+  function getListState(): LibraryScreenProps['listState'] {
+    if (sync.hasPulled || items.length > 0) return { status: 'ready', data: items };
+    if (sync.status === 'starting' || refresh.isPending) return { status: 'loading' };
+    return { status: 'error', error: { code: sync.status }, onRetry: () => refresh.mutate() };
+  }
+
+  function openItem({ recordType, summary: { id } }: LibraryItem): void {
+    if (recordType === 'route') navigation.navigate('RouteDetail', { routeId: id });
+    else if (recordType === 'track') navigation.navigate('TrackDetail', { trackId: id });
+    else if (recordType === 'ride') navigation.navigate('RideDetail', { rideId: id });
+    else navigation.navigate('PlaceDetail', { placeId: id });
+  }
+
+  return (
+    <LibraryScreen
+      filter={filter}
+      listState={getListState()}
+      sync={{
+        status: sync.status,
+        waitingCount: sync.waitingEntries.length,
+        refusedCount: sync.refusedEntries.length,
+        onPress: () => navigation.navigate('SyncQueue'),
+      }}
+      isRefreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+      onSelectFilter={setFilter}
+      onOpenItem={openItem}
+      onImport={() => navigation.navigate('Import')}
+      onNewRoute={() => navigation.navigate('NewRoute')}
+      onRecordRide={() => navigation.navigate('Ride', {})}
+      onAddPlace={() => navigation.navigate('PlaceEditor', {})}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { NewRoutePage } from './ui/NewRoutePage';

@@ -1,0 +1,124 @@
+import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Rows3 from 'lucide-react-native/icons/rows-3';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RoadbookWarning, RouteMap } from '@/entities/route';
+import type { Route } from '@/shared/api';
+import type { MapInsets, TilePack } from '@/shared/map';
+import { ActionTile, ElevationProfile, EmptyState, IconButton, MapLayout } from '@/shared/ui';
+import { JunctionsOnlySwitch } from './JunctionsOnlySwitch';
+import { RouteActionBar } from './RouteActionBar';
+import { RouteDialog, type RouteDialogActions, type RouteDialogName } from './RouteDialog';
+import { AccessNotices, ConversionNotices } from './RouteNotices';
+import { RouteOverview } from './RouteOverview';
+
+const SHEET_HEIGHT = 348;
+
+interface RouteDetailScreenProps extends RouteDialogActions {
+  route: Route;
+  tilePack: TilePack | null;
+  isOffline: boolean;
+  isPremiumLocked: boolean;
+  onBack: () => void;
+  onShowConversion: () => void;
+  onEdit: () => void;
+  onShare: () => void;
+  onOpenRoadbook: () => void;
+  onNavigate: () => void;
+  onOpenOfflinePack: () => void;
+  onExport: () => void;
+}
+
+export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { route, tilePack, isPremiumLocked } = props;
+  const [dialog, setDialog] = useState<RouteDialogName | null>(null);
+  const [isJunctionsOnly, setIsJunctionsOnly] = useState(route.junctionsOnly);
+  const isConverted = route.version > 0 && !route.roadbookOnly;
+
+  function renderMap(coveredInsets: MapInsets): ReactElement {
+    if (!route.roadbookOnly)
+      return <RouteMap route={route} tilePack={tilePack} coveredInsets={coveredInsets} />;
+    return (
+      <View
+        className="flex-1"
+        style={{ paddingTop: coveredInsets.top / 2, paddingBottom: coveredInsets.bottom }}
+      >
+        <EmptyState icon={Rows3} tone="strong" title={t('routes.roadbookOnly')} />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <MapLayout
+        sheetHeight={SHEET_HEIGHT}
+        renderMap={renderMap}
+        onBack={props.onBack}
+        actions={
+          <>
+            {route.sourceShareId === null && (
+              <IconButton
+                isFloating
+                icon={Share}
+                label={t('common.share')}
+                onPress={props.onShare}
+              />
+            )}
+            <IconButton
+              isFloating
+              icon={Ellipsis}
+              label={t('common.more')}
+              onPress={() => setDialog('menu')}
+            />
+          </>
+        }
+        footer={<RouteActionBar {...props} onConvert={() => props.onConvert(isJunctionsOnly)} />}
+      >
+        <RouteOverview route={route} />
+        <ConversionNotices {...props} />
+        {route.status === 'draft' && (
+          <JunctionsOnlySwitch isOn={isJunctionsOnly} onChange={setIsJunctionsOnly} />
+        )}
+        <RoadbookWarning />
+        <View className="flex-row">
+          {isConverted && (
+            <ActionTile
+              icon={RefreshCw}
+              label={t('routes.detail.convert')}
+              onPress={() => setDialog('convert')}
+            />
+          )}
+          {isConverted && (
+            <ActionTile icon={Pencil} label={t('common.edit')} onPress={props.onEdit} />
+          )}
+          {!route.roadbookOnly && (
+            <ActionTile
+              icon={Download}
+              label={t('routes.detail.offline')}
+              isLocked={isPremiumLocked}
+              onPress={props.onOpenOfflinePack}
+            />
+          )}
+          <ActionTile
+            icon={FileOutput}
+            label={t('routes.detail.export')}
+            isLocked={isPremiumLocked}
+            onPress={props.onExport}
+          />
+          <ActionTile icon={Trash} label={t('common.delete')} onPress={() => setDialog('delete')} />
+        </View>
+        <AccessNotices warnings={route.accessWarnings} />
+        <ElevationProfile points={route.geometry} />
+      </MapLayout>
+      {dialog && <RouteDialog {...props} name={dialog} onChangeDialog={setDialog} />}
+    </>
+  );
+}

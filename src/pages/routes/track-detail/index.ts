@@ -1,0 +1,1 @@
+export { TrackDetailPage } from './ui/TrackDetailPage';
