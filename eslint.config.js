@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const tseslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**'];
 
@@ -19,13 +20,14 @@ const paperImport = { name: 'react-native-paper', message: 'Only shared/ui impor
 module.exports = defineConfig(
   globalIgnores([
     'server',
-    'build',
+    '**/build',
     '**/android',
     '**/ios',
     '**/.expo',
     'src/shared/api/generated',
   ]),
   expoConfig,
+  { files: ['**/*.mts'], extends: [tseslint.configs.recommended] },
   {
     rules: {
       eqeqeq: 'error',
@@ -43,11 +45,16 @@ module.exports = defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { varsIgnorePattern: '^_', argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -56,7 +63,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

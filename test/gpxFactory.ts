@@ -1,4 +1,3 @@
-import './nodeTextDecoder';
 import { randomUUID } from 'node:crypto';
 import { movePosition, type Position } from '@dustbook/core/geometry';
 import { readGpxFile } from '@/shared/gpx';

@@ -6,6 +6,7 @@ import { nameSchema } from '../../src/common/schemas';
 import type { ServerModule } from '../../src/common/serverModule';
 import { getUser } from '../../src/modules/users/repository';
 import { userSchema } from '../../src/modules/users/schemas';
+import { ensureTestCredentials } from '../testCredentials';
 import { insertTestUser } from './repository';
 import { TEST_USERS } from './testUsers';
 
@@ -27,6 +28,7 @@ export const testLoginsModule: ServerModule = {
           database,
           'login' in body ? TEST_USERS[body.login] : body
         );
+        await ensureTestCredentials(database, userId);
         return {
           token: await createSession(database, userId),
           user: await getUser(database, userId),

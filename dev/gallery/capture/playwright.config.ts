@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import endToEndConfig from '../../../playwright.config';
+
+export default defineConfig({
+  ...endToEndConfig,
+  testDir: '.',
+  testMatch: 'captureStates.ts',
+  outputDir: '../../../build/test-results',
+  projects: [
+    { name: 'light' },
+    { name: 'dark', use: { colorScheme: 'dark' } },
+    { name: 'small', use: { viewport: { width: 360, height: 640 } } },
+    { name: 'large-text' },
+  ],
+});

@@ -1,0 +1,2 @@
+export { MemoryServerError } from './memoryRequest';
+export { createMemoryServer, type MemoryServer } from './memoryServer';
