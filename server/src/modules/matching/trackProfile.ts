@@ -12,7 +12,7 @@ const INDEPENDENT_LAG = 20;
  * sometimes nearer than the true one, which lowers it.
  */
 const MEDIAN_CHANGE_PER_NOISE = 0.9;
-const MAX_NOISE_SAMPLE_COUNT = 2000;
+const MAX_NOISE_SAMPLE_COUNT = 1000;
 const MAX_CORRELATION = 0.85;
 
 /** The properties of one track that scale its costs. */

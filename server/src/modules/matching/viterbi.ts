@@ -119,7 +119,8 @@ function computeRoadStates(step: Step, candidates: readonly RoadProjection[]): R
   let maxCost = Infinity;
   for (const candidate of candidates) {
     const forward = findCheapestArrival(step, candidate, maxCost);
-    const backward = findCheapestArrival(step, reverseProjection(candidate), maxCost);
+    const maxBackwardCost = Math.min(maxCost, (forward?.cost ?? Infinity) + TURNAROUND_COST);
+    const backward = findCheapestArrival(step, reverseProjection(candidate), maxBackwardCost);
     for (const state of [selectDeparture(forward, backward), selectDeparture(backward, forward)]) {
       if (!state) continue;
       states.push(state);
