@@ -1,0 +1,1 @@
+export { useIncomingUrl, useIncomingUrlListener } from './incomingUrls';
