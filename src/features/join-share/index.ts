@@ -1,0 +1,1 @@
+export { useShareActions } from './model/useShareActions';
