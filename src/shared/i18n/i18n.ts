@@ -1,3 +1,4 @@
+import { ENGLISH_WORDING, WORDING_NAMESPACE } from '@dustbook/core/wording';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account, accountErrors } from './en/account';
@@ -36,9 +37,11 @@ const translation = {
   routes,
 };
 
+const englishResources = { translation, [WORDING_NAMESPACE]: ENGLISH_WORDING };
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof translation };
+    resources: typeof englishResources;
   }
 }
 
@@ -46,7 +49,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation } },
+  resources: { en: englishResources },
   initAsync: false,
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },

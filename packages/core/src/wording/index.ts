@@ -1,3 +1,3 @@
 export { ENGLISH_WORDING, WORDING_NAMESPACE, type TranslateWording } from './englishWording';
-export { describeNote, formatNoteText, type NoteWording } from './noteWording';
+export { WORDING_SEPARATOR, describeNote, formatNoteText, type NoteWording } from './noteWording';
 export { convertSpeedLimit, formatCap, formatRowDistance, type Units } from './rowFigures';

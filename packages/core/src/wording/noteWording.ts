@@ -5,7 +5,8 @@ import { describeGap, describeManeuver, describeStep, type WordingLocale } from 
 import { SAME_POINT_TOLERANCE_M, outlineNote, type NoteOutline } from './noteOutline';
 import type { Units } from './rowFigures';
 
-const SEPARATOR = ' · ';
+/** Separates the parts of a detail line, and the title from the detail in a written text. */
+export const WORDING_SEPARATOR = ' · ';
 
 export interface NoteWording {
   /** The bold line, such as "Right, then left". */
@@ -86,8 +87,8 @@ export function describeNote(
 ): NoteWording {
   const outline = note.edited ? null : outlineNote(note.maneuvers, note.totalDistM);
   if (!outline) {
-    const [title, ...details] = note.text.split(SEPARATOR);
-    return { title, detail: details.join(SEPARATOR) };
+    const [title, ...details] = note.text.split(WORDING_SEPARATOR);
+    return { title, detail: details.join(WORDING_SEPARATOR) };
   }
   const locale = { translate, units };
   const details = [
@@ -96,7 +97,7 @@ export function describeNote(
     describeApproach(outline, locale),
     describeRoad(note.maneuvers, locale),
   ];
-  return { title: describeTitle(outline, locale), detail: joinParts(details, SEPARATOR) };
+  return { title: describeTitle(outline, locale), detail: joinParts(details, WORDING_SEPARATOR) };
 }
 
 function truncateText(text: string): string {
@@ -118,11 +119,14 @@ export function formatNoteText(note: GeneratedNote, translate: TranslateWording)
     ' '
   );
   const remarks = [...describeRemarks(outline, note, locale), describeApproach(outline, locale)];
-  const essentialText = joinParts([sentence, ...remarks], SEPARATOR);
-  const fullText = joinParts([essentialText, describeRoad(note.maneuvers, locale)], SEPARATOR);
+  const essentialText = joinParts([sentence, ...remarks], WORDING_SEPARATOR);
+  const fullText = joinParts(
+    [essentialText, describeRoad(note.maneuvers, locale)],
+    WORDING_SEPARATOR
+  );
   if (fullText.length <= MAX_NOTE_TEXT_LENGTH) return fullText;
   if (essentialText.length <= MAX_NOTE_TEXT_LENGTH) return essentialText;
 
   const stepList = outline.steps.map((step) => describeStep(step, locale)).join(', ');
-  return truncateText(joinParts([capitalizePhrase(stepList), ...remarks], SEPARATOR));
+  return truncateText(joinParts([capitalizePhrase(stepList), ...remarks], WORDING_SEPARATOR));
 }

@@ -1,0 +1,2 @@
+export { getNoteWording } from './model/noteWording';
+export { RoadbookRowView } from './ui/RoadbookRowView';
