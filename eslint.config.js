@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const tseslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx,mts}', 'e2e/**', 'test/**'];
 
 const restrictedPaths = [
   {
