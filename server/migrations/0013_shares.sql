@@ -47,6 +47,9 @@ CREATE INDEX shares_newest_idx ON shares ((-sequence_number));
 CREATE INDEX shares_nearest_idx ON shares USING gist (position);
 CREATE INDEX shares_bounds_idx ON shares USING gist (point(lon, lat));
 CREATE INDEX shares_search_idx ON shares USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
+-- For a term without a trigram, such as a symbol or a Chinese word of two characters.
+CREATE INDEX shares_characters_idx ON shares USING gin (string_to_array(search_text, NULL))
+  WITH (fastupdate = off);
 
 -- The trimmed snapshot of a shared track. Other riders read only this, never the owner's records.
 CREATE TABLE share_snapshots (
@@ -148,7 +151,16 @@ UNION ALL
 SELECT 'route', id, owner_id, source_share_id, created_at
 FROM routes WHERE source_share_id IS NOT NULL AND deleted_at IS NULL;
 
--- Deleting the last copy frees the rider's slot. A copy that a later edit restores takes a slot
+-- The copy of a share from a route is the rider's route, and otherwise any record made from it.
+-- So the track that stays behind after the route's deletion holds no slot.
+CREATE FUNCTION has_share_copy(rider_id uuid, source_share_id uuid) RETURNS boolean
+LANGUAGE sql STABLE
+RETURN EXISTS (
+  SELECT FROM share_copies JOIN shares ON shares.id = share_id
+  WHERE share_id = source_share_id AND share_copies.owner_id = rider_id
+    AND (record_type = 'route' OR shares.route_id IS NULL));
+
+-- Deleting the copy frees the rider's slot. A copy that a later edit restores takes a slot
 -- only if one is free, so the edit is never lost and the rider count never exceeds the capacity.
 CREATE FUNCTION update_slot_of_copy() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -157,11 +169,10 @@ BEGIN
     INSERT INTO share_riders (share_id, user_id)
     SELECT id, NEW.owner_id FROM list_visible_shares(NEW.owner_id)
     WHERE id = NEW.source_share_id AND kind = 'track' AND owner_id <> NEW.owner_id
+      AND has_share_copy(NEW.owner_id, NEW.source_share_id)
       AND capacity > (SELECT count(*) FROM share_riders WHERE share_id = NEW.source_share_id)
     ON CONFLICT DO NOTHING;
-  ELSIF NOT EXISTS (
-    SELECT FROM share_copies WHERE share_id = NEW.source_share_id AND owner_id = NEW.owner_id
-  ) THEN
+  ELSIF NOT has_share_copy(NEW.owner_id, NEW.source_share_id) THEN
     DELETE FROM share_riders WHERE share_id = NEW.source_share_id AND user_id = NEW.owner_id;
   END IF;
   RETURN NULL;

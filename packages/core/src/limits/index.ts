@@ -17,3 +17,7 @@ export const MAX_WAYPOINT_RADIUS_M = 5000;
 export const MAX_SPEED_LIMIT_KMH = 250;
 export const MAX_PLACE_NOTE_LENGTH = 1000;
 export const MAX_SHARE_CAPACITY = 500;
+/** The radius that a share can hide around each end of its track. */
+export const MAX_SHARE_TRIM_M = 10_000;
+export const MIN_SHARED_LENGTH_M = 200;
+export const MAX_REPORT_COMMENT_LENGTH = 1000;

@@ -7,6 +7,8 @@ import type { ExploreItem, ExploreQuery } from './schemas';
 /** The number of shares that a filtered search reads in sort order before it changes strategy. */
 const MAX_SCANNED_ROW_COUNT = 1000;
 const LONGITUDE_OFFSETS_DEG = [-360, 0, 360];
+/** Matches the terms that the trigram index can find. The others use the index of characters. */
+const TRIGRAM_TERM_PATTERN = /[\p{L}\p{N}]{3}|^[a-z\d]+$/iu;
 
 /** `sortKey` is null for a share without a position in the order by distance. */
 type ShareRow = Share & { sortKey: number | null };
@@ -39,10 +41,19 @@ function buildOrderSql(
   return { sortKey, afterCursor };
 }
 
+function buildTermSql(term: string, bindValue: BindValue): string {
+  const placeholder = bindValue(term);
+  const patternCondition = `search_text LIKE build_search_pattern(${placeholder})`;
+  if (TRIGRAM_TERM_PATTERN.test(term)) return patternCondition;
+
+  const characters = `string_to_array(normalize_search_text(${placeholder}), NULL)`;
+  return `${patternCondition} AND string_to_array(search_text, NULL) @> ${characters}`;
+}
+
 function buildFilterSql(query: ExploreQuery, bindValue: BindValue): string[] {
   const { q, scope, groupId, south, west, north, east } = query;
   const terms = q ? q.split(/\s+/) : [];
-  const filters = terms.map((term) => `search_text LIKE build_search_pattern(${bindValue(term)})`);
+  const filters = terms.map((term) => buildTermSql(term, bindValue));
   if (groupId) filters.push(`group_id = ${bindValue(groupId)}`);
   if (scope === 'my_groups') {
     filters.push('group_id = ANY (ARRAY(SELECT group_id FROM group_members WHERE user_id = $1))');

@@ -1,17 +1,21 @@
-import { MAX_SHARE_CAPACITY } from '@dustbook/core/limits';
+import {
+  MAX_REPORT_COMMENT_LENGTH,
+  MAX_SHARE_CAPACITY,
+  MAX_SHARE_TRIM_M,
+} from '@dustbook/core/limits';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../common/pagination';
 import { idSchema, outlineSchema, positionSchema } from '../../common/schemas';
 import { routeVersionSchema } from '../route-versions/schemas';
 
-const MAX_TRIM_M = 10_000;
-const MAX_REPORT_COMMENT_LENGTH = 1000;
-
 export const shareKindSchema = z.enum(['track', 'place']).meta({ id: 'ShareKind' });
 const visibilitySchema = z.enum(['private', 'group', 'public']).meta({ id: 'ShareVisibility' });
 
 const trimSchema = z
-  .object({ startM: z.int().min(0).max(MAX_TRIM_M), endM: z.int().min(0).max(MAX_TRIM_M) })
+  .object({
+    startM: z.int().min(0).max(MAX_SHARE_TRIM_M),
+    endM: z.int().min(0).max(MAX_SHARE_TRIM_M),
+  })
   .meta({
     id: 'ShareTrim',
     description:
