@@ -1,1 +1,6 @@
-export const fakeBilling = {};
+export {
+  completePendingPayment,
+  fakeBilling,
+  readStoreOutcome,
+  writeStoreOutcome,
+} from './fakeBilling';

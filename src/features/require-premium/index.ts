@@ -1,1 +1,2 @@
+export { useIsPremium } from './model/useIsPremium';
 export { usePremiumGate } from './model/usePremiumGate';

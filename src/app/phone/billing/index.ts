@@ -1,1 +1,1 @@
-export const storeBilling = {};
+export { storeBilling } from './storeBilling';

@@ -1,0 +1,2 @@
+/** The password that the development server gives to every test rider. */
+export const TEST_PASSWORD = 'dustbook-test';

@@ -1,0 +1,1 @@
+export { useOpenServerPage, type ServerPagePath } from './model/useOpenServerPage';

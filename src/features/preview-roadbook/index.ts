@@ -1,0 +1,1 @@
+export { SampleRoadbook } from './ui/SampleRoadbook';

@@ -1,0 +1,2 @@
+export { usePurchaseReconciliation } from './model/usePurchaseReconciliation';
+export { PaywallPage } from './ui/PaywallPage';
