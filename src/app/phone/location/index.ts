@@ -1,1 +1,1 @@
-export const phoneLocation = {};
+export { phoneLocation } from './phoneLocation';

@@ -1,1 +1,1 @@
-export const phoneRideDevice = {};
+export { phoneRideDevice } from './phoneRideDevice';

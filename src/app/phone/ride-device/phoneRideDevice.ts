@@ -1,0 +1,44 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useKeyEventListener } from 'expo-key-event';
+import { Vibration } from 'react-native';
+import type { RemoteKeyListenerProps, RideDeviceService, RideSignal } from '@/shared/platform';
+import { toneAssets } from './toneAssets';
+
+const WARNING_VIBRATION_PATTERN_MS = [0, 500, 200, 500];
+
+const players: Partial<Record<RideSignal, AudioPlayer>> = {};
+
+function ScreenWakeLock(): null {
+  useKeepAwake();
+  return null;
+}
+
+function RemoteKeyListener({ onKeyPress }: RemoteKeyListenerProps): null {
+  useKeyEventListener(({ key }) => onKeyPress(key), { preventReload: true });
+  return null;
+}
+
+export const phoneRideDevice: RideDeviceService = {
+  ScreenWakeLock,
+  RemoteKeyListener,
+
+  startVibration(signal) {
+    if (signal === 'confirmation') return notificationAsync(NotificationFeedbackType.Success);
+    // Haptics last about 50 ms on Android, and iOS suppresses them in Low Power Mode.
+    Vibration.vibrate(WARNING_VIBRATION_PATTERN_MS);
+    return notificationAsync(NotificationFeedbackType.Error);
+  },
+
+  async playTone(signal) {
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'duckOthers',
+    });
+    const player = (players[signal] ??= createAudioPlayer(toneAssets[signal]));
+    await player.seekTo(0);
+    player.play();
+  },
+};
