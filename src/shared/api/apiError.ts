@@ -38,3 +38,9 @@ export function isRefusal(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.status === null) return false;
   return error.status < 500 && error.status !== 401 && error.status !== 429;
 }
+
+/** True when the server, or a proxy in front of it, has answered with a failure of its own. */
+export function isServerFault(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return error.status === null ? error.code === 'invalid_response' : error.status >= 500;
+}

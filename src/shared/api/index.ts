@@ -1,4 +1,4 @@
-export { ApiError, isRefusal } from './apiError';
+export { ApiError, isRefusal, isServerFault } from './apiError';
 export * from './generated/client';
 export * from './generated/schemas';
 export {

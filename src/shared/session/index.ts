@@ -1,5 +1,6 @@
 export {
   useCurrentUser,
+  useLastSyncTimeMs,
   useRecord,
   useSaveChanges,
   useSummaries,
@@ -11,4 +12,4 @@ export {
   useSessionControl,
   type SessionState,
 } from './SessionProvider';
-export type { ActiveSession } from './sessionLifecycle';
+export { getDeviceStorage, type ActiveSession } from './sessionLifecycle';

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { shallow } from 'zustand/shallow';
 import type { User } from '../api';
 import type { Change, QueueEntry, Records, RecordType, Summaries, SyncStatus } from '../sync';
 import { LOCAL_QUERY_KEY } from './sessionLifecycle';
@@ -9,6 +10,8 @@ interface SyncState {
   status: SyncStatus;
   /** False until the first pull on this phone has succeeded. */
   hasPulled: boolean;
+  /** Why the latest file upload failed, or null. */
+  uploadError: unknown;
   waitingEntries: QueueEntry[];
   refusedEntries: QueueEntry[];
 }
@@ -42,11 +45,18 @@ export function useSyncState(): SyncState {
     const entries = store.tables.listQueueEntries();
     return {
       status: scheduler.getStatus(),
-      hasPulled: store.tables.getPullState().serverTimeMs > 0,
+      hasPulled: store.tables.getPullState().pulledAtMs !== null,
+      uploadError: scheduler.getUploadError(),
       waitingEntries: entries.filter(({ state }) => state === 'waiting'),
       refusedEntries: entries.filter(({ state }) => state === 'refused'),
     };
   });
+}
+
+/** Returns null before the first sync. It changes at each sync, so it is apart from `useSyncState`. */
+export function useLastSyncTimeMs(): number | null {
+  const { store } = useSession();
+  return useStoreValue('pullState', () => store.tables.getPullState()).pulledAtMs;
 }
 
 /** Reads a whole record from its file. The data is null when the record does not exist. */
@@ -60,8 +70,8 @@ export function useRecord<Type extends RecordType>(
     queryFn: () => store.readRecord(recordType, id),
     staleTime: Infinity,
     gcTime: 0,
-    // Comparing two lists of 50,000 points would stall the screen.
-    structuralSharing: false,
+    // The default, a deep comparison, would stall the screen for two lists of 50,000 points.
+    structuralSharing: (previous, next) => (shallow(previous, next) ? previous : next),
   });
 }
 

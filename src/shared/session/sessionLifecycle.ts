@@ -15,6 +15,8 @@ export interface ActiveSession {
   /** Pushes and pulls now. Await it after a request that changes the rider's own data on the server. */
   requestSync: () => Promise<void>;
   scheduler: SyncScheduler;
+  /** `closeSession` awaits `handleClose`, so that nothing is written after a logout has erased the data. */
+  addCloseHandler: (handleClose: () => Promise<void>) => void;
   closeSession: () => Promise<void>;
 }
 
@@ -46,13 +48,22 @@ export async function openSession(
   });
   void requestSync();
 
+  const closeHandlers = [(): Promise<void> => store.tables.closeStore()];
+
   async function closeSession(): Promise<void> {
     scheduler.stopSync();
     removeStoreListener();
     removeNetworkListener();
     appStateSubscription.remove();
-    await store.tables.closeTables();
+    await Promise.all(closeHandlers.map((handleClose) => handleClose()));
   }
 
-  return { userId: user.id, store, requestSync, scheduler, closeSession };
+  return {
+    userId: user.id,
+    store,
+    requestSync,
+    scheduler,
+    addCloseHandler: (handleClose) => void closeHandlers.push(handleClose),
+    closeSession,
+  };
 }

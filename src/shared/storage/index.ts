@@ -1,2 +1,10 @@
+export { ExclusiveStore } from './exclusiveStore';
 export type { FileStore, TokenStore } from './fileStore';
-export { StorageWriteError, eraseUserData, getUserPath, type DeviceStorage } from './userStorage';
+export { RowTable } from './rowTable';
+export {
+  StorageWriteError,
+  eraseUserData,
+  getUserPath,
+  writeWholeFile,
+  type DeviceStorage,
+} from './userStorage';

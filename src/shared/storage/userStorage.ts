@@ -14,6 +14,20 @@ export class StorageWriteError extends Error {
   }
 }
 
+/** A failed write leaves no partial file, and rejects with `StorageWriteError`. */
+export async function writeWholeFile(
+  fileStore: FileStore,
+  path: string,
+  content: string | Uint8Array
+): Promise<void> {
+  try {
+    await fileStore.writeFile(path, content);
+  } catch (error) {
+    await fileStore.deleteFile(path);
+    throw new StorageWriteError(path, error);
+  }
+}
+
 /** Returns the file path or AsyncStorage key of a user's data. Logging out erases everything below it. */
 export function getUserPath(userId: string, relativePath: string): string {
   return `users/${userId}/${relativePath}`;

@@ -53,12 +53,16 @@ export interface QueueEntry {
   editId: string;
   /** In server time. It increases strictly along the queue. */
   editedAtMs: number;
+  /** The phone's clock at the edit, until a reading of the server's clock has confirmed `editedAtMs`. */
+  unconfirmedPhoneTimeMs?: number;
   change: QueuedChange;
   /** The name of the record when the edit was made. */
   recordName: string;
   /** A `sent` entry stays until a pull has fetched its result. */
   state: 'waiting' | 'sent' | 'refused';
   refusalCode?: string;
+  /** How often the server has failed for this entry while it answered other requests. */
+  serverFaultCount?: number;
 }
 
 /** Creates or replaces `record`. A record whose content has changed needs a new `contentId`. */

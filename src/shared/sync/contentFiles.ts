@@ -1,7 +1,13 @@
-import { StorageWriteError, type FileStore } from '../storage';
+import { writeWholeFile, type FileStore } from '../storage';
+
+class ContentReadError extends Error {
+  readonly code = 'content_unreadable';
+}
 
 /** Immutable files that are named by content id. A file counts only once a row refers to it. */
 export class ContentFiles {
+  private readonly unreadableContentIds = new Set<string | undefined>();
+
   constructor(
     private readonly fileStore: FileStore,
     private readonly directoryPath: string
@@ -12,19 +18,23 @@ export class ContentFiles {
   }
 
   async writeContent(contentId: string, content: object): Promise<void> {
-    const path = this.getPath(contentId);
-    try {
-      await this.fileStore.writeFile(
-        path,
-        content instanceof Uint8Array ? content : JSON.stringify(content)
-      );
-    } catch (error) {
-      throw new StorageWriteError(path, error);
-    }
+    const fileContent = content instanceof Uint8Array ? content : JSON.stringify(content);
+    await writeWholeFile(this.fileStore, this.getPath(contentId), fileContent);
+    this.unreadableContentIds.delete(contentId);
   }
 
   async readJson<Content>(contentId: string): Promise<Content> {
-    return JSON.parse(await this.fileStore.readText(this.getPath(contentId)));
+    try {
+      return JSON.parse(await this.fileStore.readText(this.getPath(contentId)));
+    } catch (error) {
+      this.unreadableContentIds.add(contentId);
+      throw new ContentReadError(`Reading contentId=${contentId} failed`, { cause: error });
+    }
+  }
+
+  /** True from a failed `readJson` until the file is written again. A power loss can cut a file. */
+  isUnreadable(contentId: string | undefined): boolean {
+    return this.unreadableContentIds.has(contentId);
   }
 
   readBytes(contentId: string): Promise<Uint8Array<ArrayBuffer>> {

@@ -10,6 +10,7 @@ import {
   type Summaries,
   type Summary,
 } from './records';
+import { estimateEditTimeMs } from './serverClock';
 import { StoreTables } from './storeTables';
 
 /**
@@ -98,50 +99,34 @@ export class LocalStore {
     });
   }
 
-  private getRecordName(change: QueuedChange): string {
+  private getRecordName(change: QueuedChange, unsavedEntries: QueueEntry[]): string {
+    if (change.kind === 'rename') return change.name;
     if (change.kind === 'put') return change.summary.name;
     if (change.kind === 'uploadFile') return change.file.name;
     if (change.kind === 'updateProfile') return change.profile.displayName;
-    return this.findSummary(change.recordType, change.recordId)?.name ?? '';
-  }
-
-  /** Even with a wrong clock, an edit is later than the phone's earlier edits and its last pull. */
-  private getNextEditTimeMs(): number {
-    const { clockOffsetMs, serverTimeMs } = this.tables.getPullState();
-    const latestEditTimeMs = this.tables.listQueueEntries().at(-1)?.editedAtMs ?? 0;
-    return Math.max(
-      this.tables.getPhoneTimeMs() + clockOffsetMs,
-      serverTimeMs + 1,
-      latestEditTimeMs + 1
-    );
+    const { recordType, recordId } = change;
+    const unsavedEntry = unsavedEntries.findLast((entry) => entry.change.recordId === recordId);
+    return unsavedEntry?.recordName ?? this.findSummary(recordType, recordId)?.name ?? '';
   }
 
   private async writeChanges(changes: Change[]): Promise<void> {
-    const storedContentIds = this.tables.getReferencedContentIds();
-    const firstEditTimeMs = this.getNextEditTimeMs();
+    const phoneTimeMs = this.tables.getPhoneTimeMs();
+    const firstEditTimeMs = estimateEditTimeMs(this.tables, phoneTimeMs);
     const entries: QueueEntry[] = [];
     for (const { content, ...change } of changes) {
-      if (content && change.contentId && !storedContentIds.has(change.contentId)) {
+      if (content && change.contentId && !this.tables.hasContent(change.contentId)) {
         await this.tables.files.writeContent(change.contentId, content);
       }
       entries.push({
         editId: randomUUID(),
         editedAtMs: firstEditTimeMs + entries.length,
+        unconfirmedPhoneTimeMs: phoneTimeMs,
         change,
-        recordName: this.getRecordName(change),
+        recordName: this.getRecordName(change, entries),
         state: 'waiting',
       });
     }
     await this.tables.saveQueueEntries(entries);
-
-    const deletedIds = changes
-      .filter(({ kind }) => kind === 'delete')
-      .map(({ recordId }) => recordId);
-    await this.tables.deleteQueueEntries(
-      this.tables
-        .listQueueEntries()
-        .filter(({ state, change }) => state === 'refused' && deletedIds.includes(change.recordId))
-    );
   }
 
   /** Stores `changes` and queues them for the server, in order. It needs no connection. */
@@ -156,14 +141,24 @@ export class LocalStore {
     });
   }
 
+  private isRefused({ editId }: QueueEntry): boolean {
+    return this.tables.queue.findRow(editId)?.state === 'refused';
+  }
+
+  /** The entry keeps its edit time, so it does not overwrite a later edit. */
   retryRefusedEntry(entry: QueueEntry): Promise<void> {
-    return this.tables.runWrite(() =>
-      this.tables.saveQueueEntries([{ ...entry, state: 'waiting', refusalCode: undefined }])
-    );
+    return this.tables.runWrite(async () => {
+      if (!this.isRefused(entry)) return;
+      await this.tables.updateQueueEntry(entry.editId, {
+        state: 'waiting',
+        refusalCode: undefined,
+      });
+    });
   }
 
   discardRefusedEntry(entry: QueueEntry): Promise<void> {
     return this.tables.runWrite(async () => {
+      if (!this.isRefused(entry)) return;
       await this.tables.deleteQueueEntries([entry]);
       await this.tables.deleteUnreferencedFiles();
     });

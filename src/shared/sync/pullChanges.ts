@@ -3,26 +3,39 @@ import {
   getRoute,
   getTrack,
   isRefusal,
+  isServerFault,
   listChanges,
   TRANSFER_TIMEOUT_MS,
   type Changes,
   type Connection,
 } from '../api';
-import {
-  extractSummary,
-  getContentId,
-  type Records,
-  type RecordType,
-  type Summary,
-} from './records';
-import type { StoreTables } from './storeTables';
+import type { QueueEntry } from './changes';
+import { extractSummary, getContentId, type Records, type RecordType } from './records';
+import { saveServerTime } from './serverClock';
+import type { ServerRecord, StoreTables } from './storeTables';
+
+function listSentEntries(tables: StoreTables): QueueEntry[] {
+  return tables.listQueueEntries().filter(({ state }) => state === 'sent');
+}
+
+/** A pulled record includes the results of its sent edits, which must not be applied over it again. */
+function deleteSentEntries(tables: StoreTables, recordIds: string[]): Promise<void> {
+  return tables.deleteQueueEntries(
+    listSentEntries(tables).filter(({ change }) => recordIds.includes(change.recordId))
+  );
+}
+
+async function saveServerRecord(tables: StoreTables, record: ServerRecord): Promise<void> {
+  await tables.serverRecords.saveRows([[record.summary.id, record]]);
+  await deleteSentEntries(tables, [record.summary.id]);
+}
 
 /** Returns null when the record was deleted after it was listed. A later page then reports that. */
 async function downloadRecord(
   recordType: RecordType,
   id: string,
   connection: Connection
-): Promise<Records[RecordType] | null> {
+): Promise<Records['route' | 'track' | 'ride'] | null> {
   const options = { connection, timeoutMs: TRANSFER_TIMEOUT_MS };
   try {
     if (recordType === 'route') return await getRoute(id, { previousVersion: 'omit' }, options);
@@ -37,62 +50,82 @@ async function downloadRecord(
 async function pullRecord(
   tables: StoreTables,
   connection: Connection,
-  recordType: RecordType,
-  listedSummary: Summary
+  { recordType, summary }: ServerRecord
 ): Promise<void> {
-  const saveSummary = (summary: Summary): Promise<void> =>
-    tables.serverRecords.saveRows([[summary.id, { recordType, summary }]]);
-
   const isSaved = await tables.runWrite(async () => {
-    const contentId = getContentId(listedSummary);
-    if (contentId && !tables.getReferencedContentIds().has(contentId)) return false;
-    await saveSummary(listedSummary);
+    const contentId = getContentId(summary);
+    if (contentId && !tables.hasContent(contentId)) return false;
+    await saveServerRecord(tables, { recordType, summary });
     return true;
   });
   if (isSaved) return;
 
-  const record = await downloadRecord(recordType, listedSummary.id, connection);
-  if (!record || !('contentId' in record)) return;
+  const record = await downloadRecord(recordType, summary.id, connection);
+  if (!record) return;
   await tables.runWrite(async () => {
-    if (!tables.getReferencedContentIds().has(record.contentId))
+    if (!tables.hasContent(record.contentId))
       await tables.files.writeContent(record.contentId, record);
-    await saveSummary(extractSummary(recordType, record));
+    await saveServerRecord(tables, { recordType, summary: extractSummary(recordType, record) });
   });
 }
 
-async function pullPage(tables: StoreTables, connection: Connection): Promise<Changes> {
-  const page = await listChanges({ cursor: tables.getPullState().cursor }, { connection });
-  const serverTimeMs = Date.parse(page.serverTime);
-  const clockOffsetMs = serverTimeMs - tables.getPhoneTimeMs();
-
-  for (const route of page.routes) await pullRecord(tables, connection, 'route', route);
-  for (const place of page.places) await pullRecord(tables, connection, 'place', place);
-  for (const track of page.tracks) await pullRecord(tables, connection, 'track', track);
-  for (const ride of page.rides) await pullRecord(tables, connection, 'ride', ride);
-
-  await tables.runWrite(async () => {
-    await tables.serverRecords.deleteRows(page.deletions.map(({ recordId }) => recordId));
-    await tables.savePullState({
-      user: page.user,
-      cursor: page.cursor,
-      serverTimeMs,
-      clockOffsetMs,
-    });
-  });
-  return page;
+/** Returns the server's faults instead of rejecting, so that one record cannot block the others. */
+async function pullRecords(
+  tables: StoreTables,
+  connection: Connection,
+  records: ServerRecord[]
+): Promise<unknown[]> {
+  const faults: unknown[] = [];
+  for (const record of records) {
+    try {
+      await pullRecord(tables, connection, record);
+    } catch (error) {
+      if (!isServerFault(error)) throw error;
+      faults.push(error);
+    }
+  }
+  return faults;
 }
 
-/** Fetches what has changed on the server, and then drops the queue entries whose result it has fetched. */
+/** Routes come first, because they are what a rider needs without signal. */
+function listPageRecords(page: Changes): ServerRecord[] {
+  return (['route', 'place', 'track', 'ride'] as const).flatMap((recordType) =>
+    page[`${recordType}s`].map((summary) => ({ recordType, summary }))
+  );
+}
+
+function savePage(tables: StoreTables, page: Changes, isComplete: boolean): Promise<void> {
+  return tables.runWrite(async () => {
+    const deletedIds = page.deletions.map(({ recordId }) => recordId);
+    await tables.serverRecords.deleteRows(deletedIds);
+    // The stored cursor stays before a record that failed, so that the next pull lists it again.
+    await tables.updatePullState({ user: page.user, ...(isComplete && { cursor: page.cursor }) });
+    await deleteSentEntries(tables, [...deletedIds, page.user.id]);
+  });
+}
+
+/** Fetches what has changed on the server. No edit may be pushed while it runs. */
 export async function pullChanges(tables: StoreTables, connection: Connection): Promise<void> {
-  const sentEntries = tables.listQueueEntries().filter(({ state }) => state === 'sent');
+  const sentEntries = listSentEntries(tables);
   const startCursor = tables.getPullState().cursor;
+  const faults: unknown[] = [];
 
-  let page = await pullPage(tables, connection);
-  while (page.hasMore) page = await pullPage(tables, connection);
+  let page: Changes | undefined;
+  do {
+    page = await listChanges({ cursor: page?.cursor ?? startCursor }, { connection });
+    await saveServerTime(tables, page.serverTime);
+    faults.push(...(await pullRecords(tables, connection, listPageRecords(page))));
+    await savePage(tables, page, faults.length === 0);
+  } while (page.hasMore);
 
-  if (sentEntries.length === 0 && page.cursor === startCursor) return;
+  faults.push(...(await pullRecords(tables, connection, tables.listUnreadableRecords())));
+  if (faults.length > 0) throw faults[0];
+
+  const hasChanged = sentEntries.length > 0 || page.cursor !== startCursor;
   await tables.runWrite(async () => {
+    // An edit that lost to a later one has changed nothing, so no page lists its record.
     await tables.deleteQueueEntries(sentEntries);
-    await tables.deleteUnreferencedFiles();
+    await tables.updatePullState({ pulledAtMs: tables.getPullState().serverTimeMs });
+    if (hasChanged) await tables.deleteUnreferencedFiles();
   });
 }

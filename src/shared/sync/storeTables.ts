@@ -1,15 +1,13 @@
-import { Mutex } from 'async-mutex';
 import type { User } from '../api';
-import { getUserPath, type DeviceStorage } from '../storage';
+import { ExclusiveStore, getUserPath, RowTable, type DeviceStorage } from '../storage';
 import type { QueueEntry } from './changes';
 import { ContentFiles } from './contentFiles';
 import { getContentId, type RecordType, type Summary } from './records';
-import { RowTable } from './rowTable';
 
 /** Part of every key and path. A release that changes the layout migrates to the next number. */
 const LAYOUT_VERSION = 1;
 
-interface ServerRecord {
+export interface ServerRecord {
   recordType: RecordType;
   summary: Summary;
 }
@@ -17,6 +15,9 @@ interface ServerRecord {
 interface PullState {
   user: User;
   cursor: number;
+  /** The server time of the last complete pull, or null before the first. */
+  pulledAtMs: number | null;
+  /** The latest reading of the server's clock, or 0 before the first. */
   serverTimeMs: number;
   /** Server time minus phone time. */
   clockOffsetMs: number;
@@ -26,20 +27,18 @@ interface PullState {
  * One user's stored data: the records as the server last sent them, and the queue of edits.
  * A file is written before the row that refers to it, so the data opens after a kill at any moment.
  */
-export class StoreTables {
+export class StoreTables extends ExclusiveStore {
   readonly serverRecords: RowTable<ServerRecord>;
   readonly queue: RowTable<QueueEntry>;
   readonly files: ContentFiles;
   private readonly pullStates: RowTable<PullState>;
-  private readonly mutex = new Mutex();
-  private readonly listeners = new Set<() => void>();
-  private isClosed = false;
 
   constructor(
     { keyValueStore, fileStore }: DeviceStorage,
     private readonly initialUser: User,
     readonly getPhoneTimeMs: () => number
   ) {
+    super();
     const rootPath = getUserPath(initialUser.id, `store-v${LAYOUT_VERSION}`);
     this.serverRecords = new RowTable(keyValueStore, `${rootPath}/records/`);
     this.queue = new RowTable(keyValueStore, `${rootPath}/queue/`);
@@ -60,14 +59,15 @@ export class StoreTables {
       this.pullStates.findRow('latest') ?? {
         user: this.initialUser,
         cursor: 0,
+        pulledAtMs: null,
         serverTimeMs: 0,
         clockOffsetMs: 0,
       }
     );
   }
 
-  savePullState(pullState: PullState): Promise<void> {
-    return this.pullStates.saveRows([['latest', pullState]]);
+  updatePullState(changes: Partial<PullState>): Promise<void> {
+    return this.pullStates.saveRows([['latest', { ...this.getPullState(), ...changes }]]);
   }
 
   listQueueEntries(): QueueEntry[] {
@@ -78,42 +78,43 @@ export class StoreTables {
     return this.queue.saveRows(entries.map((entry) => [entry.editId, entry]));
   }
 
+  async updateQueueEntry(editId: string, changes: Partial<QueueEntry>): Promise<void> {
+    const entry = this.queue.findRow(editId);
+    if (entry) await this.saveQueueEntries([{ ...entry, ...changes }]);
+  }
+
   deleteQueueEntries(entries: QueueEntry[]): Promise<void> {
     return this.queue.deleteRows(entries.map((entry) => entry.editId));
   }
 
-  getReferencedContentIds(): Set<string | undefined> {
+  /** A refused creation would otherwise bring the deleted record back. */
+  deleteEarlierRefusals(deletion: QueueEntry): Promise<void> {
+    return this.deleteQueueEntries(
+      this.queue
+        .listRows()
+        .filter(({ change }) => change.recordId === deletion.change.recordId)
+        .filter(({ state, editedAtMs }) => state === 'refused' && editedAtMs < deletion.editedAtMs)
+    );
+  }
+
+  private getReferencedContentIds(): Set<string | undefined> {
     return new Set([
       ...this.serverRecords.listRows().map(({ summary }) => getContentId(summary)),
       ...this.queue.listRows().map(({ change }) => change.contentId),
     ]);
   }
 
+  hasContent(contentId: string): boolean {
+    return this.getReferencedContentIds().has(contentId) && !this.files.isUnreadable(contentId);
+  }
+
+  listUnreadableRecords(): ServerRecord[] {
+    return this.serverRecords
+      .listRows()
+      .filter(({ summary }) => this.files.isUnreadable(getContentId(summary)));
+  }
+
   deleteUnreferencedFiles(): Promise<void> {
     return this.files.deleteOtherFiles(this.getReferencedContentIds());
-  }
-
-  /** No file is deleted while `readData` runs. */
-  runRead<Result>(readData: () => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(readData);
-  }
-
-  /** Runs `writeData` alone, and then notifies the listeners. */
-  async runWrite<Result>(writeData: () => Promise<Result>): Promise<Result> {
-    if (this.isClosed) throw new Error(`The store of user ${this.initialUser.id} is closed`);
-    const result = await this.mutex.runExclusive(writeData);
-    for (const listener of this.listeners) listener();
-    return result;
-  }
-
-  addListener(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
-
-  /** Refuses later writes, so that a response in flight cannot store data after a logout. */
-  closeTables(): Promise<void> {
-    this.isClosed = true;
-    return this.mutex.waitForUnlock();
   }
 }

@@ -1,15 +1,17 @@
 import { ApiError, type Connection } from '../api';
 import { StorageWriteError } from '../storage';
 import type { LocalStore } from './localStore';
-import { pullChanges } from './pullChanges';
-import { findWaitingEntry, pushChanges } from './pushChanges';
+import { pushChanges } from './pushChanges';
+import { syncRecords } from './syncRecords';
 
 const CONVERSION_POLL_INTERVAL_MS = 400;
 const IDLE_POLL_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 1000;
+/** Longer than the timeout of a run's first request, so an unreachable server never counts as slow. */
+const SLOW_RUN_DURATION_MS = 20_000;
 
 export type SyncStatus =
-  'starting' | 'synced' | 'offline' | 'signedOut' | 'storageFull' | 'failing';
+  'starting' | 'synced' | 'slow' | 'offline' | 'signedOut' | 'storageFull' | 'failing';
 
 function getFailureStatus(error: unknown): SyncStatus {
   if (error instanceof StorageWriteError) return 'storageFull';
@@ -22,9 +24,11 @@ function getFailureStatus(error: unknown): SyncStatus {
 export class SyncScheduler {
   private status: SyncStatus = 'starting';
   private failureCount = 0;
-  private timer?: ReturnType<typeof setTimeout>;
+  private nextRunTimer?: ReturnType<typeof setTimeout>;
+  private slowRunTimer?: ReturnType<typeof setTimeout>;
   private isStopped = false;
   private isUploading = false;
+  private uploadError: unknown = null;
   private currentRun: Promise<void> = Promise.resolve();
   private nextRun: Promise<void> | null = null;
 
@@ -36,6 +40,11 @@ export class SyncScheduler {
 
   getStatus(): SyncStatus {
     return this.status;
+  }
+
+  /** Returns why the latest file upload failed, or null. It has no effect on the status. */
+  getUploadError(): unknown {
+    return this.uploadError;
   }
 
   /** Resolves after a run that started after this call. A failure sets the status and never rejects. */
@@ -50,7 +59,8 @@ export class SyncScheduler {
 
   stopSync(): void {
     this.isStopped = true;
-    clearTimeout(this.timer);
+    clearTimeout(this.nextRunTimer);
+    clearTimeout(this.slowRunTimer);
   }
 
   private setStatus(status: SyncStatus): void {
@@ -60,11 +70,11 @@ export class SyncScheduler {
   }
 
   private async runSync(): Promise<void> {
-    clearTimeout(this.timer);
+    clearTimeout(this.nextRunTimer);
     if (this.isStopped) return;
+    this.slowRunTimer = setTimeout(() => this.setStatus('slow'), SLOW_RUN_DURATION_MS);
     try {
-      await pushChanges(this.store.tables, this.connection, 'edits');
-      await pullChanges(this.store.tables, this.connection);
+      await syncRecords(this.store.tables, this.connection);
       this.failureCount = 0;
       this.setStatus('synced');
       void this.uploadFiles();
@@ -72,27 +82,33 @@ export class SyncScheduler {
       this.failureCount++;
       this.setStatus(getFailureStatus(error));
     }
-    if (!this.isStopped) this.timer = setTimeout(() => this.requestSync(), this.getDelayMs());
+    clearTimeout(this.slowRunTimer);
+    if (!this.isStopped)
+      this.nextRunTimer = setTimeout(() => this.requestSync(), this.getDelayMs());
   }
 
-  /** A failed upload stays in the queue, and the next run starts it again. */
+  /** A failed upload stays in the queue for the next run, except the frequent ones of a conversion. */
   private async uploadFiles(): Promise<void> {
-    if (this.isUploading || !findWaitingEntry(this.store.tables, 'files')) return;
+    const previousError = this.uploadError;
+    if (this.isUploading || (previousError && this.isConverting())) return;
     this.isUploading = true;
     try {
       await pushChanges(this.store.tables, this.connection, 'files');
+      this.uploadError = null;
     } catch (error) {
-      this.setStatus(getFailureStatus(error));
+      this.uploadError = error;
     }
     this.isUploading = false;
+    if (this.uploadError !== previousError) this.onStatusChange();
+  }
+
+  private isConverting(): boolean {
+    return this.store.listSummaries('route').some(({ status }) => status === 'converting');
   }
 
   private getDelayMs(): number {
     if (this.failureCount > 0)
       return Math.min(IDLE_POLL_INTERVAL_MS, FIRST_RETRY_DELAY_MS * 2 ** (this.failureCount - 1));
-    const isConverting = this.store
-      .listSummaries('route')
-      .some(({ status }) => status === 'converting');
-    return isConverting ? CONVERSION_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
+    return this.isConverting() ? CONVERSION_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
   }
 }

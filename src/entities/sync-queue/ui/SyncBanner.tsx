@@ -37,7 +37,11 @@ export function SyncBanner({
       tone={isOffline ? 'neutral' : 'warning'}
       icon={isOffline ? CloudOff : CircleAlert}
       title={t(`offline.banner.${status}`)}
-      message={t('offline.banner.waiting', { count: waitingCount })}
+      message={
+        isOffline || waitingCount > 0
+          ? t('offline.banner.waiting', { count: waitingCount })
+          : t('offline.banner.incomplete')
+      }
       onPress={onPress}
     />
   );

@@ -1,4 +1,4 @@
-import { StorageWriteError, type DeviceStorage } from '../storage';
+import { StorageWriteError, type DeviceStorage } from './userStorage';
 
 type KeyValueStore = DeviceStorage['keyValueStore'];
 
@@ -44,7 +44,11 @@ export class RowTable<Row> {
 
   async deleteRows(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    await this.keyValueStore.multiRemove(ids.map((id) => this.keyPrefix + id));
+    try {
+      await this.keyValueStore.multiRemove(ids.map((id) => this.keyPrefix + id));
+    } catch (error) {
+      throw new StorageWriteError(this.keyPrefix, error);
+    }
     for (const id of ids) this.rows.delete(id);
   }
 }
