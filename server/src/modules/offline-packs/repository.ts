@@ -4,6 +4,7 @@ import type { OfflinePack } from './schemas';
 
 const SELECT_OWN_PACKS = `
   SELECT pack.id, pack.route_id AS "routeId", route_version AS "routeVersion",
+         route_outline AS "routeOutline",
          (route_version, route_outline) <> (routes.version, outline) AS "isOutdated",
          buffer_m AS "bufferM", pack.status, totals.*, pack.created_at AS "createdAt"
   FROM offline_packs AS pack

@@ -23,6 +23,7 @@ export const offlinePackSchema = z
     id: idSchema,
     routeId: idSchema,
     routeVersion: z.int().meta({ description: 'The route version that the pack was made for.' }),
+    routeOutline: z.string().meta({ description: 'The `outline` that the route had then.' }),
     isOutdated: z.boolean().meta({ description: "The route's version or line has changed since." }),
     bufferM: z.int(),
     status: z

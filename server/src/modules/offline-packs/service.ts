@@ -1,4 +1,5 @@
 import type { Position } from '@dustbook/core/geometry';
+import { PACK_BUFFER_M } from '@dustbook/core/offline-pack';
 import { runTransaction, type Database, type Queryable } from '../../common/database/database';
 import { ConflictError, NotFoundError } from '../../common/errors';
 import { createPage, type Page } from '../../common/pagination';
@@ -20,7 +21,6 @@ import type {
 } from './schemas';
 import { listBufferTiles, MAX_PACK_ZOOM, MIN_PACK_ZOOM } from './tileCover';
 
-const PACK_BUFFER_M = 2000;
 /** The mean in Andorra, which is densely mapped. Desert tiles are smaller. */
 const ESTIMATED_TILE_SIZE_BYTES = 10_000;
 
