@@ -1,5 +1,6 @@
 export { buildRoute } from './model/buildRoute';
 export { createRouteLines, createRouteMarkers } from './model/routeOverlays';
+export { AccessNotices } from './ui/AccessNotices';
 export { RouteCard } from './ui/RouteCard';
 export { RouteMap } from './ui/RouteMap';
 export { RoadbookWarning } from './ui/RoadbookWarning';

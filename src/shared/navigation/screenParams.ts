@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RecordType } from '../sync';
 import type { AccountParams } from './accountParams';
 import type { ExploreParams } from './exploreParams';
 import type { FilesParams } from './filesParams';
@@ -7,7 +8,7 @@ import type { GroupsParams } from './groupsParams';
 import type { RidingParams } from './ridingParams';
 
 export type TabParams = {
-  Routes: undefined;
+  Routes: { filter: RecordType } | undefined;
   Explore: undefined;
   Groups: undefined;
   Profile: undefined;

@@ -30,6 +30,11 @@ export const common = {
   range: '{{from}} to {{to}}',
   quantity: '{{value}} {{unit}}',
   units: { km: 'km', mi: 'mi', m: 'm', yd: 'yd', ft: 'ft', kmh: 'km/h', mph: 'mph' },
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your data is safe, and a ride in progress is still being recorded.',
+    continue: 'Continue',
+  },
   tabs: { Routes: 'Routes', Explore: 'Explore', Groups: 'Groups', Profile: 'Profile' },
   map: {
     label: 'Map',

@@ -1,14 +1,18 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import type { TabParams } from '@/shared/navigation';
 import { useSession, useSyncState } from '@/shared/session';
-import type { RecordType } from '@/shared/sync';
 import { useLibraryItems, type LibraryItem } from '../model/libraryItems';
 import { LibraryScreen, type LibraryScreenProps } from './LibraryScreen';
 
-export function LibraryPage(): ReactElement {
+export function LibraryPage({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabParams, 'Routes'>): ReactElement {
   const navigation = useNavigation();
-  const [filter, setFilter] = useState<RecordType>('route');
+  const filter = route.params?.filter ?? 'route';
   const items = useLibraryItems(filter);
   const sync = useSyncState();
   const refresh = useMutation({ mutationFn: useSession().requestSync });
@@ -38,7 +42,7 @@ export function LibraryPage(): ReactElement {
       }}
       isRefreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
-      onSelectFilter={setFilter}
+      onSelectFilter={(newFilter) => tabNavigation.setParams({ filter: newFilter })}
       onOpenItem={openItem}
       onImport={() => navigation.navigate('Import')}
       onNewRoute={() => navigation.navigate('NewRoute')}

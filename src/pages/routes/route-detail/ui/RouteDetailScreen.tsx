@@ -9,14 +9,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RoadbookWarning, RouteMap } from '@/entities/route';
+import { AccessNotices, RoadbookWarning, RouteMap } from '@/entities/route';
 import type { Route } from '@/shared/api';
 import type { MapInsets, TilePack } from '@/shared/map';
 import { ActionTile, ElevationProfile, EmptyState, IconButton, MapLayout } from '@/shared/ui';
+import { ConversionNotices } from './ConversionNotices';
 import { JunctionsOnlySwitch } from './JunctionsOnlySwitch';
 import { RouteActionBar } from './RouteActionBar';
 import { RouteDialog, type RouteDialogActions, type RouteDialogName } from './RouteDialog';
-import { AccessNotices, ConversionNotices } from './RouteNotices';
 import { RouteOverview } from './RouteOverview';
 
 const SHEET_HEIGHT = 348;
