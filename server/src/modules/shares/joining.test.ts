@@ -246,7 +246,7 @@ describe('leaving', () => {
     const { trackId } = await joinShare(rider, share.id);
     await owner.api.delete(`/shares/${share.id}`).expect(204);
 
-    await rider.api.post(`/shares/${share.id}/leave`).expect(204);
+    await rider.api.post(`/shares/${share.id}/leave`).expect(404);
 
     await rider.api.get(`/tracks/${trackId}`).expect(200);
   });

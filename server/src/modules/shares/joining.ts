@@ -98,7 +98,11 @@ export function leaveShare(database: Database, userId: string, id: string): Prom
   return runTransaction(database, async (transaction) => {
     await lockOwnerRecords(transaction, userId);
     const hadSlot = await deleteRider(transaction, id, userId);
-    if (!hadSlot) return;
+    if (!hadSlot) {
+      // Throws NotFoundError for a share that the caller cannot see.
+      await getVisibleShare(transaction, userId, id);
+      return;
+    }
     // The edit time keeps an older queued edit from restoring the copy.
     const editedAt = await getServerTime(transaction);
     for (const record of await listCopiedRecords(transaction, id, userId)) {

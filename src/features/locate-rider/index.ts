@@ -1,0 +1,3 @@
+export { useInitialCamera } from './model/useInitialCamera';
+export { useRiderPosition, type RiderPosition } from './model/useRiderPosition';
+export { LocateButton } from './ui/LocateButton';
