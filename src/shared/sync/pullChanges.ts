@@ -99,7 +99,7 @@ function savePage(tables: StoreTables, page: Changes, isComplete: boolean): Prom
     const deletedIds = page.deletions.map(({ recordId }) => recordId);
     await tables.serverRecords.deleteRows(deletedIds);
     // The stored cursor stays before a record that failed, so that the next pull lists it again.
-    await tables.updatePullState({ user: page.user, ...(isComplete && { cursor: page.cursor }) });
+    await tables.savePullState({ user: page.user, ...(isComplete && { cursor: page.cursor }) });
     await deleteSentEntries(tables, [...deletedIds, page.user.id]);
   });
 }
@@ -125,7 +125,7 @@ export async function pullChanges(tables: StoreTables, connection: Connection): 
   await tables.runWrite(async () => {
     // An edit that lost to a later one has changed nothing, so no page lists its record.
     await tables.deleteQueueEntries(sentEntries);
-    await tables.updatePullState({ pulledAtMs: tables.getPullState().serverTimeMs });
+    await tables.savePullState({ pulledAtMs: tables.getPullState().serverTimeMs });
     if (hasChanged) await tables.deleteUnreferencedFiles();
   });
 }

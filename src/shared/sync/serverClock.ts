@@ -44,7 +44,7 @@ export function saveServerTime(tables: StoreTables, serverTime: string): Promise
   const clockOffsetMs = serverTimeMs - tables.getPhoneTimeMs();
   return tables.runWrite(async () => {
     await tables.saveQueueEntries(confirmEditTimes(tables, serverTimeMs, clockOffsetMs));
-    await tables.updatePullState({ serverTimeMs, clockOffsetMs });
+    await tables.savePullState({ serverTimeMs, clockOffsetMs });
   });
 }
 

@@ -66,7 +66,7 @@ export class StoreTables extends ExclusiveStore {
     );
   }
 
-  updatePullState(changes: Partial<PullState>): Promise<void> {
+  savePullState(changes: Partial<PullState>): Promise<void> {
     return this.pullStates.saveRows([['latest', { ...this.getPullState(), ...changes }]]);
   }
 
