@@ -1,5 +1,8 @@
+import { useBackgroundTripSync } from '@/entities/trip';
+
 export const groupsScreens = <></>;
 
 export function GroupsEffects(): null {
+  useBackgroundTripSync();
   return null;
 }

@@ -1,0 +1,8 @@
+export {
+  readTripRoute,
+  refreshGroupsAndTrips,
+  useBackgroundTripSync,
+  useStoredTrips,
+  useTripSync,
+} from './model/joinedTrips';
+export type { StoredTrip } from './model/tripStore';

@@ -1,0 +1,1 @@
+export { fetchAllPages } from './fetchAllPages';
