@@ -5,6 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 const repositoryRoot = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
+config.resolver.assetExts.push('gpx');
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'src/app/styles/global.css'),

@@ -19,7 +19,8 @@ export function LibraryPage({
 
   function getListState(): LibraryScreenProps['listState'] {
     if (sync.hasPulled || items.length > 0) return { status: 'ready', data: items };
-    if (sync.status === 'starting' || refresh.isPending) return { status: 'loading' };
+    const isFirstSyncRunning = sync.status === 'starting' || sync.status === 'slow';
+    if (isFirstSyncRunning || refresh.isPending) return { status: 'loading' };
     return { status: 'error', error: { code: sync.status }, onRetry: () => refresh.mutate() };
   }
 

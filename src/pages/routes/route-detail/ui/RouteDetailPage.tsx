@@ -25,6 +25,7 @@ export function RouteDetailPage({
   const { mutate: saveChanges } = useMutation({ mutationFn: useSaveChanges() });
 
   const showConversion = (): void => navigation.navigate('Conversion', { routeId });
+  const showOfflinePack = (): void => navigation.navigate('OfflinePack', { routeId });
 
   function convertRoute(junctionsOnly: boolean): void {
     saveChanges([{ kind: 'convert', recordType: 'route', recordId: routeId, junctionsOnly }], {
@@ -60,9 +61,8 @@ export function RouteDetailPage({
       onShare={() => navigation.navigate('ShareSheet', { routeId })}
       onOpenRoadbook={() => navigation.navigate('Roadbook', { routeId })}
       onNavigate={() => navigation.navigate('Ride', { routeId })}
-      onOpenOfflinePack={() =>
-        runWithPremium(() => navigation.navigate('OfflinePack', { routeId }))
-      }
+      // A downloaded pack stays reachable after premium has ended.
+      onOpenOfflinePack={tilePack ? showOfflinePack : () => runWithPremium(showOfflinePack)}
       onExport={() => runWithPremium(() => navigation.navigate('Export', { routeId }))}
     />
   );
