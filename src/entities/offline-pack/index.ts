@@ -1,6 +1,11 @@
-export { formatByteSize } from './lib/byteSize';
-export { sumStoredBytes, type DownloadProgress, type RoutePack } from './model/routePack';
+export { formatByteSize, getByteQuantity } from './lib/byteSize';
+export {
+  getPackStatus,
+  sumStoredBytes,
+  type DownloadProgress,
+  type PackStatus,
+  type RoutePack,
+} from './model/routePack';
 export { usePackMaintenance } from './model/usePackMaintenance';
 export { useOfflineStorageBytes, usePackManager, useRoutePacks } from './model/useRoutePacks';
 export { useTilePack } from './model/useTilePack';
-export { PackStatusPill } from './ui/PackStatusPill';

@@ -45,6 +45,12 @@ export function buildRoutePack(
   };
 }
 
+export type PackStatus = DownloadProgress['status'] | 'outdated' | 'ready';
+
+export function getPackStatus({ download, isOutdated }: RoutePack): PackStatus {
+  return download?.status ?? (isOutdated ? 'outdated' : 'ready');
+}
+
 /** Includes the tiles of unfinished downloads. */
 export function sumStoredBytes(packs: RoutePack[]): number {
   return packs.reduce(

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PackStatus } from '@/entities/offline-pack';
 import { Pill, type Tone } from '@/shared/ui';
-import type { RoutePack } from '../model/routePack';
 
-const STATUS_TONES = {
+const STATUS_TONES: Record<PackStatus, Tone> = {
   queued: 'neutral',
   rendering: 'accent',
   downloading: 'accent',
@@ -11,10 +11,9 @@ const STATUS_TONES = {
   error: 'danger',
   outdated: 'warning',
   ready: 'success',
-} satisfies Record<string, Tone>;
+};
 
-export function PackStatusPill({ pack }: { pack: RoutePack }): ReactElement {
+export function PackStatusPill({ status }: { status: PackStatus }): ReactElement {
   const { t } = useTranslation();
-  const status = pack.download?.status ?? (pack.isOutdated ? 'outdated' : 'ready');
   return <Pill tone={STATUS_TONES[status]} label={t(`offline.packStatuses.${status}`)} />;
 }

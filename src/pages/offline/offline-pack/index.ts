@@ -1,0 +1,1 @@
+export { OfflinePackPage } from './ui/OfflinePackPage';

@@ -1,0 +1,1 @@
+export { OfflineStoragePage } from './ui/OfflineStoragePage';

@@ -1,0 +1,1 @@
+export { SyncQueuePage } from './ui/SyncQueuePage';
