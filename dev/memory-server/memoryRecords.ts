@@ -56,11 +56,9 @@ export class MemoryRecords {
 
   listRecords<Type extends RecordType>(
     recordType: Type,
-    afterChangeNumber: number = 0
+    ids: string[] = [...this.recordsById.keys()]
   ): Records[Type][] {
-    return [...this.recordsById.values()]
-      .filter(({ changeNumber }) => changeNumber > afterChangeNumber)
-      .flatMap(({ record }) => this.findRecord(recordType, record.id) ?? []);
+    return ids.flatMap((id) => this.findRecord(recordType, id) ?? []);
   }
 
   applyOnce({ editId }: MemoryRequest['query'], writeChanges: () => void): void {
@@ -82,18 +80,23 @@ export class MemoryRecords {
   }
 
   /** The client's schema strips the content from the records. */
-  listChanges(cursor: number): Changes {
+  listChanges(cursor: number, limit: number): Changes {
+    const changedRecords = [...this.recordsById.values()]
+      .filter(({ changeNumber }) => changeNumber > cursor)
+      .sort((first, second) => first.changeNumber - second.changeNumber)
+      .slice(0, limit);
+    const ids = changedRecords.map(({ record }) => record.id);
     return {
       user: this.user,
-      tracks: this.listRecords('track', cursor),
-      routes: this.listRecords('route', cursor),
-      rides: this.listRecords('ride', cursor),
-      places: this.listRecords('place', cursor),
-      deletions: [...this.recordsById.values()]
-        .filter(({ isDeleted, changeNumber }) => isDeleted && changeNumber > cursor)
+      tracks: this.listRecords('track', ids),
+      routes: this.listRecords('route', ids),
+      rides: this.listRecords('ride', ids),
+      places: this.listRecords('place', ids),
+      deletions: changedRecords
+        .filter(({ isDeleted }) => isDeleted)
         .map(({ recordType, record }) => ({ recordType, recordId: record.id })),
-      cursor: this.changeCount,
-      hasMore: false,
+      cursor: changedRecords.at(-1)?.changeNumber ?? cursor,
+      hasMore: changedRecords.length === limit,
       serverTime: new Date(this.getTimeMs()).toISOString(),
     };
   }

@@ -15,6 +15,8 @@ import type { RecordType } from '@/shared/sync';
 import type { MemoryRecords } from './memoryRecords';
 import type { RequestHandlers } from './memoryRequest';
 
+const DEFAULT_PAGE_SIZE = 50;
+
 function createCommonHandlers(records: MemoryRecords, recordType: RecordType): RequestHandlers {
   const path = `/${recordType}s/:id`;
   return {
@@ -39,8 +41,8 @@ export function createRecordHandlers(records: MemoryRecords): RequestHandlers {
     ...createCommonHandlers(records, 'track'),
     ...createCommonHandlers(records, 'route'),
     ...createCommonHandlers(records, 'ride'),
-    ...createCommonHandlers(records, 'place'),
-    'GET /sync/changes': ({ query }) => records.listChanges(Number(query.cursor ?? 0)),
+    'GET /sync/changes': ({ query }) =>
+      records.listChanges(Number(query.cursor ?? 0), Number(query.limit ?? DEFAULT_PAGE_SIZE)),
     'GET /me': () => records.user,
     'PATCH /me': ({ query, body }) =>
       records.applyEdit(ownerId, query, () => {
@@ -54,6 +56,12 @@ export function createRecordHandlers(records: MemoryRecords): RequestHandlers {
           ...buildTrack({ ...input, id, ownerId, createdAt }),
           contentId,
         });
+      }),
+    'GET /places/:id': ({ params }) => records.getRecord('place', params.id),
+    'DELETE /places/:id': ({ params: { id }, query }) =>
+      records.applyEdit(id, query, () => {
+        const place = records.findRecord('place', id);
+        if (place) records.saveRecord('place', place, true);
       }),
     'PUT /places/:id': ({ params: { id }, query, body }) =>
       records.applyEdit(id, query, () => {

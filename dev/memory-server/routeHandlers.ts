@@ -4,7 +4,14 @@ import { computeRouteStatistics } from '@dustbook/core/route';
 import { buildFirstRouteVersion } from '@dustbook/core/route-version';
 import { randomUUID } from 'expo-crypto';
 import { buildRoute } from '@/entities/route';
-import { NoteInput, RouteInput, SpeedZoneInput, WaypointInput, type Route } from '@/shared/api';
+import {
+  NoteInput,
+  RouteInput,
+  SpeedZoneInput,
+  WaypointInput,
+  type OfflinePackEstimate,
+  type Route,
+} from '@/shared/api';
 import { applyChangeToRoute, putRouteNote } from '@/shared/sync';
 import type { MemoryRecords } from './memoryRecords';
 import type { MemoryRequest, RequestHandler, RequestHandlers } from './memoryRequest';
@@ -81,6 +88,12 @@ export function createRouteHandlers(records: MemoryRecords): RequestHandlers {
         const track = route.trackId === null ? null : records.findRecord('track', route.trackId);
         saveRouteContent(convertWithoutRoadData(route, track?.points ?? route.geometry));
       }),
+    'GET /routes/:id/offline-pack-estimate': ({ params }): OfflinePackEstimate => ({
+      routeVersion: records.getRecord('route', params.id).version,
+      coverage: 'none',
+      tileCount: 0,
+      estimatedSizeBytes: 0,
+    }),
     'PUT /routes/:routeId/notes/:id': createItemHandler((route, id, body) =>
       putRouteNote(route, { ...NoteInput.parse(body), id, index: 0, partialDistM: 0 })
     ),
