@@ -1,0 +1,60 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { createReadyRoute, fetchRoute } from '../test/routeFactory';
+import { startServerProcess } from '../test/serverProcess';
+import { setUpTestServer } from '../test/testServer';
+import { runTransaction } from './common/database/database';
+import { failAbandonedConversionsJob } from './modules/routes/conversionJobs';
+
+const POLL_OPTIONS = { timeout: 45_000, interval: 100 };
+
+const server = setUpTestServer();
+
+function startWorkerProcess() {
+  const { DATABASE_URL } = server.getContext().config;
+  const worker = startServerProcess('worker', { DATABASE_URL, WORKER_TIMEOUT_S: '1' });
+  onTestFinished(async () => void (await worker.stopProcess('SIGKILL')));
+  return worker;
+}
+
+async function queueSecondConversion() {
+  const rider = await server.createUser();
+  const firstVersion = await createReadyRoute(server, rider);
+  await rider.api.post(`/routes/${firstVersion.id}/convert`).expect(204);
+  return { firstVersion, fetchCurrentRoute: () => fetchRoute(rider, firstVersion.id) };
+}
+
+it('finishes a conversion whose worker was killed', async () => {
+  const { firstVersion, fetchCurrentRoute } = await queueSecondConversion();
+  await runTransaction(server.getContext().database, async (transaction) => {
+    // The lock holds the worker inside the conversion until it is killed.
+    await transaction.query('LOCK TABLE osm.ways');
+    const worker = startWorkerProcess();
+    await expect
+      .poll(fetchCurrentRoute, POLL_OPTIONS)
+      .toMatchObject({ conversionStep: 'loading_roads' });
+    await worker.stopProcess('SIGKILL');
+  });
+
+  startWorkerProcess();
+
+  await expect
+    .poll(fetchCurrentRoute, POLL_OPTIONS)
+    .toMatchObject({ status: 'ready', version: 2, previousVersion: { notes: firstVersion.notes } });
+});
+
+it('returns to the previous version when a conversion has no attempt left', async () => {
+  const { firstVersion, fetchCurrentRoute } = await queueSecondConversion();
+  await server
+    .getContext()
+    .database.query(
+      'SELECT graphile_worker.permanently_fail_jobs(array_agg(id)) FROM graphile_worker.jobs'
+    );
+
+  await failAbandonedConversionsJob.runJob(server.getContext(), {});
+
+  expect(await fetchCurrentRoute()).toMatchObject({
+    status: 'ready',
+    hasConversionFailed: true,
+    notes: firstVersion.notes,
+  });
+});
