@@ -55,7 +55,7 @@ function MapContent({
 
   useLayoutEffect(() => {
     map.invalidateSize({ pan: false }).setView([lat, lon], cameraPosition.zoom, { animate: false });
-  }, [map, lat, lon, cameraPosition.zoom, size.width, size.height]);
+  }, [map, lat, lon, cameraPosition.zoom, camera.revision, size.width, size.height]);
 
   return (
     <>

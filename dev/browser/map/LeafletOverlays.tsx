@@ -74,7 +74,8 @@ export function LeafletMarker({
   );
 
   useEffect(() => {
-    const leafletMarker = L.marker(convertToLatLngs(map, [{ lat, lon }])[0], {
+    const [latLng] = convertToLatLngs(map, [{ lat, lon }]);
+    const leafletMarker = L.marker(latLng, {
       icon: L.divIcon({
         html: symbolContainer,
         className: '',
@@ -86,7 +87,11 @@ export function LeafletMarker({
     });
     leafletMarker
       .on('click', () => reportPress())
-      .on('dragend', () => reportDragEnd(leafletMarker.getLatLng()))
+      .on('dragend', () => {
+        reportDragEnd(leafletMarker.getLatLng());
+        // Only a new `position` moves the marker, so a refused drag leaves it where it was.
+        leafletMarker.setLatLng(latLng);
+      })
       .addTo(map);
     leafletMarker.getElement()?.setAttribute('aria-label', accessibilityLabel);
     return () => void leafletMarker.remove();

@@ -1,76 +1,84 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Svg, { Polyline } from 'react-native-svg';
-import { mapColors, sizes } from '../config';
-import { createScreenProjection, NO_INSETS, resolveCamera, type ViewSize } from './camera';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { G, Polyline } from 'react-native-svg';
+import { mapColors } from '../config';
+import { BlankMapMarker } from './BlankMapMarker';
+import {
+  createCenteredProjection,
+  createScreenProjection,
+  NO_INSETS,
+  type CameraPosition,
+  type ViewSize,
+} from './camera';
 import { DASH_PATTERN } from './lineStyles';
-import type { MapViewProps } from './mapViewProps';
-import { MarkerSymbol } from './MarkerSymbol';
+import type { MapLine, MapViewProps } from './mapViewProps';
+import { useGestureCamera } from './useGestureCamera';
 import { useViewSize } from './useViewSize';
 
-function BlankMapContent({
-  size,
+/** Draws in pixels from the centre of `camera`. */
+const BlankMapLine = memo(function BlankMapLine({
   camera,
-  coveredInsets = NO_INSETS,
-  lines = [],
-  markers = [],
-  onPress,
-  onMarkerPress,
-}: MapViewProps & { size: ViewSize }): ReactElement {
-  const { t } = useTranslation();
-  const { toScreen, toPosition } = createScreenProjection(
-    resolveCamera(camera, size, coveredInsets),
-    size,
-    coveredInsets
-  );
+  positions,
+  color,
+  width,
+  isDashed,
+}: MapLine & { camera: CameraPosition }): ReactElement {
+  const { toScreen } = createCenteredProjection(camera);
   return (
-    <>
-      <Svg width={size.width} height={size.height}>
-        {lines.map(({ id, positions, color, width, isDashed }) => (
-          <Polyline
-            key={id}
-            points={positions
-              .map(toScreen)
-              .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
-              .join(' ')}
-            fill="none"
-            stroke={color}
-            strokeWidth={width}
-            strokeLinejoin="round"
-            strokeDasharray={isDashed ? DASH_PATTERN : undefined}
+    <Polyline
+      points={positions
+        .map(toScreen)
+        .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+        .join(' ')}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeLinejoin="round"
+      strokeDasharray={isDashed ? DASH_PATTERN : undefined}
+    />
+  );
+});
+
+function BlankMapContent({ size, ...mapProps }: MapViewProps & { size: ViewSize }): ReactElement {
+  const { t } = useTranslation();
+  const { coveredInsets = NO_INSETS, lines = [], markers = [], onPress } = mapProps;
+  const { gesture, currentCamera, settledCamera } = useGestureCamera(mapProps, size);
+  const projection = createScreenProjection(currentCamera, size, coveredInsets);
+  // During a gesture the lines are only transformed. They are projected again when it ends.
+  const origin = projection.toScreen(settledCamera.center);
+  const scale = 2 ** (currentCamera.zoom - settledCamera.zoom);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="flex-1">
+        <Svg width={size.width} height={size.height}>
+          <G transform={`translate(${origin.x} ${origin.y}) scale(${scale})`}>
+            {lines.map((line) => (
+              <BlankMapLine key={line.id} {...line} camera={settledCamera} />
+            ))}
+          </G>
+        </Svg>
+        {onPress && (
+          <Pressable
+            aria-label={t('common.map.label')}
+            className="absolute inset-0"
+            onPress={({ nativeEvent }) =>
+              onPress(projection.toPosition({ x: nativeEvent.locationX, y: nativeEvent.locationY }))
+            }
+          />
+        )}
+        {markers.map((marker) => (
+          <BlankMapMarker
+            key={marker.id}
+            marker={marker}
+            projection={projection}
+            onMarkerPress={mapProps.onMarkerPress}
+            onMarkerDragEnd={mapProps.onMarkerDragEnd}
           />
         ))}
-      </Svg>
-      {onPress && (
-        <Pressable
-          aria-label={t('common.map.label')}
-          className="absolute inset-0"
-          onPress={({ nativeEvent }) =>
-            onPress(toPosition({ x: nativeEvent.locationX, y: nativeEvent.locationY }))
-          }
-        />
-      )}
-      {markers.map((marker) => {
-        const { x, y } = toScreen(marker.position);
-        return (
-          <Pressable
-            key={marker.id}
-            role={onMarkerPress ? 'button' : 'img'}
-            aria-label={marker.accessibilityLabel}
-            onPress={() => onMarkerPress?.(marker.id)}
-            className="absolute"
-            style={{
-              left: x - sizes.touch / 2,
-              top: y - sizes.touch / 2,
-              transform: [{ rotate: `${marker.headingDeg ?? 0}deg` }],
-            }}
-          >
-            <MarkerSymbol kind={marker.kind} text={marker.text} />
-          </Pressable>
-        );
-      })}
-    </>
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -79,7 +87,9 @@ export function BlankMap(props: MapViewProps): ReactElement {
   const { size, onLayout } = useViewSize();
   return (
     <View
+      testID="blank-map"
       onLayout={onLayout}
+      pointerEvents={props.isInteractive === false ? 'none' : 'auto'}
       className="flex-1 overflow-hidden"
       style={{ backgroundColor: mapColors.sand }}
     >

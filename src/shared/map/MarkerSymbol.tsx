@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Route from 'lucide-react-native/icons/route';
@@ -25,9 +26,11 @@ const MARKER_STYLES: Record<MapMarker['kind'], MarkerStyle> = {
   waypoint: { diameter: 24, fillColor: white, borderColor: mapColors.text },
   hit: { diameter: 26, fillColor: mapColors.success, icon: Check },
   missed: { diameter: 26, fillColor: mapColors.danger, icon: X },
-  control: { diameter: 18, fillColor: white, borderColor: mapColors.accent },
+  control: { diameter: 20, fillColor: white, borderColor: mapColors.tulipRoute },
   selected: { diameter: 30, fillColor: mapColors.tulipRoute },
+  flag: { diameter: 30, fillColor: mapColors.text, icon: Flag },
   speedLimit: { diameter: 28, fillColor: white, borderColor: fixedColors.signRed },
+  speedLimitEnd: { diameter: 18, fillColor: white, borderColor: fixedColors.signRed },
   place: { diameter: 34, fillColor: mapColors.success, icon: MapPin },
   track: { diameter: 34, fillColor: mapColors.accent, icon: Route },
   rider: { diameter: 32, fillColor: mapColors.tulipRoute, icon: Navigation2 },

@@ -1,12 +1,13 @@
 import {
   getBoundsCenter,
+  METERS_PER_DEGREE,
   normalizeSignedDeg,
   toDegrees,
   toRadians,
   type PlanePoint,
   type Position,
 } from '@dustbook/core/geometry';
-import type { MapCamera, MapInsets } from './mapViewProps';
+import type { MapCamera, MapInsets, MapViewport } from './mapViewProps';
 
 const TILE_SIZE = 256;
 const MAX_FIT_ZOOM = 16;
@@ -14,6 +15,8 @@ const MAX_MERCATOR_LAT = 85;
 /** The fraction of the uncovered area that fitted bounds fill. */
 const FIT_FRACTION = 0.8;
 
+export const MIN_ZOOM = 2;
+export const MAX_ZOOM = 19;
 export const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
 
 export interface ViewSize {
@@ -27,7 +30,7 @@ export interface CameraPosition {
   zoom: number;
 }
 
-interface ScreenProjection {
+export interface ScreenProjection {
   toScreen: (position: Position) => PlanePoint;
   toPosition: (point: PlanePoint) => Position;
 }
@@ -44,6 +47,14 @@ function unprojectLatitude(ordinate: number): number {
 
 export function computeZoom(pixelsPerDegree: number): number {
   return Math.log2((pixelsPerDegree * 360) / TILE_SIZE);
+}
+
+function computePixelsPerDegree(zoom: number): number {
+  return (TILE_SIZE * 2 ** zoom) / 360;
+}
+
+export function computeMetersPerPixel(lat: number, zoom: number): number {
+  return (METERS_PER_DEGREE * Math.cos(toRadians(lat))) / computePixelsPerDegree(zoom);
 }
 
 export function resolveCamera(
@@ -72,7 +83,7 @@ export function createScreenProjection(
   size: ViewSize,
   insets: MapInsets
 ): ScreenProjection {
-  const pixelsPerDegree = (TILE_SIZE * 2 ** zoom) / 360;
+  const pixelsPerDegree = computePixelsPerDegree(zoom);
   const centerX = size.width / 2;
   const centerY = (size.height + insets.top - insets.bottom) / 2;
   const centerOrdinate = projectLatitude(center.lat);
@@ -85,5 +96,50 @@ export function createScreenProjection(
       lat: unprojectLatitude(centerOrdinate - (y - centerY) / pixelsPerDegree),
       lon: normalizeSignedDeg(center.lon + (x - centerX) / pixelsPerDegree),
     }),
+  };
+}
+
+/** Returns a projection whose origin is the centre of `camera`. */
+export function createCenteredProjection(camera: CameraPosition): ScreenProjection {
+  return createScreenProjection(camera, { width: 0, height: 0 }, NO_INSETS);
+}
+
+/** Returns the camera after the content of the map has moved by `offset` pixels. */
+export function panCamera(camera: CameraPosition, offset: PlanePoint): CameraPosition {
+  const center = createCenteredProjection(camera).toPosition({ x: -offset.x, y: -offset.y });
+  return { center, zoom: camera.zoom };
+}
+
+/** Magnifies by `scale`, and keeps the position under `focalPoint` where it is on the screen. */
+export function zoomCamera(
+  camera: CameraPosition,
+  scale: number,
+  focalPoint: PlanePoint,
+  size: ViewSize,
+  insets: MapInsets
+): CameraPosition {
+  const focalPosition = createScreenProjection(camera, size, insets).toPosition(focalPoint);
+  const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, camera.zoom + Math.log2(scale)));
+  const zoomedCamera = { center: camera.center, zoom };
+  const { x, y } = createScreenProjection(zoomedCamera, size, insets).toScreen(focalPosition);
+  return panCamera(zoomedCamera, { x: focalPoint.x - x, y: focalPoint.y - y });
+}
+
+/** The bounds are those of the uncovered area. */
+export function computeViewport(
+  camera: CameraPosition,
+  size: ViewSize,
+  insets: MapInsets
+): MapViewport {
+  const { toPosition } = createScreenProjection(camera, size, insets);
+  const lonSpanDeg = size.width / computePixelsPerDegree(camera.zoom);
+  return {
+    bounds: {
+      south: toPosition({ x: 0, y: size.height - insets.bottom }).lat,
+      north: toPosition({ x: 0, y: insets.top }).lat,
+      west: camera.center.lon - lonSpanDeg / 2,
+      east: camera.center.lon + lonSpanDeg / 2,
+    },
+    zoom: camera.zoom,
   };
 }

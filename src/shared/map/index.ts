@@ -1,6 +1,9 @@
 export { BlankMap } from './BlankMap';
 export {
+  MAX_ZOOM,
+  MIN_ZOOM,
   NO_INSETS,
+  computeMetersPerPixel,
   computeZoom,
   createScreenProjection,
   resolveCamera,

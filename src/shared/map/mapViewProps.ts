@@ -1,6 +1,6 @@
 import type { Bounds, Position } from '@dustbook/core/geometry';
 
-/** Lines are drawn in array order. Keep a line object stable, so that it is not sent to the map again. */
+/** Lines are drawn in array order. Keep `positions` stable, so that it is not sent to the map again. */
 export interface MapLine {
   id: string;
   positions: readonly Position[];
@@ -20,7 +20,9 @@ export interface MapMarker {
     | 'missed'
     | 'control'
     | 'selected'
+    | 'flag'
     | 'speedLimit'
+    | 'speedLimitEnd'
     | 'place'
     | 'track'
     | 'rider';
@@ -33,7 +35,10 @@ export interface MapMarker {
 }
 
 /** The map moves when a value changes, and otherwise stays where the rider has panned it. */
-export type MapCamera = { bounds: Bounds } | { center: Position; zoom: number };
+export type MapCamera = ({ bounds: Bounds } | { center: Position; zoom: number }) & {
+  /** Change it to return to the same camera after the rider has panned away. */
+  revision?: number;
+};
 
 /** Raster tiles of 256 px on the phone. */
 export interface TilePack {

@@ -1,8 +1,15 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import NativeMapView, { PROVIDER_GOOGLE, UrlTile, type Camera } from 'react-native-maps';
+import NativeMapView, {
+  PROVIDER_GOOGLE,
+  UrlTile,
+  type Camera,
+  type Region,
+} from 'react-native-maps';
 import {
   MapAttribution,
+  MAX_ZOOM,
+  MIN_ZOOM,
   NO_INSETS,
   resolveCamera,
   useViewSize,
@@ -36,10 +43,20 @@ function SizedGoogleMap({
     () => ({ center: { latitude: lat, longitude: lon }, zoom, heading: 0, pitch: 0 }),
     [lat, lon, zoom]
   );
+  // Whole levels, so that dashed lines are not rebuilt after every pan.
+  const [dashZoom, setDashZoom] = useState(Math.round(zoom));
 
   useEffect(() => {
     if (isReady) mapRef.current?.setCamera(nativeCamera);
-  }, [isReady, nativeCamera]);
+  }, [isReady, nativeCamera, camera.revision]);
+
+  function handleRegionChange(region: Region): void {
+    // A map that is not laid out yet reports an empty region, which has no zoom.
+    if (region.longitudeDelta === 0) return;
+    const viewport = convertToViewport(region, size.width);
+    setDashZoom(Math.round(viewport.zoom));
+    onViewportChange?.(viewport);
+  }
 
   return (
     <NativeMapView
@@ -48,8 +65,9 @@ function SizedGoogleMap({
       provider={PROVIDER_GOOGLE}
       mapType={tilePack ? 'none' : 'terrain'}
       userInterfaceStyle="light"
-      minZoomLevel={tilePack?.minZoom}
-      maxZoomLevel={tilePack?.maxZoom}
+      // A removed limit reaches the native map as 0, which would lock it at zoom level 0.
+      minZoomLevel={tilePack?.minZoom ?? MIN_ZOOM}
+      maxZoomLevel={tilePack?.maxZoom ?? MAX_ZOOM}
       initialCamera={nativeCamera}
       // Android has no map object to pad until the map is ready.
       mapPadding={isReady ? { ...coveredInsets, left: 0, right: 0 } : undefined}
@@ -65,7 +83,7 @@ function SizedGoogleMap({
           onPress?.(convertToPosition(nativeEvent.coordinate));
       }}
       onPoiClick={({ nativeEvent }) => onPress?.(convertToPosition(nativeEvent.coordinate))}
-      onRegionChangeComplete={(region) => onViewportChange?.(convertToViewport(region, size.width))}
+      onRegionChangeComplete={handleRegionChange}
     >
       {tilePack && (
         <UrlTile
@@ -75,7 +93,7 @@ function SizedGoogleMap({
         />
       )}
       {lines.map((line, index) => (
-        <GoogleMapLine key={line.id} line={line} zIndex={index + 1} />
+        <GoogleMapLine key={line.id} {...line} zIndex={index + 1} zoom={dashZoom} />
       ))}
       {markers.map((marker, index) => (
         <GoogleMapMarker
@@ -93,7 +111,12 @@ function SizedGoogleMap({
 export function GoogleMap(props: MapViewProps): ReactElement {
   const { size, onLayout } = useViewSize();
   return (
-    <View testID="google-map" onLayout={onLayout} className="flex-1 bg-sand">
+    <View
+      testID="google-map"
+      onLayout={onLayout}
+      pointerEvents={props.isInteractive === false ? 'none' : 'auto'}
+      className="flex-1 bg-sand"
+    >
       {size && <SizedGoogleMap {...props} size={size} />}
       <MapAttribution bottomInset={props.coveredInsets?.bottom} />
     </View>
