@@ -1,0 +1,63 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+import type { PageProps, ScreenParams } from '@/shared/navigation';
+import { getServices } from '@/shared/platform';
+import { useSession, type ActiveSession } from '@/shared/session';
+import { getUserPath } from '@/shared/storage';
+import type { LocalStore } from '@/shared/sync';
+import { createInitialDraft, type EditorSource } from './draft/initialDraft';
+import { createEditorState, type EditorStore } from './editorState';
+import { DraftFiles } from './storage/draftFiles';
+
+type EditorParams = ScreenParams['RouteEditor'];
+
+export interface OpenedEditor {
+  source: EditorSource;
+  editorStore: EditorStore;
+  draftFiles: DraftFiles;
+  hasRestoredDraft: boolean;
+}
+
+export async function readEditorSource(
+  store: LocalStore,
+  params: EditorParams
+): Promise<EditorSource> {
+  const route = params.routeId ? await store.readRecord('route', params.routeId) : null;
+  const trackId = route ? route.trackId : params.trackId;
+  return { route, track: trackId ? await store.readRecord('track', trackId) : null };
+}
+
+async function openEditor(
+  { store, userId }: ActiveSession,
+  params: EditorParams
+): Promise<OpenedEditor | null> {
+  const recordId = params.routeId ?? params.trackId;
+  const source = await readEditorSource(store, params);
+  if (recordId && !source.route && !source.track) return null;
+
+  const initialDraft = createInitialDraft(source);
+  const directoryPath = getUserPath(userId, `route-drafts/${recordId ?? 'new'}`);
+  const draftFiles = new DraftFiles(getServices().fileStore, directoryPath, initialDraft);
+  const draft = (await draftFiles.readDraft()) ?? initialDraft;
+  return {
+    source,
+    editorStore: createStore(() => createEditorState(initialDraft, draft)),
+    draftFiles,
+    hasRestoredDraft: draft !== initialDraft,
+  };
+}
+
+/** Loads once per opened page, so that a sync never replaces the draft. Null means a deleted record. */
+export function useOpenedEditor({
+  key: pageKey,
+  params,
+}: PageProps<'RouteEditor'>['route']): UseQueryResult<OpenedEditor | null> {
+  const session = useSession();
+  return useQuery({
+    queryKey: ['routeEditor', pageKey],
+    queryFn: () => openEditor(session, params),
+    staleTime: 'static',
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}

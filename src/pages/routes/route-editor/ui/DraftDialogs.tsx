@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Dialog } from '@/shared/ui';
+
+interface RestoredDraftDialogProps {
+  onContinue: () => void;
+  onDiscard: () => void;
+}
+
+/** Dismissing it continues, so that a stray tap loses nothing. */
+export function RestoredDraftDialog({
+  onContinue,
+  onDiscard,
+}: RestoredDraftDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('editor.restored.title')}
+      message={t('editor.restored.message')}
+      onDismiss={onContinue}
+    >
+      <View className="gap-sm">
+        <Button label={t('editor.restored.continue')} onPress={onContinue} />
+        <Button variant="outlined" label={t('editor.restored.discard')} onPress={onDiscard} />
+      </View>
+    </Dialog>
+  );
+}
+
+interface LeaveDialogProps {
+  onStay: () => void;
+  onKeepDraft: () => void;
+  onDiscard: () => void;
+}
+
+export function LeaveDialog({ onStay, onKeepDraft, onDiscard }: LeaveDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('editor.leaving.title')}
+      message={t('editor.leaving.message')}
+      onDismiss={onStay}
+    >
+      <View className="gap-sm">
+        <Button label={t('editor.leaving.stay')} onPress={onStay} />
+        <Button variant="outlined" label={t('editor.leaving.keepDraft')} onPress={onKeepDraft} />
+        <Button variant="plain" label={t('editor.leaving.discard')} onPress={onDiscard} />
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,100 @@
+import { getBoundsCenter, type Position } from '@dustbook/core/geometry';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Scan from 'lucide-react-native/icons/scan';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shadows, sizes } from '@/shared/config';
+import { useUnitFormatter } from '@/shared/i18n';
+import type { MapInsets, MapViewport } from '@/shared/map';
+import { AppText, IconButton } from '@/shared/ui';
+import { listControlPoints, measureLegsM } from '../../model/draft/draft';
+import type { EditorProps, EditorState } from '../../model/editorState';
+import type { CameraControl } from '../../model/map/useEditorCamera';
+import { EditorNotice } from './EditorNotice';
+import { SelectionCard } from './SelectionCard';
+
+interface MapControlsProps extends EditorProps, CameraControl {
+  coveredInsets: MapInsets;
+  viewport: MapViewport | null;
+}
+
+function getSelectedPosition({ draft, selection }: EditorState): Position | null {
+  if (selection && 'pointIndex' in selection) return listControlPoints(draft)[selection.pointIndex];
+  return selection && 'anchor' in selection ? selection.anchor.position : null;
+}
+
+function isSelectionInLowerHalf(state: EditorState, viewport: MapViewport | null): boolean {
+  const position = getSelectedPosition(state);
+  if (!position || !viewport) return false;
+  return position.lat < getBoundsCenter(viewport.bounds).lat;
+}
+
+function DistancePill({ distanceM }: { distanceM: number }): ReactElement {
+  const { t } = useTranslation();
+  const distance = useUnitFormatter().formatDistance(distanceM).text;
+  return (
+    <View
+      className="ml-appBar h-touch justify-center self-start rounded-pill bg-surface px-lg"
+      style={{ boxShadow: shadows.floating }}
+    >
+      <AppText
+        isTabular
+        variant="cardTitle"
+        aria-label={t('editor.distance', { distance })}
+        maxFontSizeMultiplier={1.2}
+      >
+        {distance}
+      </AppText>
+    </View>
+  );
+}
+
+/** Everything that floats over the uncovered part of the map. */
+export function MapControls({
+  state,
+  coveredInsets: { top, bottom },
+  viewport,
+  isLocating,
+  onUpdate,
+  onShowRoute,
+  onShowPosition,
+}: MapControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const { draft, selection } = state;
+  // The card must not cover the selection.
+  const isCardAtTop = isSelectionInLowerHalf(state, viewport);
+  return (
+    <View
+      pointerEvents="box-none"
+      className={`absolute inset-x-lg gap-sm pb-2xl ${isCardAtTop ? 'justify-start' : 'justify-between'}`}
+      style={{ top: top - sizes.touch, bottom }}
+    >
+      <View pointerEvents="box-none" className="gap-sm">
+        <DistancePill distanceM={measureLegsM(draft.legs)} />
+        <EditorNotice state={state} onUpdate={onUpdate} />
+      </View>
+      {selection ? (
+        <SelectionCard state={state} selection={selection} onUpdate={onUpdate} />
+      ) : (
+        <View className="flex-row gap-sm self-end">
+          {draft.legs.length > 0 && (
+            <IconButton
+              isFloating
+              icon={Scan}
+              label={t('editor.showRoute')}
+              onPress={onShowRoute}
+            />
+          )}
+          <IconButton
+            isFloating
+            icon={LocateFixed}
+            label={t('editor.showPosition')}
+            isDisabled={isLocating}
+            onPress={onShowPosition}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
