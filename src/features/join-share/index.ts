@@ -1,1 +1,2 @@
+export { useOpenCopy } from './model/useOpenCopy';
 export { useShareActions } from './model/useShareActions';

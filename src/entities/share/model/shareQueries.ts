@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type QueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type QueryClient } from '@tanstack/react-query';
 import {
   exploreShares,
   getExploreSharesQueryKey,
@@ -14,6 +14,8 @@ export interface ShareList {
   state: LoadState<ExploreItem[]>;
   /** The error of the last request, also when `state` still holds earlier data. */
   error: unknown;
+  /** True while `state` holds the result of the previous `params`. */
+  isStale: boolean;
   hasNextPage: boolean;
   isLoadingNextPage: boolean;
   /** Does nothing on the last page and during a request. */
@@ -29,11 +31,13 @@ export function useShareList(params: ExploreSharesParams): ShareList {
     initialPageParam: params.cursor,
     getNextPageParam: (page) => page.nextCursor ?? undefined,
     select: ({ pages }) => pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
   });
 
   return {
     state: getLoadState(query),
     error: query.error,
+    isStale: query.isPlaceholderData,
     hasNextPage: query.hasNextPage,
     isLoadingNextPage: query.isFetchingNextPage,
     loadNextPage() {

@@ -8,15 +8,12 @@ const MIN_ROUNDED_DISTANCE_M = 5000;
 /** Returns facts such as "14.2 km", "6 km away" and "81% off-road". */
 export function useShareFacts(share: ExploreItem): string[] {
   const { t } = useTranslation();
-  const { formatDistance, formatShortDistance } = useUnitFormatter();
+  const { formatDistance } = useUnitFormatter();
   const { distanceM, distanceAwayM, offroadPct } = share;
 
   const facts = [distanceM === null ? t('explore.kinds.place') : formatDistance(distanceM).text];
   if (distanceAwayM !== null) {
-    const distance =
-      distanceAwayM < MIN_ROUNDED_DISTANCE_M
-        ? formatShortDistance(distanceAwayM)
-        : formatDistance(distanceAwayM, 0);
+    const distance = formatDistance(distanceAwayM, distanceAwayM < MIN_ROUNDED_DISTANCE_M ? 1 : 0);
     facts.push(t('explore.share.distanceAway', { distance: distance.text }));
   }
   if (offroadPct !== null)

@@ -1,0 +1,1 @@
+export { BlockedRidersPage } from './ui/BlockedRidersPage';

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { BlockedUser } from '@/shared/api';
+import type { LoadState } from '@/shared/lib/load-state';
+import {
+  AppText,
+  Avatar,
+  Button,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  Skeleton,
+  StackLayout,
+} from '@/shared/ui';
+
+export interface BlockedRidersScreenProps {
+  state: LoadState<BlockedUser[]>;
+  unblockingRiderId: string | null;
+  onUnblock: (riderId: string) => void;
+  onEndReached: () => void;
+  onBack: () => void;
+}
+
+export function BlockedRidersScreen({
+  state,
+  unblockingRiderId,
+  onUnblock,
+  onEndReached,
+  onBack,
+}: BlockedRidersScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const hasRiders = state.status === 'ready' && state.data.length > 0;
+
+  return (
+    <StackLayout title={t('explore.blocking.title')} isScrollable={!hasRiders} onBack={onBack}>
+      {state.status === 'loading' && <Skeleton shape="row" />}
+      {state.status === 'error' && <ErrorState error={state.error} onRetry={state.onRetry} />}
+      {state.status === 'ready' && !hasRiders && (
+        <EmptyState
+          icon={UserCheck}
+          title={t('explore.blocking.emptyTitle')}
+          message={t('explore.blocking.emptyMessage')}
+        />
+      )}
+      {hasRiders && (
+        <FlashList
+          data={state.data}
+          keyExtractor={(rider) => rider.id}
+          renderItem={({ item: { id, displayName }, index }) => (
+            <ListRow
+              leading={<Avatar name={displayName} colorIndex={index} />}
+              title={displayName}
+              trailing={
+                <Button
+                  variant="outlined"
+                  label={t('explore.blocking.unblock')}
+                  isBusy={id === unblockingRiderId}
+                  onPress={() => onUnblock(id)}
+                />
+              }
+            />
+          )}
+          ListHeaderComponent={
+            <AppText color="secondary" className="px-lg pb-sm">
+              {t('explore.blocking.description')}
+            </AppText>
+          }
+          onEndReached={onEndReached}
+        />
+      )}
+    </StackLayout>
+  );
+}

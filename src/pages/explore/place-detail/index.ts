@@ -1,0 +1,1 @@
+export { PlaceDetailPage } from './ui/PlaceDetailPage';

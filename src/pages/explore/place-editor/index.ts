@@ -1,0 +1,1 @@
+export { PlaceEditorPage } from './ui/PlaceEditorPage';

@@ -1,0 +1,1 @@
+export { ShareDetailPage } from './ui/ShareDetailPage';

@@ -1,0 +1,1 @@
+export { ShareSheetPage } from './ui/ShareSheetPage';
