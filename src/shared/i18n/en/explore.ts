@@ -130,7 +130,7 @@ export const explore = {
     fewerRiders: 'Fewer riders',
     moreRiders: 'More riders',
     trim: 'Hide start and end',
-    trimDescription: 'Keeps your home private. Ride times are never shared.',
+    trimDescription: 'They often lead to your home',
     trimRadius: 'Hidden distance',
     trimPreview: 'Map of the part that other riders get',
     publishingRule:

@@ -21,7 +21,7 @@ import { RoadbookPreview } from './RoadbookPreview';
 import { ShareDialog } from './ShareDialog';
 import { ShareOverview } from './ShareOverview';
 
-const SHEET_HEIGHTS = { track: 340, place: 300 };
+const SHEET_HEIGHTS = { track: 332, place: 268 };
 
 export interface ShareDetailScreenProps {
   share: ShareDetail;

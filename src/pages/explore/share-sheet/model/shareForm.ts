@@ -56,6 +56,8 @@ interface FormContext {
   share: OwnShare | null;
   /** The group from whose page the sheet was opened. */
   initialGroupId?: string;
+  /** True when the record has a public share, so that it cannot get another. */
+  isPublished?: boolean;
   /** False for a place and for a roadbook-only route. */
   hasLine: boolean;
   metersPerUnit: number;
@@ -65,13 +67,14 @@ interface FormContext {
 export function getInitialValues({
   share,
   initialGroupId,
+  isPublished,
   hasLine,
   metersPerUnit,
 }: FormContext): ShareValues {
   const defaultRadiusM = Math.round(DEFAULT_TRIM_RADIUS * metersPerUnit);
   if (!share) {
     return {
-      visibility: initialGroupId ? 'group' : 'public',
+      visibility: initialGroupId || isPublished ? 'group' : 'public',
       groupId: initialGroupId ?? '',
       capacity: String(DEFAULT_CAPACITY),
       isTrimmed: hasLine,

@@ -28,7 +28,7 @@ export function createTrimOverlays(
   }
 
   const lines = [
-    ...createCasedLines('hidden', positions, mapColors.border),
+    ...createCasedLines('hidden', positions, mapColors.secondary),
     createCircleLine('start-radius', positions[0], radiusM),
     createCircleLine('end-radius', positions[positions.length - 1], radiusM),
   ];

@@ -65,6 +65,7 @@ export function ShareForm({
   source,
   positions,
   share,
+  existingShares,
   groups,
   initialGroupId,
   mutations,
@@ -78,6 +79,7 @@ export function ShareForm({
       share,
       initialGroupId,
       metersPerUnit,
+      isPublished: existingShares.some(({ visibility }) => visibility === 'public'),
       hasLine: positions.length > 0,
     }),
     resolver: zodResolver(createShareSchema(minCapacity)),
@@ -96,9 +98,7 @@ export function ShareForm({
     <>
       <AudienceField control={control} groups={groups} />
       <CapacityField control={control} minCapacity={minCapacity} ridersCount={ridersCount} />
-      {source.recordType !== 'place' && visibility !== 'private' && (
-        <TrimField control={control} positions={positions} />
-      )}
+      {source.recordType !== 'place' && <TrimField control={control} positions={positions} />}
       {mutations.saveError ? <SaveErrorBanner error={mutations.saveError} /> : null}
       <View className="flex-row gap-md">
         {share && (

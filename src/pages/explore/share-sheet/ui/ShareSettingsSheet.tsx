@@ -35,7 +35,7 @@ function ExistingShares({
   }));
 
   return (
-    <View className="-my-sm gap-xs">
+    <View className="-mb-xs -mt-sm gap-xs">
       <FilterChips
         options={[...shareOptions, { value: NEW_SHARE_ID, label: t('explore.sheet.newShare') }]}
         selectedValue={share?.id ?? NEW_SHARE_ID}
