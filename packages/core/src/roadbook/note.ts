@@ -4,6 +4,14 @@ import type { Tulip } from './tulip';
 
 /** Generated notes are at least this far apart. Nearer maneuvers merge into one note. */
 export const MIN_NOTE_GAP_M = 100;
+export const MAX_NOTE_ICON_COUNT = 12;
+
+/** The rider's corrections of a generated note, relative to what its maneuvers say. */
+export interface NoteAdjustment {
+  /** Whole metres. A positive value moves the note toward the finish. */
+  distanceM: number;
+  angleDeg: number;
+}
 
 /** One roadbook row. */
 export interface RoadbookNote {
@@ -29,6 +37,8 @@ export interface RoadbookNote {
   maneuvers: Maneuver[];
   /** Null draws a plain arrow from `turnAngleDeg`. */
   tulip: Tulip | null;
+  /** Already included in `totalDistM`, `turnAngleDeg` and `capDeg`. `maneuvers` never change. */
+  adjustment?: NoteAdjustment;
   /** Present only in a note that was read from an OpenRally file. */
   imported?: {
     /** The total that the row shows. It differs from `totalDistM` after a reset. */

@@ -1,3 +1,9 @@
 export { ENGLISH_WORDING, WORDING_NAMESPACE, type TranslateWording } from './englishWording';
-export { WORDING_SEPARATOR, describeNote, formatNoteText, type NoteWording } from './noteWording';
+export {
+  WORDING_SEPARATOR,
+  describeNote,
+  formatNoteText,
+  hasGeneratedText,
+  type NoteWording,
+} from './noteWording';
 export { convertSpeedLimit, formatCap, formatRowDistance, type Units } from './rowFigures';

@@ -1,5 +1,6 @@
 import { MAX_NOTE_TEXT_LENGTH } from '../limits';
 import type { Maneuver, RoadbookNote } from '../roadbook';
+import { applyAdjustment, type AdjustedNote, type GeneratedNote } from './adjustedManeuvers';
 import type { TranslateWording } from './englishWording';
 import { describeGap, describeManeuver, describeStep, type WordingLocale } from './maneuverPhrases';
 import { SAME_POINT_TOLERANCE_M, outlineNote, type NoteOutline } from './noteOutline';
@@ -15,7 +16,7 @@ export interface NoteWording {
   detail: string;
 }
 
-type GeneratedNote = Pick<RoadbookNote, 'maneuvers' | 'totalDistM'>;
+type WordedNote = AdjustedNote & Pick<RoadbookNote, 'text' | 'edited'>;
 
 function capitalizePhrase(phrase: string): string {
   return phrase.charAt(0).toUpperCase() + phrase.slice(1);
@@ -79,13 +80,22 @@ function describeRoad(maneuvers: readonly Maneuver[], { translate }: WordingLoca
   return capitalizePhrase(translate('leaveRoad', { name: roadChange.previousRoadName }));
 }
 
-/** Words a generated note in the rider's units. An edited, inserted or imported note shows its `text`. */
+/** Returns false when the rider or an imported file wrote `text`. Other edits keep it generated. */
+export function hasGeneratedText(note: WordedNote, translate: TranslateWording): boolean {
+  if (note.maneuvers.length === 0) return false;
+  return !note.edited || note.text === formatNoteText(note, translate);
+}
+
+/** Words a note with generated text in the rider's units. Any other note shows its `text`. */
 export function describeNote(
-  note: GeneratedNote & Pick<RoadbookNote, 'text' | 'edited'>,
+  note: WordedNote,
   translate: TranslateWording,
   units: Units
 ): NoteWording {
-  const outline = note.edited ? null : outlineNote(note.maneuvers, note.totalDistM);
+  const generated = applyAdjustment(note);
+  const outline = hasGeneratedText(note, translate)
+    ? outlineNote(generated.maneuvers, generated.totalDistM)
+    : null;
   if (!outline) {
     const [title, ...details] = note.text.split(WORDING_SEPARATOR);
     return { title, detail: details.join(WORDING_SEPARATOR) };
@@ -93,7 +103,7 @@ export function describeNote(
   const locale = { translate, units };
   const details = [
     describeContinuation(outline, locale),
-    ...describeRemarks(outline, note, locale),
+    ...describeRemarks(outline, generated, locale),
     describeApproach(outline, locale),
     describeRoad(note.maneuvers, locale),
   ];
@@ -107,13 +117,18 @@ function truncateText(text: string): string {
 }
 
 /**
- * Returns the metric wording for `RoadbookNote.text`. Beyond `MAX_NOTE_TEXT_LENGTH` it omits the
- * road name first and then the distances between the steps.
+ * Returns the wording as one text, which in metric units is `RoadbookNote.text`. Beyond
+ * `MAX_NOTE_TEXT_LENGTH` it omits the road name first and then the distances between the steps.
  */
-export function formatNoteText(note: GeneratedNote, translate: TranslateWording): string {
+export function formatNoteText(
+  adjustedNote: AdjustedNote,
+  translate: TranslateWording,
+  units: Units = 'km'
+): string {
+  const note = applyAdjustment(adjustedNote);
   const outline = outlineNote(note.maneuvers, note.totalDistM);
   if (!outline) return '';
-  const locale: WordingLocale = { translate, units: 'km' };
+  const locale: WordingLocale = { translate, units };
   const sentence = joinParts(
     [describeTitle(outline, locale), describeContinuation(outline, locale)],
     ' '

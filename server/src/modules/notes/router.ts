@@ -5,9 +5,8 @@ import type { ServerModule } from '../../common/serverModule';
 import { defineEditOperation } from '../../common/sync/editOperation';
 import { applyRouteItemEdit, listRouteItems } from '../routes/routeItems';
 import { routeItemParamsSchema, routeParamsSchema } from '../routes/schemas';
-import { deleteNotes } from './repository';
 import { noteInputSchema, noteListSchema } from './schemas';
-import { putNote } from './service';
+import { deleteNote, putNote } from './service';
 
 export const notesModule: ServerModule = {
   name: 'notes',
@@ -50,7 +49,7 @@ export const notesModule: ServerModule = {
         applyRouteItemEdit(
           database,
           { ...edit, recordType: 'note', routeId },
-          (transaction, currentVersion) => deleteNotes(transaction, currentVersion, [id])
+          (transaction, currentVersion) => deleteNote(transaction, currentVersion, id)
         ),
     }),
   ],

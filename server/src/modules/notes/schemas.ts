@@ -1,7 +1,10 @@
-import { MAX_DANGER_LEVEL, MAX_NOTE_TEXT_LENGTH } from '@dustbook/core/limits';
+import { MAX_DANGER_LEVEL, MAX_NOTE_TEXT_LENGTH, MAX_ROUTE_LENGTH_M } from '@dustbook/core/limits';
+import { MAX_NOTE_ICON_COUNT } from '@dustbook/core/roadbook';
 import { z } from 'zod';
 import { idSchema, positionSchema, routeDistanceSchema } from '../../common/schemas';
 import { maneuverSchema, tulipSchema } from '../conversion/noteSchemas';
+
+const MAX_ICON_NAME_LENGTH = 40;
 
 /** Only embedded data is accepted, so that showing a note never loads an address. */
 const imageSchema = z
@@ -19,6 +22,16 @@ const importedNoteSchema = z
   })
   .meta({ id: 'ImportedNote' });
 
+const adjustmentSchema = z
+  .object({
+    distanceM: z.int().min(-MAX_ROUTE_LENGTH_M).max(MAX_ROUTE_LENGTH_M),
+    angleDeg: z.int().min(-360).max(360),
+  })
+  .meta({
+    id: 'NoteAdjustment',
+    description: 'How far the rider has moved and turned a generated note.',
+  });
+
 const noteFields = {
   totalDistM: routeDistanceSchema,
   turnAngleDeg: z.int().min(-180).max(180),
@@ -29,12 +42,15 @@ const noteFields = {
   position: positionSchema.or(z.null()),
   maneuvers: z.array(maneuverSchema),
   tulip: tulipSchema.or(z.null()),
+  adjustment: adjustmentSchema.optional(),
   imported: importedNoteSchema.optional(),
 };
 
 export const noteInputSchema = z
   .object({
     ...noteFields,
+    totalDistM: routeDistanceSchema.max(MAX_ROUTE_LENGTH_M),
+    icons: z.array(z.string().max(MAX_ICON_NAME_LENGTH)).max(MAX_NOTE_ICON_COUNT),
     edited: z
       .boolean()
       .default(true)

@@ -4,7 +4,7 @@ import { NotFoundError } from '../../common/errors';
 import { encodeOutline } from '../../common/lineSimplification';
 import { listNotes, upsertNotes } from '../notes/repository';
 import type { RoutePlan } from '../route-plans/schemas';
-import type { DetachedItem, RouteVersion, RouteVersionKey } from './schemas';
+import type { RouteVersion, RouteVersionKey } from './schemas';
 
 /** The caller checks access. A version of a deleted route is returned until the route is purged. */
 export function findRouteVersionWithoutNotes(
@@ -85,18 +85,6 @@ export async function applyPlanToRouteVersion(
   await transaction.query(
     'UPDATE route_versions SET waypoints = $3, speed_zones = $4 WHERE route_id = $1 AND version = $2',
     [routeId, version, JSON.stringify(plan.waypoints), JSON.stringify(plan.speedZones)]
-  );
-}
-
-export async function appendDetachedItems(
-  transaction: Transaction,
-  { routeId, version }: RouteVersionKey,
-  items: DetachedItem[]
-): Promise<void> {
-  await transaction.query(
-    `UPDATE route_versions SET detached_items = detached_items || $3::jsonb
-     WHERE route_id = $1 AND version = $2`,
-    [routeId, version, JSON.stringify(items)]
   );
 }
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { measurePath } from '@dustbook/core/geometry';
 import { z } from 'zod';
 import { runTransaction, type Database, type Transaction } from '../../common/database/database';
 import { ConflictError } from '../../common/errors';
@@ -9,8 +8,7 @@ import { applyOnce, type RecordEdit } from '../../common/sync/edits';
 import { lockOwnerRecords } from '../../common/sync/repository';
 import type { ConversionInput, ConversionResult } from '../conversion/conversionContract';
 import { convertTrack } from '../conversion/convertTrack';
-import { mergeEditedNotes } from '../notes/editedNotes';
-import { listNotes } from '../notes/repository';
+import { carryOverNoteEdits } from '../notes/service';
 import { getRoutePlan } from '../route-plans/repository';
 import { getRouteVersion, saveRouteVersion } from '../route-versions/repository';
 import { findTrack } from '../tracks/repository';
@@ -60,19 +58,16 @@ async function storeConversionResult(
   conversion: Conversion,
   result: ConversionResult
 ): Promise<void> {
-  const editedNotes = (await listNotes(transaction, conversion)).filter((note) => note.edited);
-  const merged = mergeEditedNotes(result.notes, editedNotes, measurePath(result.geometry));
   const version = conversion.version + 1;
   await saveRouteVersion(transaction, conversion.routeId, {
     ...result,
     version,
-    notes: merged.notes,
     detachedItems: [
       ...result.detachedWaypoints.map(({ name }) => ({ kind: 'waypoint' as const, label: name })),
       ...result.detachedSpeedZones.map(() => ({ kind: 'speed_zone' as const, label: '' })),
-      ...merged.detachedItems,
     ],
   });
+  await carryOverNoteEdits(transaction, conversion);
   await activateRouteVersion(transaction, conversion.routeId, version);
 }
 

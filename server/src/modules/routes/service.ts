@@ -4,6 +4,7 @@ import { ConflictError, NotFoundError } from '../../common/errors';
 import { simplifyLine } from '../../common/lineSimplification';
 import { applyEdit, applyOnce, type RecordEdit } from '../../common/sync/edits';
 import { markRecordChanged } from '../../common/sync/repository';
+import { copyHiddenEdits } from '../notes/hiddenEditsRepository';
 import { getRoutePlan, upsertSpeedZones, upsertWaypoints } from '../route-plans/repository';
 import { findRouteVersion, getRouteVersion, saveRouteVersion } from '../route-versions/repository';
 import type { RouteVersion } from '../route-versions/schemas';
@@ -175,6 +176,8 @@ export function restorePreviousVersion(database: Database, edit: RecordEdit): Pr
       ...previousVersion,
       version: route.version + 1,
     });
+    const previousKey = { routeId: route.id, version: previousVersion.version };
+    await copyHiddenEdits(transaction, previousKey, route.version + 1);
     await activateRouteVersion(transaction, route.id, route.version + 1);
     await markRouteChanged(transaction, route.ownerId, route.id);
   });

@@ -1,7 +1,7 @@
 import { measureTurnDeg } from '@dustbook/core/geometry';
-import type { Turn } from '@dustbook/core/roadbook';
+import { MAX_STRAIGHT_DEG, type Turn } from '@dustbook/core/roadbook';
 import type { PathSpan, WayAttributes } from '../../matching/matchedPath';
-import { MAX_STRAIGHT_DEG, classifyTurn, createVertexShape, type RouteEvent } from './routeEvent';
+import { classifyTurn, createVertexShape, type RouteEvent } from './routeEvent';
 import type { RouteJunction } from './routeJunctions';
 
 /** An equal way that turns less than this much more than the route could be taken for it. */

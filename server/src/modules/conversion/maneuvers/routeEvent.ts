@@ -1,10 +1,5 @@
-import type { Maneuver, Turn, TurnType } from '@dustbook/core/roadbook';
+import { selectTurnType, type Maneuver, type Turn } from '@dustbook/core/roadbook';
 import { findPartitionIndex } from '@dustbook/core/search';
-
-export const MAX_STRAIGHT_DEG = 20;
-const MAX_BEAR_DEG = 50;
-const MAX_PLAIN_TURN_DEG = 120;
-const MAX_SHARP_DEG = 155;
 
 /** Where a turn starts and ends, with the continuous headings of `RouteLine` there. */
 export interface TurnExtent {
@@ -54,16 +49,9 @@ export function clampTurnDeg(turnDeg: number): number {
   return Math.max(-180, Math.min(180, Math.round(turnDeg))) + 0;
 }
 
-function selectTurnType(absoluteAngleDeg: number): TurnType {
-  if (absoluteAngleDeg < MAX_STRAIGHT_DEG) return 'straight';
-  if (absoluteAngleDeg < MAX_BEAR_DEG) return 'bear';
-  if (absoluteAngleDeg < MAX_PLAIN_TURN_DEG) return 'turn';
-  return absoluteAngleDeg < MAX_SHARP_DEG ? 'sharp' : 'hairpin';
-}
-
 export function classifyTurn(turnDeg: number): Turn {
   const angleDeg = clampTurnDeg(turnDeg);
-  return { type: selectTurnType(Math.abs(angleDeg)), angleDeg };
+  return { type: selectTurnType(angleDeg), angleDeg };
 }
 
 export function createVertexShape(
