@@ -1,2 +1,4 @@
-export { getNoteWording } from './model/noteWording';
+export { getNoteWording, translateWording } from './model/noteWording';
+export { listRowMarks, type RowMark } from './model/rowMarks';
+export { DrawingView } from './ui/DrawingView';
 export { RoadbookRowView } from './ui/RoadbookRowView';

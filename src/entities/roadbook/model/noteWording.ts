@@ -8,7 +8,7 @@ import {
 } from '@dustbook/core/wording';
 import { i18n, type UnitFormatter } from '@/shared/i18n';
 
-const translateWording: TranslateWording = (key, values) =>
+export const translateWording: TranslateWording = (key, values) =>
   i18n.t(key, { ns: WORDING_NAMESPACE, replace: values });
 
 /** Returns the bold title and the detail line of `note`, with distances and speeds in `units`. */

@@ -1,0 +1,1 @@
+export { RoadbookPage } from './ui/RoadbookPage';

@@ -1,0 +1,147 @@
+import { normalizeBearingDeg } from '@dustbook/core/geometry';
+import { formatNoteText } from '@dustbook/core/wording';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RoadbookRowView, translateWording } from '@/entities/roadbook';
+import type { RoadbookNote } from '@/shared/api';
+import { useUnitFormatter } from '@/shared/i18n';
+import { Button, ConfirmDialog, SegmentedControl, Sheet } from '@/shared/ui';
+import type { EditTarget } from '../../model/editTarget';
+import type { NoteEdit } from '../../model/noteEdit';
+import {
+  applyFormValues,
+  buildPreviewRow,
+  createNoteSchema,
+  getInitialValues,
+  parseCapDeg,
+  type NoteFormValues,
+} from '../../model/noteForm';
+import { AngleDial, DIAL_SECTION_HEIGHT } from './AngleDial';
+import { NoteTextFields } from './NoteTextFields';
+import { SymbolFields } from './SymbolFields';
+
+const SECTIONS = ['text', 'turn', 'symbols'] as const;
+
+export interface NoteEditorSheetProps {
+  target: EditTarget;
+  initialSection?: (typeof SECTIONS)[number];
+  isSaving: boolean;
+  onSubmit: (edit: NoteEdit) => void;
+  onClose: () => void;
+}
+
+/** Shows one section of the form at a time, so that the preview and Save stay on a small screen. */
+export function NoteEditorSheet({
+  target,
+  initialSection = 'text',
+  isSaving,
+  onSubmit,
+  onClose,
+}: NoteEditorSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useUnitFormatter();
+  const [section, setSection] = useState(initialSection);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { control, formState, handleSubmit, setValue } = useForm<NoteFormValues>({
+    defaultValues: getInitialValues(target, formatter),
+    resolver: zodResolver(createNoteSchema(target, formatter)),
+  });
+  const values = useWatch({ control, compute: (formValues: NoteFormValues) => formValues });
+
+  const { note, isNew } = target;
+  const { isDirty } = formState;
+  const editedNote = isDirty ? applyFormValues(values, target, formatter) : note;
+  const previewRow = buildPreviewRow(editedNote, target);
+
+  function submitEdit(after: RoadbookNote | null, noteNumber: number): void {
+    const before = isNew ? null : note;
+    onSubmit({ noteId: note.id, noteNumber, routeVersion: target.route.version, before, after });
+  }
+
+  const saveNote = handleSubmit(
+    () => (isDirty || isNew ? submitEdit(editedNote, previewRow.noteNumber) : onClose()),
+    () => setSection('text')
+  );
+
+  function changeAngle(angleDeg: number): void {
+    const capDeg = parseCapDeg(values.cap);
+    if (capDeg !== null) {
+      const turnedCapDeg = normalizeBearingDeg(capDeg + angleDeg - values.turnAngleDeg);
+      setValue('cap', String(turnedCapDeg), { shouldDirty: true });
+    }
+    setValue('turnAngleDeg', angleDeg, { shouldDirty: true });
+  }
+
+  return (
+    <Sheet
+      title={
+        isNew
+          ? t('roadbook.editor.newNote')
+          : t('roadbook.editNote', { noteNumber: note.index + 1 })
+      }
+      isSwipeEnabled={false}
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <View className="-mx-lg border-t-2 border-rule">
+        <RoadbookRowView row={previewRow} />
+      </View>
+      <View className="gap-md">
+        <SegmentedControl
+          label={t('roadbook.editor.sections.label')}
+          options={SECTIONS.map((value) => ({
+            value,
+            label: t(`roadbook.editor.sections.${value}`),
+          }))}
+          selectedValue={section}
+          onSelect={setSection}
+        />
+        <View className="gap-md" style={{ minHeight: DIAL_SECTION_HEIGHT }}>
+          {section === 'text' && (
+            <NoteTextFields
+              control={control}
+              generatedText={formatNoteText(editedNote, translateWording, formatter.units)}
+              hasCapField={target.path === null}
+            />
+          )}
+          {section === 'turn' && (
+            <AngleDial angleDeg={values.turnAngleDeg} onChange={changeAngle} />
+          )}
+          {section === 'symbols' && <SymbolFields control={control} />}
+        </View>
+        <View className="flex-row gap-md">
+          {!isNew && (
+            <Button
+              variant="outlined"
+              icon={Trash}
+              label={t('common.delete')}
+              isDisabled={isSaving}
+              onPress={() => submitEdit(null, note.index + 1)}
+              className="w-secondaryAction"
+            />
+          )}
+          <Button
+            label={t('common.save')}
+            isBusy={isSaving}
+            onPress={saveNote}
+            className="flex-1"
+          />
+        </View>
+      </View>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title={t('roadbook.editor.discardTitle')}
+          message={t('roadbook.editor.discardMessage')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('roadbook.editor.keepEditing')}
+          isDestructive
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
