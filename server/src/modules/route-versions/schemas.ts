@@ -36,7 +36,6 @@ const detachedItemSchema = z
     id: 'DetachedItem',
     description: "An item of the rider's that does not lie on this version's line.",
   });
-export type DetachedItem = z.infer<typeof detachedItemSchema>;
 
 export const routeVersionSchema = z
   .object({

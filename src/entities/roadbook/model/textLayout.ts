@@ -28,7 +28,7 @@ interface TextBox {
 function countLines(text: string, lineLength: number): number {
   let lineCount = 0;
   let freeLength = 0;
-  for (const word of text.split(/\s+/).filter(Boolean)) {
+  for (const word of text.split(/[ \n]/).filter(Boolean)) {
     if (word.length + 1 <= freeLength) {
       freeLength -= word.length + 1;
     } else {
@@ -38,6 +38,12 @@ function countLines(text: string, lineLength: number): number {
     }
   }
   return lineCount;
+}
+
+/** Keeps a number and its unit on one line. */
+export function bindUnits({ title, detail }: NoteWording): NoteWording {
+  const bindText = (text: string): string => text.replace(/(\d) (m|yd|km\/h|mph)\b/g, '$1\u00A0$2');
+  return { title: bindText(title), detail: bindText(detail) };
 }
 
 export function getFullSizeText(scale: number): TextLayout {

@@ -26,7 +26,7 @@ function NoteText({ wording, layout }: { wording: NoteWording; layout: TextLayou
   const { titleFontSize, detailFontSize, maxDetailLineCount } = layout;
   const canGrow = maxDetailLineCount === undefined;
   return (
-    <View className={`pl-sm pr-xs ${canGrow ? 'gap-xs pb-xs pt-sm' : 'shrink pt-xs'}`}>
+    <View className={`pl-sm ${canGrow ? 'gap-xs pb-xs pr-sm pt-sm' : 'shrink pr-xs pt-xs'}`}>
       <AppText
         variant="cardTitle"
         color="rule"

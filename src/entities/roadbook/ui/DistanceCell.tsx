@@ -60,7 +60,8 @@ export function DistanceCell({
           className="justify-center border-rule bg-background"
           style={{
             height: layout.boxHeight,
-            paddingHorizontal,
+            paddingLeft: BOX_PADDING,
+            paddingRight: paddingHorizontal,
             borderTopWidth: RULE_WIDTH,
             borderRightWidth: RULE_WIDTH,
           }}

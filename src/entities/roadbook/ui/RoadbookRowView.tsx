@@ -5,6 +5,7 @@ import { useUnitFormatter } from '@/shared/i18n';
 import { formatRowLabel, getNoteWording } from '../model/noteWording';
 import { RULE_WIDTH, layOutRow } from '../model/rowLayout';
 import { listRowMarks } from '../model/rowMarks';
+import { bindUnits } from '../model/textLayout';
 import { DescriptionCell } from './DescriptionCell';
 import { DistanceCell } from './DistanceCell';
 import { RowFrames } from './RowFrames';
@@ -34,10 +35,11 @@ export const RoadbookRowView = memo(function RoadbookRowView({
   const [width, setWidth] = useState(windowWidth);
 
   const { note } = row;
-  const wording = getNoteWording(note, formatter.units);
+  const plainWording = getNoteWording(note, formatter.units);
+  const wording = bindUnits(plainWording);
   const marks = listRowMarks(row, formatter.units);
   const layout = layOutRow({ width, height, wording, markCount: marks.length });
-  const label = formatRowLabel(row, wording, formatter);
+  const label = formatRowLabel(row, plainWording, formatter);
 
   const cells = (
     <View

@@ -25,6 +25,8 @@ import { NoteTextFields } from './NoteTextFields';
 import { SymbolFields } from './SymbolFields';
 
 const SECTIONS = ['text', 'turn', 'symbols'] as const;
+/** The wording follows the dial, and a preview that grew with it would move the dial under the finger. */
+const TURN_PREVIEW_HEIGHT = 140;
 
 export interface NoteEditorSheetProps {
   target: EditTarget;
@@ -87,7 +89,10 @@ export function NoteEditorSheet({
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <View className="-mx-lg border-t-2 border-rule">
-        <RoadbookRowView row={previewRow} />
+        <RoadbookRowView
+          row={previewRow}
+          height={section === 'turn' ? TURN_PREVIEW_HEIGHT : undefined}
+        />
       </View>
       <View className="gap-md">
         <SegmentedControl
