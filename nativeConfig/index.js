@@ -1,5 +1,10 @@
 const fileAssociations = require('./fileAssociations');
 
+// Absolute paths, because dev/ is a second project root with the same configuration.
+const ICON = require.resolve('../assets/images/icon.png');
+const ADAPTIVE_ICON = require.resolve('../assets/images/adaptive-icon.png');
+const SPLASH_ICON = require.resolve('../assets/images/splash-icon.png');
+
 const APPLICATION_ID = 'app.dustbook';
 const LOCATION_PURPOSE = 'Dustbook uses your location to navigate and to record your ride.';
 
@@ -13,9 +18,15 @@ function createAppConfig(apiUrl) {
     version: '0.1.0',
     platforms: ['ios', 'android'],
     userInterfaceStyle: 'automatic',
+    icon: ICON,
     ios: { bundleIdentifier: APPLICATION_ID, infoPlist: fileAssociations.infoPlist },
     android: {
       package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: ADAPTIVE_ICON,
+        monochromeImage: ADAPTIVE_ICON,
+        backgroundColor: '#D43F0D',
+      },
       // expo-task-manager schedules persisted jobs, which need RECEIVE_BOOT_COMPLETED.
       permissions: ['RECEIVE_BOOT_COMPLETED', 'VIBRATE'],
       intentFilters: fileAssociations.intentFilters,
@@ -37,6 +48,15 @@ function createAppConfig(apiUrl) {
       ],
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
       ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: SPLASH_ICON,
+          imageWidth: 112,
+          backgroundColor: '#FFFFFF',
+          dark: { image: SPLASH_ICON, backgroundColor: '#121212' },
+        },
+      ],
       'expo-font',
       'expo-iap',
       'expo-web-browser',

@@ -1,5 +1,6 @@
 import './browser.css';
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { installServices } from '@/app/entry/installServices';
 import { registerApp } from '@/app/entry/registerApp';
 import type { AppServices } from '@/shared/platform';
@@ -7,7 +8,7 @@ import { fakeBilling } from '../billing';
 import { Gallery } from '../gallery/Gallery';
 import { simulatedLocation } from '../location';
 import { createMemoryServer } from '../memory-server';
-import { requestSessionInBrowser } from '../sign-in';
+import { requestSessionInBrowser } from '../sign-in/browserSignIn';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocuments } from './browserDocuments';
 import { browserRideDevice } from './browserRideDevice';
@@ -37,7 +38,10 @@ const services: AppServices = {
 
 addMissingTextInputApi();
 
-if (isPhoneFrameNeeded()) {
+if (window.opener && window.location.pathname === '/sign-in') {
+  // This is the sign-in popup. It passes its address to the app's window, which then closes it.
+  maybeCompleteAuthSession();
+} else if (isPhoneFrameNeeded()) {
   mountPhoneFrame();
 } else if (new URLSearchParams(window.location.search).has('gallery')) {
   installServices(services);

@@ -1,2 +1,1 @@
-export const requestSessionInBrowser = async (): Promise<null> => null;
-export const requestSessionOnPhone = async (): Promise<null> => null;
+export { requestSessionOnPhone } from './phoneSignIn';

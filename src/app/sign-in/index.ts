@@ -1,1 +1,1 @@
-export const requestSessionFromServer = async (): Promise<null> => null;
+export { requestSessionFromServer } from './requestSession';
