@@ -1,3 +1,7 @@
 export type AccountParams = {
   Paywall: undefined;
+  ChangePassword: undefined;
+  RecoveryCode: undefined;
+  DeleteAccount: undefined;
+  Credits: undefined;
 };

@@ -1,0 +1,1 @@
+export { useEraseSession } from './model/useEraseSession';

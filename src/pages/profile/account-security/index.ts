@@ -1,0 +1,3 @@
+export { ChangePasswordPage } from './ui/ChangePasswordPage';
+export { DeleteAccountPage } from './ui/DeleteAccountPage';
+export { RecoveryCodePage } from './ui/RecoveryCodePage';
