@@ -49,7 +49,7 @@ async function readColorScheme(): Promise<ColorScheme> {
   return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
-/** Shows the dialog in a React root of its own, so that the app has no place for it. */
+/** Renders the dialog in a separate React root, so that production code needs no hook for it. */
 async function chooseOption(): Promise<SignInOption | null> {
   const scheme = await readColorScheme();
   const container = document.body.appendChild(document.createElement('div'));

@@ -1,7 +1,7 @@
 export const account = {
   appName: 'Dustbook',
   signIn: {
-    headline: 'Any track becomes a rally roadbook',
+    headline: 'Any track becomes\na rally roadbook',
     summary: 'Import a GPX file or draw a route, then ride it by tulips, tripmaster and CAP.',
     button: 'Sign in',
     hint: 'New here? Create your account in the next step.',
@@ -45,7 +45,7 @@ export const account = {
   },
   subscription: {
     upgradeTitle: 'Get Premium',
-    upgradeDescription: 'Offline maps, roadbook editor and exports',
+    upgradeDescription: 'Offline maps, editor and exports',
     premiumTitle: 'Premium',
     active: 'Active',
     renews: 'Renews {{date}}',

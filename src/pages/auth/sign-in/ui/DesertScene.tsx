@@ -69,7 +69,7 @@ export function DesertScene(): ReactElement {
           d="M74 330c-14 22 30 30 4 70h166v-26q-100-4-170-44zM348 348c-8 16 18 24 6 60h36v-44q-20-4-42-16z"
           fill={palette.farDuneShadow}
         />
-        <G transform="translate(246 351) rotate(-15) scale(1.15)">
+        <G transform="translate(246 353) rotate(-15) scale(1.15)">
           <RallyRider color={palette.rider} dustColor={palette.dust} />
         </G>
         <Path d="M0 404c90-4 170-36 282-60q48 36 108 48v168H0z" fill={palette.dune} />

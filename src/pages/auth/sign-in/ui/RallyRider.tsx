@@ -1,16 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
-
-/** The `x`, `y`, radius and opacity of each circle of the dust cloud. */
-const DUST_CIRCLES = [
-  [-38, -4, 7, 0.9],
-  [-50, -7, 11, 0.8],
-  [-68, -9, 16, 0.65],
-  [-93, -13, 22, 0.5],
-  [-124, -15, 27, 0.36],
-  [-161, -20, 34, 0.24],
-  [-204, -22, 40, 0.14],
-];
+import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 /** An SVG group that faces right. Its origin is on the ground, between the wheels. */
 export function RallyRider({
@@ -22,9 +11,16 @@ export function RallyRider({
 }): ReactElement {
   return (
     <G>
-      {DUST_CIRCLES.map(([x, y, radius, opacity]) => (
-        <Circle key={x} cx={x} cy={y} r={radius} fill={dustColor} opacity={opacity} />
-      ))}
+      <Defs>
+        <LinearGradient id="dust" x1="0" y1="0" x2="1" y2="0">
+          <Stop offset={0} stopColor={dustColor} stopOpacity={0} />
+          <Stop offset={1} stopColor={dustColor} stopOpacity={0.9} />
+        </LinearGradient>
+      </Defs>
+      <G fill="url(#dust)">
+        <Path d="M-30 2c-1-8-7-11-12-10-2-9-12-12-19-8-3-14-20-18-29-10-6-18-30-21-40-8-10-18-38-18-47-2-14-16-44-12-53 4v52z" />
+        <Path d="M-30 2c-6-7-16-8-22-5-5-9-17-9-23-4-7-12-24-11-30-3-10-12-30-10-37 0l-18 26z" />
+      </G>
       <G fill="none" stroke={color}>
         {[-25, 26].map((x) => (
           <G key={x}>

@@ -6,10 +6,9 @@ import type { LocalStore } from '@/shared/sync';
 
 /** The next pull stores the same value, but it can wait behind a long upload. */
 function savePremiumUntil({ tables }: LocalStore, premiumUntil: string | null): Promise<void> {
-  return tables.runWrite(() => {
-    const pullState = tables.getPullState();
-    return tables.savePullState({ ...pullState, user: { ...pullState.user, premiumUntil } });
-  });
+  return tables.runWrite(() =>
+    tables.savePullState({ user: { ...tables.getPullState().user, premiumUntil } })
+  );
 }
 
 /**

@@ -76,7 +76,7 @@ export function CheckoutPanel(checkout: Checkout): ReactElement {
   const { t } = useTranslation();
   const { failureMessage, runningAction, startAction } = checkout;
   return (
-    <View className="gap-xs">
+    <View className="gap-sm">
       <View className="gap-md">
         {failureMessage !== null && (
           <Banner tone="danger" icon={CircleAlert} message={failureMessage} />

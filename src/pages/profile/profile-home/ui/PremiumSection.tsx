@@ -20,8 +20,13 @@ export interface PremiumSectionProps {
   onManageSubscription: () => void;
 }
 
-function UpgradeCard({ premiumUntil, onOpenPaywall }: PremiumSectionProps): ReactElement {
+function UpgradeCard({
+  premiumUntil,
+  subscription,
+  onOpenPaywall,
+}: PremiumSectionProps): ReactElement {
   const { t } = useTranslation();
+  const hasPremiumEnded = premiumUntil !== null || subscription !== null;
   return (
     <Pressable
       role="button"
@@ -35,7 +40,9 @@ function UpgradeCard({ premiumUntil, onOpenPaywall }: PremiumSectionProps): Reac
         </AppText>
         <AppText variant="metadata" color="onAccent">
           {t(
-            premiumUntil ? 'account.subscription.ended' : 'account.subscription.upgradeDescription'
+            hasPremiumEnded
+              ? 'account.subscription.ended'
+              : 'account.subscription.upgradeDescription'
           )}
         </AppText>
       </View>
