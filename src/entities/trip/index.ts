@@ -1,8 +1,10 @@
 export {
   readTripRoute,
-  refreshGroupsAndTrips,
   useBackgroundTripSync,
   useStoredTrips,
   useTripSync,
 } from './model/joinedTrips';
+export { splitTripsByDate } from './model/tripDates';
 export type { StoredTrip } from './model/tripStore';
+export { useGroupMutation } from './model/useGroupMutation';
+export { TripCard } from './ui/TripCard';

@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
-
-export const INVITE_CODE_LENGTH = 6;
+import { INVITE_CODE_LENGTH } from '@dustbook/core/groups';
 
 /** Omits 0, 1, I and O, which look alike. */
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';

@@ -1,3 +1,4 @@
+import { MAX_GROUP_MEMBER_COUNT } from '@dustbook/core/groups';
 import { describe, expect, it } from 'vitest';
 import {
   createGroup,
@@ -10,7 +11,6 @@ import {
 import { setUpTestServer } from '../../../test/testServer';
 import { USER_JOIN_LIMIT } from './joinAttempts';
 import { groupSchema } from './schemas';
-import { MAX_GROUP_MEMBER_COUNT } from './service';
 
 const server = setUpTestServer();
 

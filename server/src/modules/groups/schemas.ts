@@ -1,8 +1,8 @@
+import { INVITE_CODE_LENGTH } from '@dustbook/core/groups';
 import { z } from 'zod';
 import { createPageSchema } from '../../common/pagination';
 import { idSchema, nameSchema, timestampSchema } from '../../common/schemas';
 import { riderSchema, tripSchema } from '../trips/schemas';
-import { INVITE_CODE_LENGTH } from './inviteCode';
 
 export const memberParamsSchema = z.object({ id: idSchema, userId: idSchema });
 

@@ -1,3 +1,4 @@
+import { MAX_GROUP_MEMBER_COUNT } from '@dustbook/core/groups';
 import {
   runTransaction,
   type Database,
@@ -22,9 +23,6 @@ import {
   type Membership,
 } from './repository';
 import type { Group } from './schemas';
-
-/** Members and results are returned without pagination. */
-export const MAX_GROUP_MEMBER_COUNT = 200;
 
 export interface JoinRequest {
   inviteCode: string;

@@ -5,12 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import {
-  getDefaultConnection,
-  getListGroupsUrl,
-  getListTripsUrl,
-  type TripRoute,
-} from '@/shared/api';
+import { getDefaultConnection, type TripRoute } from '@/shared/api';
 import {
   getDeviceStorage,
   useLastSyncTimeMs,
@@ -81,11 +76,6 @@ export function useBackgroundTripSync(): void {
   useEffect(() => syncIfDue(), [lastSyncTimeMs]);
 }
 
-/** Refetches groups, trips and results. It also starts a sync, but does not wait for its downloads. */
-export function refreshGroupsAndTrips(queryClient: QueryClient): Promise<void> {
-  void restartQuery(queryClient, TRIP_SYNC_QUERY_KEY);
-  const paths = [getListGroupsUrl(), getListTripsUrl()];
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => paths.some((path) => String(queryKey[0]).startsWith(path)),
-  });
+export function restartTripSync(queryClient: QueryClient): Promise<void> {
+  return restartQuery(queryClient, TRIP_SYNC_QUERY_KEY);
 }

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import {
+  GroupDetailScreen,
+  type GroupDetailScreenProps,
+} from '@/pages/groups/group-detail/ui/GroupDetailScreen';
+import { GroupDialog } from '@/pages/groups/group-detail/ui/GroupDialog';
+import { PendingScreen } from '@/shared/ui';
+import { sampleGroup, sampleMemberId, sampleOrganiserId } from '../../fixtures/sampleGroups';
+import { ignoreEvent, type GalleryStates } from '../galleryStates';
+
+function GroupDetail(props: Partial<GroupDetailScreenProps>): ReactElement {
+  return (
+    <GroupDetailScreen
+      group={sampleGroup}
+      viewerId={sampleOrganiserId}
+      section="trips"
+      sharesState={{ status: 'ready', data: [] }}
+      shareActions={{
+        viewerId: sampleOrganiserId,
+        joiningShareId: null,
+        onOpenShare: ignoreEvent,
+        onJoinShare: ignoreEvent,
+      }}
+      refreshError={null}
+      isRefreshing={false}
+      onRefresh={ignoreEvent}
+      onSelectSection={ignoreEvent}
+      onLoadMoreShares={ignoreEvent}
+      onOpenMenu={ignoreEvent}
+      onManageMember={ignoreEvent}
+      onInvite={ignoreEvent}
+      onNewTrip={ignoreEvent}
+      onOpenTrip={ignoreEvent}
+      onShareItem={ignoreEvent}
+      onBack={ignoreEvent}
+      {...props}
+    />
+  );
+}
+
+export default {
+  trips: () => <GroupDetail />,
+  leaderboard: () => <GroupDetail section="leaderboard" viewerId={sampleMemberId} />,
+  members: () => <GroupDetail section="members" />,
+  'no-shares': () => <GroupDetail section="shares" />,
+  'no-trips': () => <GroupDetail group={{ ...sampleGroup, trips: [] }} />,
+  offline: () => <GroupDetail viewerId={sampleMemberId} refreshError={{ code: 'offline' }} />,
+  menu: () => (
+    <>
+      <GroupDetail />
+      <GroupDialog
+        dialog={{ type: 'groupMenu' }}
+        groupName={sampleGroup.name}
+        isOrganiser
+        isBusy={false}
+        onChangeDialog={ignoreEvent}
+        onSubmit={ignoreEvent}
+      />
+    </>
+  ),
+  loading: () => <PendingScreen title="Group" state={{ status: 'loading' }} onBack={ignoreEvent} />,
+  removed: () => (
+    <PendingScreen
+      title="Group"
+      state={{ status: 'error', error: { code: 'not_found' }, onRetry: ignoreEvent }}
+      onBack={ignoreEvent}
+    />
+  ),
+} satisfies GalleryStates;

@@ -1,0 +1,164 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RefreshErrorBanner, RiderRow } from '@/entities/group';
+import type { Competition, Trip } from '@/shared/api';
+import { formatDateTime } from '@/shared/i18n';
+import {
+  ActionBar,
+  AppText,
+  Banner,
+  Card,
+  IconButton,
+  ListRow,
+  ListSection,
+  StackLayout,
+  type Tone,
+} from '@/shared/ui';
+import type { RouteAvailability } from '../model/routeAvailability';
+import { TripRouteCard } from './TripRouteCard';
+
+const ROUTE_BANNERS: Record<RouteAvailability['status'], { icon: LucideIcon; tone: Tone }> = {
+  saved: { icon: CircleCheck, tone: 'success' },
+  saving: { icon: CloudDownload, tone: 'neutral' },
+  stale: { icon: TriangleAlert, tone: 'warning' },
+  missing: { icon: TriangleAlert, tone: 'warning' },
+  deleted: { icon: TriangleAlert, tone: 'neutral' },
+};
+
+export interface TripDetailScreenProps {
+  trip: Trip;
+  viewerId: string;
+  routeAvailability: RouteAvailability;
+  refreshError: unknown;
+  isJoining: boolean;
+  onJoin: () => void;
+  onLeave: () => void;
+  onDelete: () => void;
+  onRetryDownload: () => void;
+  onEdit: () => void;
+  onNavigate: () => void;
+  onOpenResults: () => void;
+  onBack: () => void;
+}
+
+function CompetitionRow({ enabled, scoreWaypoints, scoreTime }: Competition): ReactElement {
+  const { t } = useTranslation();
+  if (!enabled)
+    return (
+      <ListRow
+        icon={Users}
+        title={t('groups.trip.noCompetition')}
+        description={t('groups.trip.rules.none')}
+      />
+    );
+  const scoreRule = t(`groups.trip.rules.${scoreWaypoints ? 'waypoints' : 'coverage'}`);
+  const tieRule = t(`groups.trip.rules.${scoreTime ? 'timeTie' : 'sharedTie'}`);
+  return (
+    <ListRow
+      icon={Trophy}
+      title={t('groups.trip.competition')}
+      description={`${scoreRule} ${tieRule}`}
+    />
+  );
+}
+
+function TripActionBar(props: TripDetailScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigateAction = {
+    icon: Navigation,
+    label: t('groups.trip.navigate'),
+    isDisabled: !props.routeAvailability.canNavigate,
+    onPress: props.onNavigate,
+  };
+  const joinAction = {
+    label: t('groups.trip.join'),
+    isBusy: props.isJoining,
+    onPress: props.onJoin,
+  };
+  return (
+    <ActionBar
+      secondary={{ label: t('groups.trip.results'), onPress: props.onOpenResults }}
+      primary={props.trip.participantIds.includes(props.viewerId) ? navigateAction : joinAction}
+    />
+  );
+}
+
+export function TripDetailScreen(props: TripDetailScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { trip, viewerId } = props;
+  const routeStatus = props.routeAvailability.status;
+  const hasDownloadFailed = routeStatus === 'stale' || routeStatus === 'missing';
+  const isParticipant = trip.participantIds.includes(viewerId);
+  const isOrganiser = trip.organiserId === viewerId;
+  return (
+    <StackLayout
+      title={t('groups.trip.title')}
+      onBack={props.onBack}
+      actions={
+        isOrganiser && (
+          <IconButton icon={Pencil} label={t('groups.form.editTitle')} onPress={props.onEdit} />
+        )
+      }
+      footer={<TripActionBar {...props} />}
+    >
+      <View className="gap-2xs">
+        <AppText role="heading" variant="headline">
+          {trip.name}
+        </AppText>
+        <AppText variant="metadata" color="secondary">
+          {`${formatDateTime(trip.date)} · ${trip.groupName}`}
+        </AppText>
+      </View>
+      <RefreshErrorBanner error={props.refreshError} />
+      {isParticipant && (
+        <Banner
+          {...ROUTE_BANNERS[routeStatus]}
+          message={t(`groups.trip.routeStatus.${routeStatus}`)}
+          onPress={hasDownloadFailed ? props.onRetryDownload : undefined}
+        />
+      )}
+      <TripRouteCard trip={trip} />
+      <Card>
+        <CompetitionRow {...trip.competition} />
+      </Card>
+      <ListSection title={t('groups.riderCount', { count: trip.participants.length })}>
+        {trip.participants.length === 0 && <ListRow title={t('groups.trip.noRiders')} />}
+        {trip.participants.map((rider, index) => (
+          <RiderRow
+            key={rider.userId}
+            rider={rider}
+            colorIndex={index}
+            viewerId={viewerId}
+            organiserId={trip.organiserId}
+          />
+        ))}
+      </ListSection>
+      {(isParticipant || isOrganiser) && (
+        <ListSection>
+          {isParticipant && (
+            <ListRow icon={LogOut} title={t('groups.trip.leave.action')} onPress={props.onLeave} />
+          )}
+          {isOrganiser && (
+            <ListRow
+              isDestructive
+              icon={Trash}
+              title={t('groups.trip.delete.action')}
+              onPress={props.onDelete}
+            />
+          )}
+        </ListSection>
+      )}
+    </StackLayout>
+  );
+}

@@ -1,0 +1,2 @@
+export { EditTripPage } from './ui/EditTripPage';
+export { NewTripPage } from './ui/NewTripPage';

@@ -1,0 +1,69 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import type { RouteSummary } from '@/shared/api';
+import { useUnitFormatter } from '@/shared/i18n';
+import { EmptyState, Icon, ListRow, ListSection, Sheet } from '@/shared/ui';
+import { getRouteRestriction } from '../model/tripForm';
+
+interface RoutePickerSheetProps {
+  routes: RouteSummary[];
+  selectedRouteId?: string | null;
+  onSelect: (route: RouteSummary) => void;
+  onClose: () => void;
+}
+
+export function RoutePickerSheet({
+  routes,
+  selectedRouteId,
+  onSelect,
+  onClose,
+}: RoutePickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useUnitFormatter();
+
+  function renderOption(route: RouteSummary): ReactElement {
+    const restriction = getRouteRestriction(route);
+    const isSelected = route.id === selectedRouteId;
+    const detail = restriction
+      ? t(`groups.form.routeRestrictions.${restriction}`)
+      : t('routes.noteCount', { count: route.noteCount });
+    return (
+      <Pressable
+        key={route.id}
+        role="radio"
+        aria-checked={isSelected}
+        disabled={restriction !== null}
+        onPress={() => onSelect(route)}
+        className={`active:opacity-60 ${restriction ? 'opacity-60' : ''}`}
+      >
+        <ListRow
+          icon={route.roadbookOnly ? BookOpen : Route}
+          title={route.name}
+          description={`${formatDistance(route.distanceM).text} · ${detail}`}
+          trailing={isSelected && <Icon icon={Check} color="accent" />}
+        />
+      </Pressable>
+    );
+  }
+
+  return (
+    <Sheet title={t('groups.form.chooseRoute')} onClose={onClose}>
+      {routes.length === 0 ? (
+        <EmptyState
+          icon={Route}
+          title={t('groups.form.noRoutesTitle')}
+          message={t('groups.form.noRoutesMessage')}
+        />
+      ) : (
+        <ListSection>
+          {routes.filter((route) => !getRouteRestriction(route)).map(renderOption)}
+          {routes.filter((route) => getRouteRestriction(route)).map(renderOption)}
+        </ListSection>
+      )}
+    </Sheet>
+  );
+}

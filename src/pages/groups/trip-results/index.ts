@@ -1,0 +1,2 @@
+export { ResultMapPage } from './ui/ResultMapPage';
+export { ResultsPage } from './ui/ResultsPage';
