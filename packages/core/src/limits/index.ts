@@ -3,6 +3,8 @@ export const MAX_STORED_BYTES_PER_USER = 1024 * 1024 * 1024;
 export const MAX_TRACK_POINT_COUNT = 50_000;
 /** Waypoints and roadbook rows in one imported file. */
 export const MAX_FILE_WAYPOINT_COUNT = 10_000;
+/** Places are rows in AsyncStorage, which Android limits to 6 MB. */
+export const MAX_IMPORTED_PLACE_COUNT = 500;
 export const MAX_XML_DEPTH = 64;
 /** Characters in one point or text of an imported file, images included. */
 export const MAX_XML_ELEMENT_LENGTH = 4 * 1024 * 1024;

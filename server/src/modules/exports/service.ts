@@ -1,7 +1,7 @@
+import { buildFileName } from '@dustbook/core/file-name';
 import type { Database } from '../../common/database/database';
 import { ConflictError } from '../../common/errors';
 import type { FileResult } from '../../common/http/responses';
-import { buildAttachmentName } from '../files/attachmentName';
 import { GPX_CONTENT_TYPE } from '../files/schemas';
 import { getRoute } from '../routes/service';
 import { writeGpx } from './gpxWriter';
@@ -22,10 +22,9 @@ export async function exportRoute(
     throw new ConflictError('no_roadbook', `Route ${routeId} has no notes for format=openrally`);
   }
   const xml = format === 'gpx' ? await writeGpx(route) : await writeOpenRally(route);
-  const suffix = format === 'gpx' ? '.gpx' : '.openrally.gpx';
   return {
     content: Buffer.from(xml),
     contentType: GPX_CONTENT_TYPE,
-    fileName: buildAttachmentName(route.name + suffix),
+    fileName: buildFileName(route.name, format),
   };
 }

@@ -1,8 +1,8 @@
+import { buildFileName } from '@dustbook/core/file-name';
 import { MAX_STORED_BYTES_PER_USER } from '@dustbook/core/limits';
 import { runTransaction, type Database } from '../../common/database/database';
 import { ConflictError, InvalidRequestError, NotFoundError } from '../../common/errors';
 import type { FileResult } from '../../common/http/responses';
-import { buildAttachmentName } from './attachmentName';
 import {
   deleteFileRow,
   findFileMetadata,
@@ -53,7 +53,7 @@ export async function downloadFile(
   return {
     content: file.content,
     contentType: file.kind === 'pdf' ? PDF_CONTENT_TYPE : GPX_CONTENT_TYPE,
-    fileName: buildAttachmentName(file.name),
+    fileName: buildFileName(file.name, file.kind),
   };
 }
 

@@ -1,0 +1,1 @@
+export { buildFileName, type FileKind } from './fileName';
