@@ -1,5 +1,12 @@
-export type { FileErrorCause, FileErrorCode } from './fileError';
-export type { FileContent, FileRoadbook, FileTrack, FileWaypoint } from './fileContent';
+export type { FileErrorCause } from './fileError';
+export type {
+  FileContent,
+  FileRoadbook,
+  FileTrack,
+  FileWaypoint,
+  SkippedCounts,
+} from './fileContent';
 export { findExceededTrackLimit, joinTracks } from './fileTracks';
+export { MAX_OFFSET_M } from './linePasses';
 export { selectWaypointsOnLine } from './lineWaypoints';
 export { readGpxFile, type FileReadResult } from './readGpxFile';

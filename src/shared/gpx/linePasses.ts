@@ -7,7 +7,7 @@ import {
 } from '@dustbook/core/geometry';
 
 /** A position farther than this from a line is not on it. */
-const MAX_OFFSET_M = 100;
+export const MAX_OFFSET_M = 100;
 /** Passes whose offsets differ by less than this are the same way, ridden again. */
 const OFFSET_TOLERANCE_M = 15;
 

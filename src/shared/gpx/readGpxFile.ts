@@ -1,10 +1,10 @@
 import { MAX_FILE_SIZE_BYTES, MAX_TRACK_POINT_COUNT } from '@dustbook/core/limits';
+import { runSteps, type StepOptions, type Steps } from '../lib/steps';
 import type { FileContent, SkippedCounts } from './fileContent';
 import { FileError } from './fileError';
 import { buildTracks, countPoints, findExceededTrackLimit, joinTracks } from './fileTracks';
 import { parseGpxDocument } from './gpxDocument';
 import { buildRoadbook } from './openrally/roadbook';
-import { runSteps, type StepOptions, type Steps } from './steps';
 import { shortenName } from './values';
 import { decodeXml } from './xml/decoding';
 
@@ -86,9 +86,9 @@ function checkContent(content: FileContent): FileReadResult {
 /** Reads a GPX or OpenRally file without blocking the screen. A bad file never rejects the promise. */
 export async function readGpxFile(request: FileReadRequest): Promise<FileReadResult> {
   try {
-    const content = await runSteps(readContent(request), request);
-    return content ? checkContent(content) : { status: 'cancelled' };
+    return checkContent(await runSteps(readContent(request), request));
   } catch (error) {
+    if (request.signal?.aborted) return { status: 'cancelled' };
     if (error instanceof FileError) return { status: 'failed', error, fittingContent: null };
     throw error;
   }

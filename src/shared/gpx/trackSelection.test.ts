@@ -1,5 +1,6 @@
 import { measurePathLengthM, movePosition, type Position } from '@dustbook/core/geometry';
 import { buildLine, ORIGIN } from '@test/gpxFactory';
+import { runSteps } from '../lib/steps';
 import { findExceededTrackLimit, joinTracks, selectWaypointsOnLine } from '.';
 
 const LINE = buildLine({ pointCount: 101, spacingM: 20 });
@@ -36,22 +37,24 @@ describe('findExceededTrackLimit', () => {
 });
 
 describe('selectWaypointsOnLine', () => {
-  it('orders waypoints along the line', () => {
+  it('orders waypoints along the line', async () => {
     const waypoints = [
       buildWaypoint('Finish', 2010),
       buildWaypoint('Fuel', 510),
       buildWaypoint('Start', -10),
     ];
 
-    expect(selectWaypointsOnLine(waypoints, LINE, createId)).toMatchObject([
+    expect(await runSteps(selectWaypointsOnLine(waypoints, LINE, createId))).toMatchObject([
       { name: 'Start', order: 1, distM: 0 },
       { name: 'Fuel', order: 2, distM: expect.closeTo(510) },
       { name: 'Finish', order: 3, distM: expect.closeTo(2000) },
     ]);
   });
 
-  it('moves a nearby waypoint onto the line', () => {
-    const [waypoint] = selectWaypointsOnLine([buildWaypoint('Café', 510, 90)], LINE, createId);
+  it('moves a nearby waypoint onto the line', async () => {
+    const [waypoint] = await runSteps(
+      selectWaypointsOnLine([buildWaypoint('Café', 510, 90)], LINE, createId)
+    );
 
     expect(waypoint).toMatchObject({
       lon: expect.closeTo(ORIGIN.lon, 6),
@@ -59,14 +62,18 @@ describe('selectWaypointsOnLine', () => {
     });
   });
 
-  it('leaves out a waypoint more than 100 m away', () => {
-    expect(selectWaypointsOnLine([buildWaypoint('Hotel', 500, 110)], LINE, createId)).toEqual([]);
+  it('leaves out a waypoint more than 100 m away', async () => {
+    expect(
+      await runSteps(selectWaypointsOnLine([buildWaypoint('Hotel', 500, 110)], LINE, createId))
+    ).toEqual([]);
   });
 
-  it('uses the first pass of an out-and-back line', () => {
+  it('uses the first pass of an out-and-back line', async () => {
     const line = [...LINE, ...[...LINE].reverse()];
 
-    const waypoints = selectWaypointsOnLine([buildWaypoint('Gate', 300)], line, createId);
+    const waypoints = await runSteps(
+      selectWaypointsOnLine([buildWaypoint('Gate', 300)], line, createId)
+    );
 
     expect(waypoints).toMatchObject([{ distM: expect.closeTo(300) }]);
   });

@@ -10,11 +10,11 @@ export interface StepOptions {
   signal?: AbortSignal;
 }
 
-/** Runs `steps` in time slices. Returns null when `signal` is aborted first. */
+/** Runs `steps` in time slices. It rejects when `signal` is aborted first. */
 export async function runSteps<Result>(
   steps: Steps<Result>,
-  { onProgress, signal }: StepOptions
-): Promise<Result | null> {
+  { onProgress, signal }: StepOptions = {}
+): Promise<Result> {
   let progress = 0;
   let sliceStartMs = performance.now();
   while (!signal?.aborted) {
@@ -30,5 +30,5 @@ export async function runSteps<Result>(
       sliceStartMs = performance.now();
     }
   }
-  return null;
+  throw new Error(`The signal was aborted at progress=${progress}`);
 }

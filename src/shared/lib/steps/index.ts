@@ -1,0 +1,1 @@
+export { runSteps, type StepOptions, type Steps } from './steps';
