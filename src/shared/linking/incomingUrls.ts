@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 const pendingUrls = new Set<string>();
 const subscribers = new Set<() => void>();
 
-function receiveUrl(url: string): void {
+export function receiveUrl(url: string): void {
   // Otherwise the next launch of the activity in the same Android process delivers it again.
   Linking.clearInitialURL();
   pendingUrls.add(url);

@@ -1,4 +1,6 @@
 export type FilesParams = {
-  Import: undefined;
+  /** Without `fileUrl` the page opens the file picker. */
+  Import: { fileUrl: string } | undefined;
   Export: { routeId: string };
+  StoredFiles: undefined;
 };

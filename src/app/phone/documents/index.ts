@@ -1,1 +1,1 @@
-export const phoneDocuments = {};
+export { phoneDocuments } from './phoneDocuments';

@@ -1,3 +1,183 @@
-export const files = {};
+import {
+  MAX_FILE_SIZE_BYTES,
+  MAX_FILE_WAYPOINT_COUNT,
+  MAX_IMPORTED_PLACE_COUNT,
+  MAX_STORED_BYTES_PER_USER,
+  MAX_TRACK_POINT_COUNT,
+} from '@dustbook/core/limits';
 
-export const filesErrors = {};
+const maxFileSize = `${MAX_FILE_SIZE_BYTES / 1024 ** 2} MB`;
+const maxStoredSize = `${MAX_STORED_BYTES_PER_USER / 1024 ** 3} GB`;
+const maxPointCount = MAX_TRACK_POINT_COUNT.toLocaleString('en');
+const unreadableTitle = 'Could not read file';
+
+export const files = {
+  kinds: { gpx: 'GPX', openrally: 'OpenRally', pdf: 'PDF' },
+  import: {
+    title: 'Import',
+    chooseTitle: 'Choose a GPX or OpenRally file',
+    chooseMessage: `Up to ${maxFileSize} and ${maxPointCount} points. You can also open a file with Dustbook from mail or chat.`,
+    choose: 'Choose file',
+    chooseAnother: 'Choose another file',
+    chooseFittingTrack: 'Pick a track that fits',
+    reading: 'Reading the file',
+    points: 'Points',
+    waypoints: 'Waypoints',
+    notes: 'Notes',
+    speedZones: 'Speed zones',
+    count: '{{count, number}}',
+    pointCount: '{{count, number}} points',
+    trackCount_one: '1 track',
+    trackCount_other: '{{count, number}} tracks',
+    waypointCount_one: '1 waypoint',
+    waypointCount_other: '{{count, number}} waypoints',
+    selectAll: 'Select all',
+    selectNone: 'Clear',
+    join: 'Join into one route',
+    joinDescription: 'In the order you picked them',
+    joinGapDescription: 'In the order you picked them. Straight lines fill {{distance}} of gaps',
+    separateDescription: 'Each track becomes its own route',
+    ownNames: 'Each keeps its own name',
+    addWaypoints: 'Use as route waypoints',
+    addWaypointsDescription: 'Those within {{distance}} of the track',
+    savePlaces: 'Keep as places',
+    savePlacesDescription: 'All of them, in your Places list',
+    waypointsOnly: 'This file has waypoints but no track. You can keep them as places.',
+    roadbookReady: 'This file has its own roadbook. It is ready to ride without Convert.',
+    roadbookOnly: 'This file has no track. You ride it by its notes and the tripmaster.',
+    firstNotes: 'First notes',
+    saveTracks_zero: 'Pick a track',
+    saveTracks_one: 'Save track',
+    saveTracks_other: 'Save {{count, number}} tracks',
+    savePlaceCount_zero: 'Pick a place',
+    savePlaceCount_one: 'Save place',
+    savePlaceCount_other: 'Save {{count, number}} places',
+    saveRoadbook: 'Save roadbook',
+    routesSaved: '{{count, number}} routes saved',
+    placesSaved_one: 'Place saved',
+    placesSaved_other: '{{count, number}} places saved',
+    discardTitle: 'Discard this import?',
+    discardMessage: 'Nothing has been saved yet.',
+    skippedTitle: 'Left out:',
+    skipped: {
+      invalidPointCount_one: '1 point without a position',
+      invalidPointCount_other: '{{count, number}} points without a position',
+      outlierPointCount_one: '1 stray GPS point',
+      outlierPointCount_other: '{{count, number}} stray GPS points',
+      emptyTrackCount_one: '1 empty track',
+      emptyTrackCount_other: '{{count, number}} empty tracks',
+      unusedRouteCount_one: '1 extra GPX route',
+      unusedRouteCount_other: '{{count, number}} extra GPX routes',
+      imageCount_one: '1 picture that can’t be shown',
+      imageCount_other: '{{count, number}} pictures that can’t be shown',
+      speedZoneCount_one: '1 incomplete speed zone',
+      speedZoneCount_other: '{{count, number}} incomplete speed zones',
+    },
+    failures: {
+      inaccessible: {
+        title: unreadableTitle,
+        message: 'Dustbook can’t reach it. Save it on this phone first, then choose it here.',
+      },
+      empty_file: { title: unreadableTitle, message: 'The file is empty. Download it again.' },
+      web_page: {
+        title: unreadableTitle,
+        message: 'This is a web page, not a track. Sign in on the site and download it again.',
+      },
+      other_format: {
+        title: unreadableTitle,
+        message: 'This is not a GPX or OpenRally file. Export it as GPX and try again.',
+      },
+      unsupported_encoding: {
+        title: unreadableTitle,
+        message: 'Its text encoding is not supported. Save it as UTF-8 and try again.',
+      },
+      truncated: {
+        title: unreadableTitle,
+        message: 'The end of the file is missing. Download or export it again.',
+      },
+      malformed_xml: {
+        title: unreadableTitle,
+        message: 'The file is damaged. Download or export it again.',
+      },
+      doctype_entities: {
+        title: unreadableTitle,
+        message: 'It contains instructions that don’t belong in a GPX file.',
+      },
+      nesting_too_deep: {
+        title: unreadableTitle,
+        message: 'Its content is nested more deeply than that of any GPX file.',
+      },
+      element_too_large: {
+        title: unreadableTitle,
+        message: 'One of its points or pictures is too large.',
+      },
+      no_track: {
+        title: 'No track in this file',
+        message: 'It has no track, waypoints or roadbook notes.',
+      },
+      too_many_points: {
+        title: 'Too many points',
+        message: `A file can have up to ${maxPointCount} points. Split or simplify it first.`,
+      },
+      too_many_waypoints: {
+        title: 'Too many waypoints',
+        message: `A file can have up to ${MAX_FILE_WAYPOINT_COUNT.toLocaleString('en')} waypoints and notes.`,
+      },
+      file_too_large: {
+        title: 'File too large',
+        message: `A file can be up to ${maxFileSize}. Split or simplify it first.`,
+      },
+    },
+    fittingMessage_one: `A file can have up to ${maxPointCount} points. One of its tracks fits on its own.`,
+    fittingMessage_other: `A file can have up to ${maxPointCount} points. {{count, number}} of its tracks fit on their own.`,
+  },
+  export: {
+    title: 'Export',
+    format: 'Format',
+    descriptions: {
+      pdf: 'The roadbook, ready to print',
+      gpx: 'Track and waypoints for a GPS unit',
+      openrally: 'For digital roadbook readers',
+    },
+    needsConversion: 'Convert the route first',
+    needsNotes: 'Add a note first',
+    needsLine: 'This roadbook has no track',
+    paper: 'Paper',
+    papers: { a5: 'A5', a4: 'A4', roll: 'Roll' },
+    paperDescriptions: {
+      a5: 'Five notes a page',
+      a4: 'Two columns',
+      roll: '148.5 mm wide, for a roadbook holder',
+    },
+    pageCount_one: '1 page',
+    pageCount_other: '{{count}} pages',
+    offline: 'You’re offline. GPX and OpenRally need a connection; PDF does not.',
+    submit: 'Export {{format}}',
+  },
+  pdf: {
+    distanceColumn: 'TOTAL · PARTIAL ({{unit}})',
+    directionColumn: 'DIRECTION',
+    informationColumn: 'INFORMATION · CAP',
+    credit: 'Made with Dustbook',
+    pageNumber: 'Page {{pageNumber}} / {{pageCount}}',
+  },
+  stored: {
+    title: 'Stored files',
+    description: `Files that you imported and PDFs that you exported, up to ${maxStoredSize}. Tap one to save or send it.`,
+    emptyTitle: 'No files yet',
+    emptyMessage: 'Files that you import and PDFs that you export are kept here.',
+    kilobytes: '{{size}} KB',
+    megabytes: '{{size}} MB',
+    deleteLabel: 'Delete {{name}}',
+    deleteMessage: 'Your tracks and routes stay.',
+    deleted: 'File deleted',
+  },
+};
+
+export const filesErrors = {
+  no_roadbook: 'This route has no roadbook yet. Convert it first.',
+  edits_not_synced: 'Your latest changes have not reached the server yet. Try again in a moment.',
+  too_many_points: `Pick fewer tracks. One import can have up to ${maxPointCount} points.`,
+  too_many_places: `One import can add up to ${MAX_IMPORTED_PLACE_COUNT} places.`,
+  storage_quota_exceeded: `Your ${maxStoredSize} of file storage is full. Delete stored files in Profile.`,
+};

@@ -1,0 +1,4 @@
+declare module '*.gpx' {
+  const assetModule: number;
+  export default assetModule;
+}

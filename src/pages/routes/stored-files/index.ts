@@ -1,0 +1,1 @@
+export { StoredFilesPage } from './ui/StoredFilesPage';
