@@ -4,4 +4,4 @@ import { rideSimulator, simulatedLocation } from './simulatedLocation';
 Object.assign(globalThis, { rideSimulator });
 
 export { rideSimulator, simulatedLocation };
-export { simulatorSettings, type SimulatorSettings } from './simulatorSettings';
+export { simulatorSettings } from './simulatorSettings';

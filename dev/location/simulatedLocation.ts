@@ -24,7 +24,7 @@ async function advanceTime(durationS: number): Promise<void> {
   const fixes: RidePoint[] = [];
   for (let elapsedS = 0; elapsedS < durationS; elapsedS++) {
     simulation.rider = advanceRider(simulation.rider, settings);
-    fixes.push(createFix(simulation.rider, settings));
+    fixes.push(createFix(simulation.rider, settings.offsetM));
   }
   if (settings.hasSignal) await simulation.onFixes(fixes);
 }
@@ -51,7 +51,7 @@ export const simulatedLocation: LocationService = {
     const rider = createRider(session);
     const timer = setInterval(() => advanceTime(simulatorSettings.getState().timeFactor), 1000);
     simulation = { rider, timer, onFixes };
-    void onFixes([createFix(rider, simulatorSettings.getState())]);
+    void onFixes([createFix(rider, simulatorSettings.getState().offsetM)]);
   },
   stopUpdates: async () => stopSimulation(),
 };

@@ -54,7 +54,7 @@ export function advanceRider(
 
 export function createFix(
   { path, distM, speedMps, t }: SimulatedRider,
-  { offsetM }: SimulatorSettings
+  offsetM: number
 ): RidePoint {
   const headingDeg = measureBearingDeg(
     getPositionAtDistance(path, distM - HEADING_BASELINE_M),

@@ -7,6 +7,17 @@ export {
   startRide,
   unsavedRideStore,
 } from './model/rideLifecycle';
-export { hasUnsavedRide, type RiddenRoute, type RideHeader } from './model/rideLog';
+export { hasUnsavedRide, type RiddenRoute } from './model/rideLog';
 export type { ReadingsStore, RideReadings } from './model/rideReadings';
 export type { RideCommand, RideSession } from './model/rideSession';
+export {
+  assignRemoteKey,
+  findRemoteAction,
+  REMOTE_ACTIONS,
+  REMOTE_PRESETS,
+  remoteKeysSetting,
+  type RemoteAction,
+  type RemoteKeys,
+} from './model/remoteKeys';
+export { RideOverview } from './ui/RideOverview';
+export { RideStatistics } from './ui/RideStatistics';

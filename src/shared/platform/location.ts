@@ -20,7 +20,7 @@ export interface LocationService {
   /** Resolves to null without permission, or when the phone finds no position. It may be approximate. */
   getCurrentPosition: (options: PermissionOptions) => Promise<Position | null>;
   getAccess: (options: PermissionOptions) => Promise<LocationAccess>;
-  /** True until the rider has granted or refused the background permission. */
+  /** False once the permission is granted or refused. iOS forgets a refusal with each launch. */
   canRequestBackgroundAccess: () => Promise<boolean>;
   requestBackgroundAccess: () => Promise<void>;
   /** Opens the system settings in which the rider can lift `restriction`. */

@@ -22,4 +22,5 @@ export {
   summarizeRide,
   type RideSummary,
 } from './rideSummary';
+export { convertToKmh } from './speedZones';
 export { CORRECTION_STEP_M, type Counter } from './tripmaster';

@@ -56,6 +56,6 @@ export function recordExceededSpeeds(
 }
 
 /** Rounds to 0.1 km/h, so that floating-point error does not put the exact limit above itself. */
-function convertToKmh(speedMps: number): number {
+export function convertToKmh(speedMps: number): number {
   return Math.round(speedMps * KMH_PER_MPS * 10) / 10;
 }

@@ -4,6 +4,7 @@ import {
   findCorners,
   prepareRoute,
   reduceRide,
+  selectRideSummary,
   type Corner,
   type PreparedRoute,
   type RideEvent,
@@ -70,6 +71,11 @@ export class RideSession {
   /** Returns the time of the last accepted fix or, without one, of the start. */
   getLastFixTimeMs(): number {
     return this.state.motion?.fix.t ?? this.state.clock?.startT ?? 0;
+  }
+
+  /** Returns the time from the first accepted fix to the last. */
+  getRecordedDurationS(): number {
+    return selectRideSummary(this.preparedRoute, this.state).durationS;
   }
 
   /** Keeps one fix per interval, which drops duplicates and applies the interval on iOS. */

@@ -2,6 +2,7 @@ export const riding = {
   navigateTitle: 'Navigate',
   recordTitle: 'Record a ride',
   recordingName: 'Ride on {{date}}',
+  yourPosition: 'Your position',
   notification: {
     title: 'Recording your ride',
     body: 'Open Dustbook to navigate or to end the ride.',
@@ -125,7 +126,6 @@ export const riding = {
     score: 'Score {{score}} of 100',
     time: 'Time',
     hours: 'h',
-    minutes: 'min',
     averageSpeed: 'Average speed',
     waypointsHit: 'Waypoints hit',
     ofTotal: 'of {{total}}',
@@ -151,7 +151,7 @@ export const riding = {
   },
   detail: {
     title: 'Ride',
-    provisional: 'Scored on this phone. The score is checked again when the ride syncs.',
+    unconfirmedScore: 'This score comes from your phone and has not been confirmed yet.',
     deletionMessage: 'Its line and score are deleted, also from the results of a trip.',
   },
   remote: {

@@ -1,0 +1,69 @@
+import { listAcceptedFixes } from '@dustbook/core/navigation';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Ride } from '@/shared/api';
+import { formatDateTime } from '@/shared/i18n';
+import { AppText, ElevationProfile, MapLayout } from '@/shared/ui';
+import { RiddenLineMap, type RiddenLineMapProps } from './RiddenLineMap';
+import { RideStatistics } from './RideStatistics';
+import { ScoreBreakdown } from './ScoreBreakdown';
+import { ScoreRing } from './ScoreRing';
+
+const SCORED_SHEET_HEIGHT = 408;
+const RECORDING_SHEET_HEIGHT = 228;
+
+interface RideOverviewProps extends Pick<RiddenLineMapProps, 'routeGeometry' | 'tilePack'> {
+  ride: Ride;
+  title: string;
+  notice?: ReactNode;
+  /** An `ActionBar`. */
+  footer: ReactNode;
+  onBack: () => void;
+}
+
+/** The map and figures of a ride, before and after it is saved. */
+export function RideOverview({
+  ride,
+  title,
+  notice,
+  footer,
+  onBack,
+  ...mapProps
+}: RideOverviewProps): ReactElement {
+  const points = useMemo(() => listAcceptedFixes(ride.points), [ride.points]);
+  const isScored = ride.routeName !== null;
+  const startTime = formatDateTime(ride.startedAt);
+  return (
+    <MapLayout
+      sheetHeight={isScored ? SCORED_SHEET_HEIGHT : RECORDING_SHEET_HEIGHT}
+      onBack={onBack}
+      footer={footer}
+      renderMap={(coveredInsets) =>
+        points.length > 0 && (
+          <RiddenLineMap
+            {...mapProps}
+            positions={points}
+            waypoints={ride.waypoints}
+            coveredInsets={coveredInsets}
+          />
+        )
+      }
+    >
+      <View className="flex-row items-center gap-lg">
+        {isScored && <ScoreRing score={ride.score} />}
+        <View className="flex-1">
+          <AppText role="heading" variant="headline" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="metadata" color="secondary">
+            {isScored && ride.routeName !== title ? `${ride.routeName} · ${startTime}` : startTime}
+          </AppText>
+        </View>
+      </View>
+      <RideStatistics {...ride} />
+      {isScored && <ScoreBreakdown ride={ride} />}
+      {notice}
+      <ElevationProfile points={points} />
+    </MapLayout>
+  );
+}

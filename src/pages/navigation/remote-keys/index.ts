@@ -1,0 +1,1 @@
+export { RemoteKeysPage } from './ui/RemoteKeysPage';

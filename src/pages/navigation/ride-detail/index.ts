@@ -1,0 +1,1 @@
+export { RideDetailPage } from './ui/RideDetailPage';

@@ -1,0 +1,1 @@
+export { RideSummaryPage } from './ui/RideSummaryPage';

@@ -1,0 +1,85 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteUnsavedRide, loadUnsavedRide, type RiddenRoute } from '@/entities/ride';
+import type { Ride, Track } from '@/shared/api';
+import { getLoadState } from '@/shared/lib/load-state';
+import type { PageProps } from '@/shared/navigation';
+import { useSaveChanges, useSession } from '@/shared/session';
+import { createPutChange } from '@/shared/sync';
+import { PendingScreen, useToast } from '@/shared/ui';
+import { buildRide } from '../model/buildRide';
+import { buildRecordedTrack } from '../model/recordedTrack';
+import { EmptyRideScreen } from './EmptyRideScreen';
+import { RideSummaryScreen } from './RideSummaryScreen';
+
+interface RideRecords {
+  ride: Ride;
+  track: Track | null;
+  route: RiddenRoute | null;
+}
+
+async function buildRideRecords(userId: string): Promise<RideRecords | null> {
+  const session = await loadUnsavedRide(userId);
+  if (session === null) return null;
+  const ride = buildRide(session, await session.log.listFixes());
+  return (
+    ride && { ride, track: buildRecordedTrack(ride, session.header.trackId), route: session.route }
+  );
+}
+
+export function RideSummaryPage({ navigation }: PageProps<'RideSummary'>): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const toast = useToast();
+  const saveChanges = useSaveChanges();
+  const recordsQuery = useQuery({
+    queryKey: ['unsavedRide', userId],
+    queryFn: () => buildRideRecords(userId),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  /** Also leaves the `UnsavedRide` page below this one. */
+  function leavePage(message: string): void {
+    toast.showMessage(message);
+    navigation.pop(2);
+  }
+
+  const saving = useMutation({
+    async mutationFn({ ride, track }: RideRecords) {
+      const rideChange = createPutChange('ride', ride);
+      await saveChanges(track ? [rideChange, createPutChange('track', track)] : [rideChange]);
+      await deleteUnsavedRide(userId);
+    },
+    onSuccess: (_result, { track }) =>
+      leavePage(t(track ? 'riding.summary.savedWithTrack' : 'riding.summary.saved')),
+  });
+  const discarding = useMutation({
+    mutationFn: () => deleteUnsavedRide(userId),
+    onSuccess: () => leavePage(t('riding.summary.discarded')),
+  });
+
+  const records = recordsQuery.data;
+  if (records === undefined)
+    return (
+      <PendingScreen
+        title={t('riding.summary.title')}
+        state={getLoadState(recordsQuery)}
+        onBack={navigation.goBack}
+      />
+    );
+  if (records === null)
+    return <EmptyRideScreen onBack={navigation.goBack} onDiscard={discarding.mutate} />;
+  return (
+    <RideSummaryScreen
+      ride={records.ride}
+      routeGeometry={records.route?.geometry}
+      hasTrack={records.track !== null}
+      isSaving={saving.isPending}
+      onBack={navigation.goBack}
+      onSave={() => saving.mutate(records)}
+      onDiscard={discarding.mutate}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { RidePage } from './ui/RidePage';

@@ -1,0 +1,2 @@
+export { useRideRecovery } from './model/useRideRecovery';
+export { UnsavedRidePage } from './ui/UnsavedRidePage';
