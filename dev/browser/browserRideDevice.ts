@@ -8,7 +8,8 @@ const VIBRATION_DURATIONS_MS = { warning: 1000, confirmation: 50 };
 /** The computer's keyboard stands in for a handlebar remote. */
 function RemoteKeyListener({ onKeyPress }: RemoteKeyListenerProps): null {
   useEffect(() => {
-    const reportKey = ({ code }: KeyboardEvent): void => onKeyPress(code);
+    const reportKey = ({ code, repeat }: KeyboardEvent): void =>
+      onKeyPress({ key: code, isRepeat: repeat });
     window.addEventListener('keydown', reportKey);
     return () => window.removeEventListener('keydown', reportKey);
   }, [onKeyPress]);

@@ -2,9 +2,15 @@ import type { ComponentType } from 'react';
 
 export type RideSignal = 'warning' | 'confirmation';
 
+export interface RemoteKeyPress {
+  /** A `KeyboardEvent.code` name, or the platform's key code for a key without one. */
+  key: string;
+  /** True for the further events of a key that is held. */
+  isRepeat: boolean;
+}
+
 export interface RemoteKeyListenerProps {
-  /** `key` is a `KeyboardEvent.code` name, or the platform's key code for a key without one. */
-  onKeyPress: (key: string) => void;
+  onKeyPress: (press: RemoteKeyPress) => void;
 }
 
 /** The hardware that a ride uses, apart from the GPS receiver. */

@@ -1,9 +1,9 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useKeyEventListener } from 'expo-key-event';
 import { Vibration } from 'react-native';
-import type { RemoteKeyListenerProps, RideDeviceService, RideSignal } from '@/shared/platform';
+import type { RideDeviceService, RideSignal } from '@/shared/platform';
+import { RemoteKeyListener } from './RemoteKeyListener';
 import { toneAssets } from './toneAssets';
 
 const WARNING_VIBRATION_PATTERN_MS = [0, 500, 200, 500];
@@ -12,11 +12,6 @@ const players: Partial<Record<RideSignal, AudioPlayer>> = {};
 
 function ScreenWakeLock(): null {
   useKeepAwake();
-  return null;
-}
-
-function RemoteKeyListener({ onKeyPress }: RemoteKeyListenerProps): null {
-  useKeyEventListener(({ key }) => onKeyPress(key), { preventReload: true });
   return null;
 }
 

@@ -48,9 +48,9 @@ async function startRecording(session: RideSession): Promise<void> {
 }
 
 async function stopRecording(): Promise<void> {
+  await getServices().location.stopUpdates();
   clearInterval(tickTimer);
   await unsavedRideStore.getState().session?.log.flushEvents();
-  await getServices().location.stopUpdates();
 }
 
 async function unloadRide(): Promise<void> {

@@ -29,7 +29,7 @@ export function RemoteKeysPage({ navigation }: PageProps<'RemoteKeys'>): ReactEl
         onSelectAction={setSelectedAction}
         onClearKey={() => assignKey(null)}
       />
-      {selectedAction && <RemoteKeyListener onKeyPress={assignKey} />}
+      {selectedAction && <RemoteKeyListener onKeyPress={({ key }) => assignKey(key)} />}
     </>
   );
 }

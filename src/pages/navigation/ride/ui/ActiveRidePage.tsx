@@ -5,7 +5,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTilePack } from '@/entities/offline-pack';
 import { endRide, findRemoteAction, remoteKeysSetting, type RideSession } from '@/entities/ride';
 import type { PageProps } from '@/shared/navigation';
-import { getServices } from '@/shared/platform';
+import { getServices, type RemoteKeyPress } from '@/shared/platform';
 import { useSetting } from '@/shared/settings';
 import { RIDE_COMMANDS } from '../model/rideCommands';
 import { useRidePreferences } from '../model/ridePreferences';
@@ -50,13 +50,13 @@ export function ActiveRidePage({ session, navigation }: ActiveRidePageProps): Re
     return () => clearTimeout(timer);
   }, [backgroundPrompt.isOpen, changeView]);
 
-  function handleKeyPress(key: string): void {
+  function handleKeyPress({ key, isRepeat }: RemoteKeyPress): void {
     const action = findRemoteAction(remoteKeys, key);
     if (action === 'toggleLock') {
-      changeView({ isLocked: !view.isLocked, overlay: null });
+      if (!isRepeat) changeView({ isLocked: !view.isLocked, overlay: null });
     } else if (action === 'switchMode') {
       const { otherMode } = resolveModes(session.route, preferences.mode);
-      if (otherMode) changePreferences({ mode: otherMode });
+      if (otherMode && !isRepeat) changePreferences({ mode: otherMode });
     } else if (action) {
       void session.sendCommand(RIDE_COMMANDS[action]);
     }

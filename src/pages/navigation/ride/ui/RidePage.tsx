@@ -1,4 +1,4 @@
-import { StackActions, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function RidePage({ navigation, route: { params } }: PageProps<'Ride'>): 
     if (ride.status === 'none') navigation.goBack();
     if (ride.status === 'ended') {
       navigation.replace('UnsavedRide');
-      navigation.dispatch(StackActions.push('RideSummary'));
+      navigation.push('RideSummary');
     }
   }, [isFocused, state.status, ride.status, navigation]);
 

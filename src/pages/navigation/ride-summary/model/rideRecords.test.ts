@@ -1,0 +1,87 @@
+import { MAX_RIDE_POINT_COUNT, MAX_TRACK_POINT_COUNT } from '@dustbook/core/limits';
+import { prepareRoute } from '@dustbook/core/navigation';
+import { createSampleFixes, sampleRiddenRoute } from '@dev/fixtures/sampleRides';
+import type { RiddenRoute } from '@/entities/ride';
+import type { RidePoint } from '@/shared/api';
+import { buildRide } from './buildRide';
+import { buildRecordedTrack } from './recordedTrack';
+
+// Rides at the real limits would take seconds to replay.
+jest.mock('@dustbook/core/limits', () => ({
+  ...jest.requireActual('@dustbook/core/limits'),
+  MAX_RIDE_POINT_COUNT: 1000,
+  MAX_TRACK_POINT_COUNT: 50,
+}));
+
+const createFixes = (fromM: number, toM: number) => createSampleFixes({ fromM, toM, startT: 0 });
+
+function createRide(route: RiddenRoute | null, fixes: RidePoint[]) {
+  const header = { rideId: 'ride', trackId: 'track', route };
+  return buildRide({ userId: 'rider', header, preparedRoute: prepareRoute(route) }, fixes);
+}
+
+function createTrack(route: RiddenRoute | null, fixes: RidePoint[]) {
+  const ride = createRide(route, fixes);
+  if (ride === null) throw new Error('Expected a ride');
+  return buildRecordedTrack(ride, 'track');
+}
+
+it('counts a waypoint whose fixes arrived late', () => {
+  const ride = createRide(sampleRiddenRoute, [
+    ...createFixes(0, 4000),
+    ...createFixes(5000, 5500),
+    ...createFixes(4010, 4990),
+  ]);
+
+  expect(ride?.waypointsHit).toBe(1);
+});
+
+it('stores the points once each, in time order', () => {
+  const ride = createRide(null, [...createFixes(50, 100), ...createFixes(0, 100)]);
+
+  expect(ride?.points).toEqual(createFixes(0, 100));
+});
+
+it('names the trip and the route version that was ridden', () => {
+  const ride = createRide(
+    { ...sampleRiddenRoute, tripId: 'trip', version: 7 },
+    createFixes(0, 100)
+  );
+
+  expect(ride).toMatchObject({
+    tripId: 'trip',
+    routeVersion: 7,
+    routeName: sampleRiddenRoute.name,
+  });
+});
+
+it('builds no ride without an accurate fix', () => {
+  expect(
+    createRide(
+      null,
+      createFixes(0, 100).map((fix) => ({ ...fix, accuracyM: 80 }))
+    )
+  ).toBeNull();
+});
+
+it('thins a ride over the point limit without shortening it', () => {
+  const ride = createRide(null, createFixes(0, 12_000));
+
+  expect(ride?.pointCount).toBeLessThanOrEqual(MAX_RIDE_POINT_COUNT);
+  expect(ride?.durationS).toBe(1200);
+});
+
+it('simplifies the track of a recording over the point limit', () => {
+  const track = createTrack(null, createFixes(0, 5000));
+
+  expect(track?.pointCount).toBeLessThanOrEqual(MAX_TRACK_POINT_COUNT);
+  expect(track?.distanceM).toBeCloseTo(5000, -2);
+});
+
+it('builds no track from a ride along a route', () => {
+  expect(createTrack(sampleRiddenRoute, createFixes(0, 100))).toBeNull();
+});
+
+it('builds no track from a recording without movement', () => {
+  expect(createTrack(null, createFixes(0, 0))).toBeNull();
+});
