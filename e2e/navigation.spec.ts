@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getPositionAtDistance, measurePath } from '@dustbook/core/geometry';
 import type { Page } from '@playwright/test';
 import type { rideSimulator as simulator } from '@dev/location';
 import type { SimulatorSettings } from '@dev/location/simulatorSettings';
@@ -77,9 +78,16 @@ test('12 s at 80 m from the route vibrates and shows the off-track indicator', a
 
 test('45 km/h in a zone of 30 km/h shows the speed-zone alert', async ({ page, createRider }) => {
   const rider = await createRider();
-  const { id } = await createDraftRoute(rider);
+  const { id, geometry } = await createDraftRoute(rider);
+  const path = measurePath(geometry);
   await rider.api.put(`/routes/${id}/speed-zones/${randomUUID()}`, {
-    data: { startDistM: 500, endDistM: 2000, limitKmh: 30, start: null, end: null },
+    data: {
+      startDistM: 500,
+      endDistM: 2000,
+      limitKmh: 30,
+      start: getPositionAtDistance(path, 500),
+      end: getPositionAtDistance(path, 2000),
+    },
   });
   await convertRoute(rider, id);
   await startNavigation(page, rider, { isMoving: true, speedKmh: 45 });

@@ -35,7 +35,9 @@ export function ScoreBreakdown({ ride }: { ride: Ride }): ReactElement {
   const { formatDistance, formatShortDistance, formatSpeed } = useUnitFormatter();
   const [maxWaypointCount, setMaxWaypointCount] = useState(COLLAPSED_WAYPOINT_COUNT);
   const { completionPoints, offTrackPenalty } = computeScoreParts(ride);
-  const roundedPenalty = Math.round(offTrackPenalty);
+  const roundedPoints = Math.round(completionPoints);
+  // Rounding both terms could give rows that do not add up to the score.
+  const roundedPenalty = roundedPoints - Math.round(completionPoints - offTrackPenalty);
   const missedWaypoints = ride.waypoints.filter(
     ({ mandatory, hitT }) => mandatory && hitT === null
   );
@@ -47,7 +49,7 @@ export function ScoreBreakdown({ ride }: { ride: Ride }): ReactElement {
             ? t('riding.summary.noWaypoints')
             : t('riding.summary.waypoints', { hit: ride.waypointsHit, total: ride.waypointsTotal })
         }
-        value={String(Math.round(completionPoints))}
+        value={String(roundedPoints)}
       />
       <BreakdownRow
         label={t('riding.summary.offTrack', { distance: formatShortDistance(ride.offTrackM).text })}

@@ -108,14 +108,14 @@ export const riding = {
   },
   end: {
     title: 'End this ride?',
-    message: 'Recording stops, and you can save the ride next.',
+    message: 'You can save it on the next screen.',
     confirm: 'End ride',
     cancel: 'Keep riding',
   },
   unsaved: {
     title: 'Unsaved ride',
     heading: 'Your ride is safe',
-    message: 'Carry on where you stopped, or save it as it is.',
+    message: 'Resume it with your counters and waypoints, or save it as it is.',
     recording: 'Recording',
     lastFix: 'Last position: {{time}}',
     resume: 'Resume',

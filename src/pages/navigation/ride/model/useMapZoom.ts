@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { TilePack } from '@/shared/map';
 
 const MIN_ZOOM = 10;
-const INITIAL_ZOOM = 14;
+const INITIAL_ZOOM = 15;
 const MAX_ZOOM = 18;
 
 export interface MapZoom {

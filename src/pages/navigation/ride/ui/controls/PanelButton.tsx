@@ -11,6 +11,7 @@ interface PanelButtonProps {
   icon?: LucideIcon;
   /** Holding the button calls `onPress` repeatedly. */
   isRepeating?: boolean;
+  isAccented?: boolean;
   isDisabled?: boolean;
   /** The share of the bar's width, relative to the other buttons. */
   flex?: number;
@@ -21,6 +22,7 @@ export function PanelButton({
   label,
   icon,
   isRepeating = false,
+  isAccented = false,
   isDisabled = false,
   flex = 1,
   onPress,
@@ -47,7 +49,7 @@ export function PanelButton({
       onPress={() => onPress()}
       onLongPress={isRepeating ? startRepeating : undefined}
       onPressOut={() => setIsHeld(false)}
-      className="h-ridingTouch items-center justify-center rounded-control bg-muted px-xs active:bg-border"
+      className={`h-ridingTouch items-center justify-center rounded-control px-xs active:opacity-60 ${isAccented ? 'bg-accent' : 'bg-muted'}`}
       style={{ flex }}
     >
       {icon ? (
@@ -55,6 +57,7 @@ export function PanelButton({
       ) : (
         <AppText
           variant="appBar"
+          color={isAccented ? 'onAccent' : 'text'}
           allowFontScaling={false}
           numberOfLines={2}
           className="text-center"
