@@ -67,3 +67,7 @@
   z-index: 0;
   background: #f1eee5;
 }
+
+[role='searchbox'] {
+  outline: none;
+}
