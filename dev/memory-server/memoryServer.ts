@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import type { Session, User } from '@/shared/api';
+import { createAccountHandlers } from './accountHandlers';
 import { createMemoryAdapter } from './memoryAdapter';
 import { MemoryRecords } from './memoryRecords';
 import type { RequestHandlers } from './memoryRequest';
@@ -32,6 +33,7 @@ export function createMemoryServer(
   const records = new MemoryRecords(user, getTimeMs);
   const getSession = (): Session => ({ token: 'in-memory-token', user: records.user });
   const handlers = {
+    ...createAccountHandlers(records),
     ...createRecordHandlers(records),
     ...createRouteHandlers(records),
     'POST /dev/sessions': getSession,

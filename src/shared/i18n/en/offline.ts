@@ -8,7 +8,7 @@ export const offline = {
     storageFull: 'This phone’s storage is full.',
     failing: 'Sync is interrupted.',
     incomplete: 'Recent changes may be missing on this phone.',
-    waiting_zero: 'Your routes are on this phone.',
+    waiting_zero: 'Everything listed is on this phone.',
     waiting_one: '1 change is waiting.',
     waiting_other: '{{count}} changes are waiting.',
     refused_one: '1 change was not accepted.',

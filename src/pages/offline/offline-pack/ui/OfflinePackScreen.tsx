@@ -31,9 +31,10 @@ interface OfflinePackScreenProps extends PackActions {
 function PackStatistics({ route, pack, estimate }: OfflinePackScreenProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatter();
-  const currentPack = pack?.isOutdated ? null : pack?.completePack;
-  const exactBytes = pack?.download?.totalBytes ?? currentPack?.sizeBytes;
   const estimatedBytes = estimate.status === 'ready' ? estimate.data.estimatedSizeBytes : 0;
+  const isUpdateOffered = pack?.isOutdated && estimatedBytes > 0;
+  const storedPackBytes = isUpdateOffered ? undefined : pack?.completePack?.sizeBytes;
+  const exactBytes = pack?.download?.totalBytes ?? storedPackBytes;
   const sizeBytes = exactBytes ?? estimatedBytes;
   return (
     <View className="flex-row flex-wrap gap-md">

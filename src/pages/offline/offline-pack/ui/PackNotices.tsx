@@ -100,7 +100,7 @@ export function PackNotices({
           title={t('offline.pack.outdatedTitle')}
           message={t('offline.pack.outdatedMessage')}
         />
-        <EstimateNotice estimate={estimate} />
+        {estimate.status !== 'locked' && <EstimateNotice estimate={estimate} />}
       </>
     );
   return (
