@@ -145,7 +145,6 @@ export const offlineErrors = {
   content_unreadable:
     'The copy on this phone is damaged. If it was synced, it is restored when you have signal.',
   // The sync statuses that stand in for an error until the first sync has succeeded.
-  slow: 'Your routes are still downloading. The connection is slow.',
   signedOut: 'You were signed out. Log out in Profile and sign in again.',
   storageFull: 'This phone’s storage is full. Free up some space and try again.',
 };
