@@ -1,8 +1,8 @@
 export const account = {
   appName: 'Dustbook',
   signIn: {
-    headline: 'Any track becomes\na rally roadbook',
-    summary: 'Import a GPX file or draw a route, then ride it by tulips, tripmaster and CAP.',
+    headline: 'Ride any track\nby roadbook',
+    summary: 'Import a GPX file or draw a route, and get a rally roadbook in seconds.',
     button: 'Sign in',
     hint: 'New here? Create your account in the next step.',
     failedTitle: 'Could not sign in.',

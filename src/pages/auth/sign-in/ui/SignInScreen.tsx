@@ -24,6 +24,7 @@ function Hero(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const hasSample = windowHeight >= MIN_WINDOW_HEIGHT_WITH_SAMPLE;
   return (
     <View
       className="grow justify-between px-2xl"
@@ -32,16 +33,19 @@ function Hero(): ReactElement {
         paddingTop: insets.top + spacing.xl,
       }}
     >
-      <DesertScene />
+      <View
+        aria-hidden
+        className={`absolute inset-x-0 top-0 ${hasSample ? 'bottom-0' : '-bottom-touch'}`}
+      >
+        <DesertScene />
+      </View>
       <View className="flex-row items-center gap-md">
         <LogoMark />
         <AppText role="heading" variant="tabTitle">
           {t('account.appName')}
         </AppText>
       </View>
-      {windowHeight >= MIN_WINDOW_HEIGHT_WITH_SAMPLE && (
-        <SampleRoadbook rowCount={1} rotationDeg={-3} />
-      )}
+      {hasSample && <SampleRoadbook rowCount={1} rotationDeg={-3} />}
     </View>
   );
 }

@@ -50,8 +50,8 @@ export function RecoveryCodeScreen({
         title={t('account.recoveryCode.saveTitle')}
         summary={t('account.recoveryCode.saveSummary')}
       />
-      <View className="rounded-card bg-muted px-lg py-2xl">
-        <AppText selectable isTabular variant="appBar" className="text-center">
+      <View className="rounded-card bg-muted px-sm py-2xl">
+        <AppText selectable variant="appBar" className="text-center">
           {recoveryCode}
         </AppText>
       </View>

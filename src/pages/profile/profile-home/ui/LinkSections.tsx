@@ -1,5 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
+import Files from 'lucide-react-native/icons/files';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Heart from 'lucide-react-native/icons/heart';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -20,6 +21,7 @@ import { Icon, ListRow, ListSection } from '@/shared/ui';
 type PageName =
   | 'RemoteKeys'
   | 'OfflineStorage'
+  | 'StoredFiles'
   | 'BlockedRiders'
   | 'ChangePassword'
   | 'RecoveryCode'
@@ -49,6 +51,11 @@ function DataSection({ offlineStorageBytes, sync, onOpenPage }: LinkSectionsProp
             : t('account.profile.offlineMapsSize', { size: formatByteSize(offlineStorageBytes) })
         }
         onPress={() => onOpenPage('OfflineStorage')}
+      />
+      <ListRow
+        icon={Files}
+        title={t('files.stored.title')}
+        onPress={() => onOpenPage('StoredFiles')}
       />
       <ListRow
         icon={RefreshCw}
