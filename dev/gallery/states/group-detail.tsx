@@ -6,6 +6,7 @@ import {
 import { GroupDialog } from '@/pages/groups/group-detail/ui/GroupDialog';
 import { PendingScreen } from '@/shared/ui';
 import { sampleGroup, sampleMemberId, sampleOrganiserId } from '../../fixtures/sampleGroups';
+import { samplePlaceShare, sampleTrackShare } from '../../fixtures/sampleShares';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 
 function GroupDetail(props: Partial<GroupDetailScreenProps>): ReactElement {
@@ -42,6 +43,12 @@ export default {
   trips: () => <GroupDetail />,
   leaderboard: () => <GroupDetail section="leaderboard" viewerId={sampleMemberId} />,
   members: () => <GroupDetail section="members" />,
+  shares: () => (
+    <GroupDetail
+      section="shares"
+      sharesState={{ status: 'ready', data: [sampleTrackShare, samplePlaceShare] }}
+    />
+  ),
   'no-shares': () => <GroupDetail section="shares" />,
   'no-trips': () => <GroupDetail group={{ ...sampleGroup, trips: [] }} />,
   offline: () => <GroupDetail viewerId={sampleMemberId} refreshError={{ code: 'offline' }} />,

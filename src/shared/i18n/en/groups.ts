@@ -56,7 +56,7 @@ export const groups = {
   detail: {
     title: 'Group',
     invite: 'Invite',
-    sections: { trips: 'Trips', leaderboard: 'Leaderboard', members: 'Members', shares: 'Shared' },
+    sections: { trips: 'Trips', leaderboard: 'Leaderboard', members: 'Riders', shares: 'Shared' },
     upcomingTrips: 'Coming up',
     pastTrips: 'Past trips',
     newTrip: 'New trip',
@@ -67,7 +67,7 @@ export const groups = {
     noTripsForMember: 'Trips that the organiser plans appear here.',
     noScoresTitle: 'No scores yet',
     noScoresMessage: 'Ride a trip with competition on to get on the leaderboard.',
-    leaderboardRule: 'Each rider’s best score in every competition trip, added up.',
+    leaderboardRule: 'Best scores from all competition trips, added up.',
     noSharesTitle: 'Nothing shared yet',
     noSharesMessage: 'Share a track or a place that only this group can see.',
     rename: 'Rename group',
@@ -117,7 +117,7 @@ export const groups = {
       sharedTie: 'Equal scores share a rank.',
     },
     routeStatus: {
-      saved: 'The route is on this phone and works without signal.',
+      saved: 'Ready to navigate without signal.',
       saving: 'Saving the route to this phone…',
       stale: 'The route has changed, and this phone has the older one. Tap to try again.',
       missing: 'The route is not on this phone yet. Tap to try again.',
