@@ -44,6 +44,7 @@ function Roadbook(props: Partial<RoadbookScreenProps>): ReactElement {
       sync={SYNCED}
       isPremiumLocked={false}
       lastEdit={null}
+      changedNoteId={null}
       isSaving={false}
       mapNoteIndex={null}
       onShowOnMap={ignoreEvent}

@@ -1,7 +1,6 @@
 import type { RoadbookRow } from '@dustbook/core/roadbook';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
-import type { NoteEdit } from './noteEdit';
 
 interface RowViewport {
   listRef: RefObject<FlashListRef<RoadbookRow> | null>;
@@ -10,20 +9,20 @@ interface RowViewport {
   scrollToRow: (index: number) => void;
 }
 
-/** Reads which rows the list shows, and scrolls to the row of `lastEdit` when it is out of view. */
-export function useRowViewport(rows: RoadbookRow[], lastEdit: NoteEdit | null): RowViewport {
+/** Reads which rows the list shows, and scrolls to the changed note when it is out of view. */
+export function useRowViewport(rows: RoadbookRow[], changedNoteId: string | null): RowViewport {
   const listRef = useRef<FlashListRef<RoadbookRow>>(null);
   const lastIndex = rows.length - 1;
-  const editedIndex = lastEdit ? rows.findIndex(({ note }) => note.id === lastEdit.noteId) : -1;
+  const changedIndex = rows.findIndex(({ note }) => note.id === changedNoteId);
 
   useEffect(() => {
     const list = listRef.current;
-    if (!list || editedIndex === -1) return;
+    if (!list || changedIndex === -1) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     // The first and the last of the visible rows can be mostly hidden.
-    if (editedIndex > startIndex && editedIndex < endIndex) return;
-    void list.scrollToIndex({ index: editedIndex, viewPosition: 0.5 });
-  }, [editedIndex]);
+    if (changedIndex > startIndex && changedIndex < endIndex) return;
+    void list.scrollToIndex({ index: changedIndex, viewPosition: 0.5 });
+  }, [changedIndex]);
 
   function getVisibleIndices(): { startIndex: number; endIndex: number } {
     return listRef.current?.computeVisibleIndices() ?? { startIndex: 0, endIndex: 0 };

@@ -51,6 +51,7 @@ export function RoadbookPage({
         }}
         isPremiumLocked={isLocked}
         lastEdit={history.lastEdit}
+        changedNoteId={history.changedNoteId}
         isSaving={history.isSaving}
         mapNoteIndex={mapNoteIndex}
         onShowOnMap={setMapNoteIndex}

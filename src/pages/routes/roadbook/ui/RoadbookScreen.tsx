@@ -25,6 +25,8 @@ export interface RoadbookScreenProps {
   sync: SyncBannerProps;
   isPremiumLocked: boolean;
   lastEdit: NoteEdit | null;
+  /** The list scrolls to this note. */
+  changedNoteId: string | null;
   isSaving: boolean;
   /** The index of the note that the map shows. Null hides the map. */
   mapNoteIndex: number | null;
@@ -48,7 +50,10 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
     () => buildRoadbookRows({ notes, waypoints, speedZones }),
     [notes, waypoints, speedZones]
   );
-  const { listRef, getMiddleIndex, isLastRowVisible, scrollToRow } = useRowViewport(rows, lastEdit);
+  const { listRef, getMiddleIndex, isLastRowVisible, scrollToRow } = useRowViewport(
+    rows,
+    props.changedNoteId
+  );
 
   const notices = (
     <RoadbookNotices
