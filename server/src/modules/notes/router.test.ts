@@ -46,6 +46,7 @@ describe('PUT /routes/:routeId/notes/:id', () => {
 
   it.each([
     ['a text of 121 characters', { text: 'x'.repeat(121) }],
+    ['a text with half of a surrogate pair', { text: 'Well \ud83d' }],
     ['an angle of 181 degrees', { turnAngleDeg: 181 }],
     ['a distance beyond the route length limit', { totalDistM: 5_000_001 }],
     ['13 icons', { icons: Array.from({ length: 13 }, () => 'gate') }],
