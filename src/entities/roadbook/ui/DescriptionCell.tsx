@@ -25,13 +25,16 @@ interface DescriptionCellProps {
 function NoteText({ wording, layout }: { wording: NoteWording; layout: TextLayout }): ReactElement {
   const { titleFontSize, detailFontSize, maxDetailLineCount } = layout;
   const canGrow = maxDetailLineCount === undefined;
+  // In a list, the next row would cover part of the rule of a row with a fractional height.
+  const getLineHeight = (fontSize: number): number =>
+    canGrow ? Math.round(fontSize * LINE_HEIGHT_EM) : fontSize * LINE_HEIGHT_EM;
   return (
     <View className={`pl-sm ${canGrow ? 'gap-xs pb-xs pr-sm pt-sm' : 'shrink pr-xs pt-xs'}`}>
       <AppText
         variant="cardTitle"
         color="rule"
         maxFontSizeMultiplier={canGrow ? MAX_TITLE_FONT_SCALE : 1}
-        style={{ fontSize: titleFontSize, lineHeight: titleFontSize * LINE_HEIGHT_EM }}
+        style={{ fontSize: titleFontSize, lineHeight: getLineHeight(titleFontSize) }}
       >
         {wording.title}
       </AppText>
@@ -41,7 +44,7 @@ function NoteText({ wording, layout }: { wording: NoteWording; layout: TextLayou
           color="rule"
           numberOfLines={maxDetailLineCount}
           maxFontSizeMultiplier={canGrow ? MAX_DETAIL_FONT_SCALE : 1}
-          style={{ fontSize: detailFontSize, lineHeight: detailFontSize * LINE_HEIGHT_EM }}
+          style={{ fontSize: detailFontSize, lineHeight: getLineHeight(detailFontSize) }}
         >
           {wording.detail}
         </AppText>
