@@ -15,6 +15,7 @@ import { browserRideDevice } from './browserRideDevice';
 import { browserFileStore, browserTokenStore } from './browserStorage';
 import { LeafletMap } from './map/LeafletMap';
 import { isPhoneFrameNeeded, mountControlPanels, mountPhoneFrame } from './phoneFrame';
+import { addMissingShareApi } from './shareApi';
 import { addMissingTextInputApi } from './textInputApi';
 
 const services: AppServices = {
@@ -36,6 +37,7 @@ const services: AppServices = {
   DatePickerComponent: BrowserDatePicker,
 };
 
+addMissingShareApi();
 addMissingTextInputApi();
 
 if (window.opener && window.location.pathname === '/sign-in') {
