@@ -95,7 +95,7 @@ test('saving a trimmed ready route converts it again', async ({ page, createRide
   await getButton(page, /Palm grove/).click();
   await getButton(page, 'Edit').click();
 
-  await page.getByLabel('Point 2').click();
+  await getButton(page, 'Point 2').click();
   await getButton(page, 'End here').click();
   await getButton(page, 'Save route').click();
 

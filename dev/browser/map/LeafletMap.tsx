@@ -37,7 +37,10 @@ function MapContent({
     onPress?.(convertToPosition(event.latlng))
   );
   const reportViewport = useEffectEvent(() => {
-    const bounds = map.getBounds();
+    const bounds = L.latLngBounds(
+      map.containerPointToLatLng([0, coveredInsets.top]),
+      map.containerPointToLatLng([size.width, size.height - coveredInsets.bottom])
+    );
     onViewportChange?.({
       bounds: {
         south: bounds.getSouth(),

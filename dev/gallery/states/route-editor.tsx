@@ -53,7 +53,12 @@ function RouteEditor(initialState: Partial<EditorState>): ReactElement {
       camera={{ bounds: computeBounds(sampleTrack.points) }}
       tilePack={null}
       isSaving={false}
-      isLocating={false}
+      rider={{
+        position: null,
+        isUnavailable: false,
+        isRequesting: false,
+        requestPosition: ignoreEvent,
+      }}
       onUpdate={setState}
       onShowRoute={ignoreEvent}
       onShowPosition={ignoreEvent}

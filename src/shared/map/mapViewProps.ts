@@ -50,6 +50,7 @@ export interface TilePack {
 }
 
 export interface MapViewport {
+  /** The area between the covered insets. */
   bounds: Bounds;
   zoom: number;
 }

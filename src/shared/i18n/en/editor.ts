@@ -6,7 +6,6 @@ export const editor = {
   save: 'Save route',
   distance: 'Route length {{distance}}',
   showRoute: 'Show the whole route',
-  showPosition: 'Show my position',
   showMore: 'Show more',
   toolsLabel: 'What to edit',
   tools: { points: 'Points', waypoints: 'Waypoints', speedZones: 'Speed zones' },

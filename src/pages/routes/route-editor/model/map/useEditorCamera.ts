@@ -1,21 +1,22 @@
+import type { Position } from '@dustbook/core/geometry';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useInitialCamera, useRiderPosition } from '@/features/locate-rider';
+import { useInitialCamera, useRiderPosition, type RiderPosition } from '@/features/locate-rider';
 import type { MapCamera } from '@/shared/map';
 import type { EditorStore } from '../editorState';
 import { createDrawingCamera, findDraftCamera } from './editorCamera';
 
 export interface CameraControl {
   camera: MapCamera;
-  isLocating: boolean;
+  rider: RiderPosition;
   onShowRoute: () => void;
-  onShowPosition: () => void;
+  onShowPosition: (position: Position) => void;
 }
 
 /** An edit never moves the camera. */
 export function useEditorCamera(editorStore: EditorStore): CameraControl {
   const initialCamera = useInitialCamera();
-  const { isRequesting, requestPosition } = useRiderPosition();
+  const rider = useRiderPosition();
   const hasStart = useStore(editorStore, ({ draft }) => draft.start !== null);
   const [camera, setCamera] = useState(() => findDraftCamera(editorStore.getState().draft));
   // `initialCamera` changes when a fix arrives, which must not move the map once drawing has begun.
@@ -25,8 +26,8 @@ export function useEditorCamera(editorStore: EditorStore): CameraControl {
     setCamera((current) => target && { ...target, revision: (current?.revision ?? 0) + 1 });
   return {
     camera: camera ?? initialCamera,
-    isLocating: isRequesting,
+    rider,
     onShowRoute: () => moveCamera(findDraftCamera(editorStore.getState().draft)),
-    onShowPosition: () => requestPosition((position) => moveCamera(createDrawingCamera(position))),
+    onShowPosition: (position) => moveCamera(createDrawingCamera(position)),
   };
 }

@@ -1,9 +1,9 @@
 import { getBoundsCenter, type Position } from '@dustbook/core/geometry';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LocateButton } from '@/features/locate-rider';
 import { shadows, sizes } from '@/shared/config';
 import { useUnitFormatter } from '@/shared/i18n';
 import type { MapInsets, MapViewport } from '@/shared/map';
@@ -55,7 +55,7 @@ export function MapControls({
   state,
   coveredInsets: { top, bottom },
   viewport,
-  isLocating,
+  rider,
   onUpdate,
   onShowRoute,
   onShowPosition,
@@ -86,13 +86,7 @@ export function MapControls({
               onPress={onShowRoute}
             />
           )}
-          <IconButton
-            isFloating
-            icon={LocateFixed}
-            label={t('editor.showPosition')}
-            isDisabled={isLocating}
-            onPress={onShowPosition}
-          />
+          <LocateButton rider={rider} onLocated={onShowPosition} />
         </View>
       )}
     </View>
