@@ -1,5 +1,5 @@
 import { REMOTE_PRESETS } from '@/entities/ride';
-import { RemoteKeysScreen } from '@/pages/navigation/remote-keys/ui/RemoteKeysScreen';
+import { RemoteKeysScreen } from '@/pages/riding/remote-keys/ui/RemoteKeysScreen';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 
 const handlers = {

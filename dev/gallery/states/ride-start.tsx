@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { RideStartState } from '@/pages/navigation/ride/model/useRideStart';
-import { RideStartScreen } from '@/pages/navigation/ride/ui/RideStartScreen';
-import { UnsavedRideScreen } from '@/pages/navigation/unsaved-ride/ui/UnsavedRideScreen';
+import type { RideStartState } from '@/pages/riding/ride/model/useRideStart';
+import { RideStartScreen } from '@/pages/riding/ride/ui/RideStartScreen';
+import { UnsavedRideScreen } from '@/pages/riding/unsaved-ride/ui/UnsavedRideScreen';
 import { LONG_NAME } from '../../fixtures/sampleRecords';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 

@@ -1,10 +1,10 @@
 import { prepareRoute } from '@dustbook/core/navigation';
 import type { RiddenRoute } from '@/entities/ride';
 import { createRideHeader } from '@/entities/ride/model/rideLog';
-import { RideDetailScreen } from '@/pages/navigation/ride-detail/ui/RideDetailScreen';
-import { buildRide } from '@/pages/navigation/ride-summary/model/buildRide';
-import { EmptyRideScreen } from '@/pages/navigation/ride-summary/ui/EmptyRideScreen';
-import { RideSummaryScreen } from '@/pages/navigation/ride-summary/ui/RideSummaryScreen';
+import { RideDetailScreen } from '@/pages/riding/ride-detail/ui/RideDetailScreen';
+import { buildRide } from '@/pages/riding/ride-summary/model/buildRide';
+import { EmptyRideScreen } from '@/pages/riding/ride-summary/ui/EmptyRideScreen';
+import { RideSummaryScreen } from '@/pages/riding/ride-summary/ui/RideSummaryScreen';
 import type { Ride } from '@/shared/api';
 import { LONG_NAME, sampleRoute } from '../../fixtures/sampleRecords';
 import { createSampleFixes, sampleRiddenRoute } from '../../fixtures/sampleRides';

@@ -1,8 +1,8 @@
-import { RemoteKeysPage } from '@/pages/navigation/remote-keys';
-import { RidePage } from '@/pages/navigation/ride';
-import { RideDetailPage } from '@/pages/navigation/ride-detail';
-import { RideSummaryPage } from '@/pages/navigation/ride-summary';
-import { UnsavedRidePage, useRideRecovery } from '@/pages/navigation/unsaved-ride';
+import { RemoteKeysPage } from '@/pages/riding/remote-keys';
+import { RidePage } from '@/pages/riding/ride';
+import { RideDetailPage } from '@/pages/riding/ride-detail';
+import { RideSummaryPage } from '@/pages/riding/ride-summary';
+import { UnsavedRidePage, useRideRecovery } from '@/pages/riding/unsaved-ride';
 import { Stack } from '../stack';
 
 export const ridingScreens = (

@@ -179,6 +179,23 @@ describe('signals', () => {
     expect(mockServices.rideDevice.playTone.mock.calls).toEqual([['warning']]);
   });
 
+  it('warns of a lost signal', async () => {
+    await recordEachFix(createFixes(0, 100));
+
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    expect(mockServices.rideDevice.playTone.mock.calls).toEqual([['warning']]);
+  });
+
+  it('does not warn between two batches in the background', async () => {
+    AppState.currentState = 'background';
+    await recordEachFix(createFixes(0, 100));
+
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    expect(mockServices.rideDevice.playTone).not.toHaveBeenCalled();
+  });
+
   it('confirms a waypoint', async () => {
     await recordEachFix(createFixes(4200, 4350));
 

@@ -97,6 +97,8 @@ export class RideSession {
 
   /** Advances the elapsed time and the GPS-loss timeout. */
   advanceClock(): void {
+    // In the background fixes arrive in batches, and each gap would count as a lost signal.
+    if (AppState.currentState === 'background') return;
     this.applyEvent({ type: 'tick', t: this.getTimeMs() });
     this.publishReadings();
   }

@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { sampleRoadbookOnlyRoute, sampleRoute } from '@dev/fixtures/sampleRecords';
 import { createSampleFixes } from '@dev/fixtures/sampleRides';
 import { createMemoryServer } from '@dev/memory-server';
 import { renderApp } from '@test/renderApp';
-import { createRideServices } from '@test/rideServices';
+import { createRideServices, simulateProcessExit } from '@test/rideServices';
 import { endRide, recordFixes } from '@/entities/ride';
 import { RoadbookRowView } from '@/entities/roadbook';
 import type { Route } from '@/shared/api';
@@ -184,6 +185,43 @@ describe('off-road mode', () => {
 });
 
 describe('end', () => {
+  it("asks before Android's back button ends the ride", async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await startRiding();
+
+    addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+
+    expect(await screen.findByText('End this ride?')).toBeOnTheScreen();
+  });
+
+  it('saves an interrupted ride after a restart', async () => {
+    const server = await startRiding();
+    await rideSection(0, 500);
+    screen.unmount();
+    simulateProcessExit();
+    await renderApp({ server, services });
+
+    await pressButtons('Save', 'Save ride');
+
+    await waitFor(() =>
+      expect(server.records.listRecords('ride')).toMatchObject([
+        { routeName: sampleRoute.name, durationS: 50 },
+      ])
+    );
+  });
+
+  it('opens a saved ride from the list', async () => {
+    await startRiding();
+    await rideSection(4200, 4400);
+    await pressButtons('Ride menu', 'End ride', 'End ride', 'Save ride');
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Rides' }));
+    await screen.findByText('Record a ride');
+    fireEvent.press(await screen.findByText(sampleRoute.name));
+
+    expect(await screen.findByText('Waypoints · 1 of 8')).toBeOnTheScreen();
+  });
+
   it('saves a recording as a ride and a track', async () => {
     const server = await startRiding(null);
     await rideSection(0, 500);
