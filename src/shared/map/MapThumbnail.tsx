@@ -1,8 +1,10 @@
 import { Image } from 'expo-image';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDefaultConnection } from '../api';
 import { sizes } from '../config';
+import { Icon } from '../ui';
 import { OutlinePreview } from './OutlinePreview';
 
 const OUTLINE_WIDTH = 2 * sizes.thumbnail;
@@ -10,7 +12,7 @@ const OUTLINE_WIDTH = 2 * sizes.thumbnail;
 interface MapThumbnailProps {
   /** The API path of the image. It must change with the content, since images are cached by it. */
   imagePath: string | null;
-  /** Shown until the image has loaded, and without a connection. */
+  /** Shown until the image has loaded, and without a connection. An empty one shows a pin. */
   outline: string;
   /** Shown in the top right corner. */
   badge?: ReactNode;
@@ -24,7 +26,13 @@ export function MapThumbnail({ imagePath, outline, badge }: MapThumbnailProps): 
   );
   return (
     <View className="h-thumbnail bg-sand">
-      <OutlinePreview outline={outline} width={OUTLINE_WIDTH} height={sizes.thumbnail} />
+      {outline === '' ? (
+        <View className="flex-1 items-center justify-center">
+          <Icon icon={MapPin} size="xl" color="accent" />
+        </View>
+      ) : (
+        <OutlinePreview outline={outline} width={OUTLINE_WIDTH} height={sizes.thumbnail} />
+      )}
       {imagePath !== null && (
         <Image
           aria-hidden
