@@ -10,6 +10,8 @@ import type { IncomingDocument } from '@/shared/platform';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
+  // The real function needs the app's scheme, which Jest does not configure.
+  parse: () => ({ scheme: null, hostname: null, path: null, queryParams: null }),
   getLinkingURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
