@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { spacing } from '@/shared/config';
 import { getErrorMessage } from '@/shared/i18n';
 import type { QueueEntry } from '@/shared/sync';
@@ -93,13 +92,13 @@ export function SyncQueueScreen(props: SyncQueueScreenProps): ReactElement {
       onBack={props.onBack}
       footer={<SyncActionBar {...props} />}
     >
-      <FlashList
+      {/* FlashList 2.0 throws when a row reports its layout after the list has shrunk. */}
+      <FlatList
         data={[
           ...createSection(refusedHeading, refusedEntries),
           ...createSection(waitingHeading, waitingEntries),
         ]}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.editId)}
-        getItemType={(item) => (typeof item === 'string' ? 'heading' : item.state)}
         renderItem={renderItem}
         ListHeaderComponent={
           <View className="gap-sm pb-sm pt-xs">
@@ -122,7 +121,6 @@ export function SyncQueueScreen(props: SyncQueueScreenProps): ReactElement {
             message={t('offline.queue.emptyMessage')}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_PADDING}
       />
       {entryToDiscard && (
