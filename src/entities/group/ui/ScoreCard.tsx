@@ -39,14 +39,10 @@ export function ScoreCard({
     score === null ? null : t('groups.points', { count: score }),
     description,
   ];
-  return (
-    <Pressable
-      role={onSelect ? 'radio' : 'group'}
-      aria-label={labelParts.filter((part) => part !== null).join(', ')}
-      aria-checked={onSelect && isHighlighted}
-      disabled={!onSelect}
-      onPress={onSelect}
-      className={`flex-row items-center gap-sm rounded-card border bg-surface py-md pl-md pr-lg active:opacity-80 ${isHighlighted ? 'border-accent' : 'border-divider'}`}
+  const label = labelParts.filter((part) => part !== null).join(', ');
+  const content = (
+    <View
+      className={`flex-row items-center gap-sm rounded-card border bg-surface py-md pl-md pr-lg ${isHighlighted ? 'border-accent' : 'border-divider'}`}
       style={{ boxShadow: shadows.card }}
     >
       {rank !== undefined && (
@@ -67,6 +63,23 @@ export function ScoreCard({
       </View>
       {isBusy && <Spinner />}
       {score !== null && <AppText variant="tabTitle">{score}</AppText>}
+    </View>
+  );
+  if (!onSelect)
+    return (
+      <View accessible aria-label={label}>
+        {content}
+      </View>
+    );
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isHighlighted}
+      onPress={onSelect}
+      className="active:opacity-80"
+    >
+      {content}
     </Pressable>
   );
 }

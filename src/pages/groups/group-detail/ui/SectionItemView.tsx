@@ -36,7 +36,7 @@ export function SectionItemView({
       return (
         <TripCard
           trip={item.trip}
-          hasJoinedPill={item.trip.participantIds.includes(viewerId)}
+          hasJoinedMark={item.trip.participantIds.includes(viewerId)}
           onPress={() => onOpenTrip(item.id)}
         />
       );

@@ -42,6 +42,7 @@ export function TripDetailPage({ route, navigation }: PageProps<'TripDetail'>): 
   const trip = state.data;
   // A successful sync stores every joined route, so only a failed one ends the wait without it.
   const isSyncing = sync.isFetching || !sync.isError;
+  const downloadError = storedTrip && storedTrip.routeStatus !== 'current' ? sync.error : null;
   return (
     <>
       <TripDetailScreen
@@ -52,7 +53,7 @@ export function TripDetailPage({ route, navigation }: PageProps<'TripDetail'>): 
           storedTrip?.routeStatus ?? 'missing',
           isSyncing
         )}
-        refreshError={error ?? sync.error}
+        refreshError={error ?? downloadError}
         isJoining={joining.isPending}
         onJoin={() => joining.mutate()}
         onLeave={() => setDialog('leave')}
