@@ -47,6 +47,7 @@ export const explore = {
   map: {
     rider: 'Your position',
     locate: 'Show my position',
+    overlap: '{{overlapCount}} here · tap again for the next',
     zoomIn: 'Zoom in to see more',
     resultCount_zero: 'Nothing in this area',
     resultCount_one: '1 in this area',

@@ -11,6 +11,7 @@ import { i18n, getErrorMessage } from '@/shared/i18n';
 import { decodeOutline } from '@/shared/lib/lines';
 import { createCasedLines, MapView, type MapCamera, type MapMarker } from '@/shared/map';
 import { Banner, Pill, useTabContentStyle } from '@/shared/ui';
+import { getNextSelectedId, listOverlappingIds } from '../model/markerSelection';
 
 const RIDER_ZOOM = 11;
 
@@ -37,7 +38,13 @@ function createMarkers(shares: ExploreItem[], riderPosition: Position | null): M
   ];
 }
 
-function MapStatus({ results }: Pick<ResultMapProps, 'results'>): ReactElement {
+interface MapStatusProps {
+  results: ShareList;
+  /** The number of shares at the selected marker. */
+  overlapCount: number;
+}
+
+function MapStatus({ results, overlapCount }: MapStatusProps): ReactElement {
   const { t } = useTranslation();
   const { state, error, hasNextPage, refetch } = results;
   if (error)
@@ -45,6 +52,7 @@ function MapStatus({ results }: Pick<ResultMapProps, 'results'>): ReactElement {
 
   function getLabel(): string {
     if (state.status !== 'ready') return t('common.loading');
+    if (overlapCount > 1) return t('explore.map.overlap', { overlapCount });
     if (hasNextPage) return t('explore.map.zoomIn');
     return t('explore.map.resultCount', { count: state.data.length });
   }
@@ -85,7 +93,7 @@ export function ResultMap({
         lines={lines}
         markers={createMarkers(shares, rider.position)}
         onPress={() => setSelectedId(null)}
-        onMarkerPress={setSelectedId}
+        onMarkerPress={(markerId) => setSelectedId(getNextSelectedId(shares, markerId, selectedId))}
         onViewportChange={({ bounds }) => onChangeMapBounds(bounds)}
       />
       <View
@@ -93,7 +101,10 @@ export function ResultMap({
         className="absolute inset-x-lg top-md flex-row items-center gap-sm"
       >
         <View pointerEvents="box-none" className="flex-1">
-          <MapStatus results={results} />
+          <MapStatus
+            results={results}
+            overlapCount={listOverlappingIds(shares, selectedId).length}
+          />
         </View>
         <LocateButton rider={rider} onLocated={(center) => setLocated({ center, resultsKey })} />
       </View>
