@@ -43,6 +43,7 @@ async function fetchOwnShares({ api }: Rider) {
 async function searchExplore(page: Page, rider: Rider, text: string) {
   await openApp(page, rider);
   await page.getByRole('tab', { name: 'Explore' }).click();
+  await expect(getVisibleText(page, /\d riders?$/).first()).toBeVisible();
   const searchResponse = page.waitForResponse(/\/explore\?.*q=/);
   await page.getByRole('searchbox').fill(text);
   await searchResponse;

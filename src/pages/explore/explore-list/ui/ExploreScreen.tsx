@@ -19,7 +19,7 @@ export interface ExploreScreenProps extends ResultListProps, ResultMapProps {
 
 export function ExploreScreen(props: ExploreScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { searchText, filter, isMapOpen, results, resultsKey, rider } = props;
+  const { searchText, filter, isMapOpen, results, rider } = props;
   const filterOptions = EXPLORE_FILTERS.map((value) => ({
     value,
     label: t(`explore.list.filters.${value === 'all' && rider.isUnavailable ? 'newest' : value}`),
@@ -55,7 +55,7 @@ export function ExploreScreen(props: ExploreScreenProps): ReactElement {
           onSelect={props.onSelectFilter}
         />
       </View>
-      {isMapOpen ? <ResultMap {...props} /> : <ResultList key={resultsKey} {...props} />}
+      {isMapOpen ? <ResultMap {...props} /> : <ResultList {...props} />}
     </TabLayout>
   );
 }

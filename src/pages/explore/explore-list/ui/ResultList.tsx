@@ -1,14 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Compass from 'lucide-react-native/icons/compass';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ShareCard, type ShareActions, type ShareList } from '@/entities/share';
 import type { RiderPosition } from '@/features/locate-rider';
-import { ApiError } from '@/shared/api';
+import { ApiError, type ExploreItem } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
 import {
   Banner,
@@ -25,6 +25,8 @@ export interface ResultListProps {
   searchText: string;
   filter: ExploreFilter;
   results: ShareList;
+  /** Identifies the search. When it changes, the list scrolls to its top. */
+  resultsKey: string;
   rider: RiderPosition;
   shareActions: ShareActions;
   isRefreshing: boolean;
@@ -112,11 +114,17 @@ function ListFooter({ results }: Pick<ResultListProps, 'results'>): ReactElement
 
 export function ResultList(props: ResultListProps): ReactElement {
   const contentStyle = useTabContentStyle();
-  const { results, shareActions, isRefreshing, onRefresh } = props;
+  const { results, resultsKey, shareActions, isRefreshing, onRefresh } = props;
   const shares = results.state.status === 'ready' ? results.state.data : [];
+
+  const listRef = useRef<FlashListRef<ExploreItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resultsKey]);
 
   return (
     <FlashList
+      ref={listRef}
       data={shares}
       keyExtractor={(share) => share.id}
       renderItem={({ item }) => (
