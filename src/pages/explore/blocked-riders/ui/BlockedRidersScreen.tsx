@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { BlockedUser } from '@/shared/api';
 import type { LoadState } from '@/shared/lib/load-state';
 import {
