@@ -1,28 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { getPositionAtDistance, measurePath } from '@dustbook/core/geometry';
 import type { Page } from '@playwright/test';
-import type { rideSimulator as simulator } from '@dev/location';
 import type { SimulatorSettings } from '@dev/location/simulatorSettings';
 import { RidePage } from '@/shared/api/generated/schemas';
 import { expect, getButton, getVisibleText, openApp, test, type Rider } from './support/fixtures';
+import { advanceTime, rideDistance, updateSimulator } from './support/rideSimulator';
 import { convertRoute, createDraftRoute, createReadyRoute } from './support/routeFactory';
-
-/** A global of the page, which the callbacks of `page.evaluate` use. */
-declare const rideSimulator: typeof simulator;
-
-function updateSimulator(page: Page, settings: Partial<SimulatorSettings>) {
-  return page.evaluate((newSettings) => rideSimulator.updateSettings(newSettings), settings);
-}
-
-/** Rides `distanceM` at 36 km/h in no real time, and stops. */
-function rideDistance(page: Page, distanceM: number) {
-  return page.evaluate((durationS) => {
-    rideSimulator.updateSettings({ isMoving: true, speedKmh: 36 });
-    const recording = rideSimulator.advanceTime(durationS);
-    rideSimulator.updateSettings({ isMoving: false });
-    return recording;
-  }, distanceM / 10);
-}
 
 /** Starts to navigate the rider's only route, standing at its start. */
 async function startNavigation(
@@ -70,7 +53,7 @@ test('12 s at 80 m from the route vibrates and shows the off-track indicator', a
   });
   await startNavigation(page, rider, { offsetM: 80 });
 
-  await page.evaluate(() => rideSimulator.advanceTime(12));
+  await advanceTime(page, 12);
 
   await expect(getVisibleText(page, /Off track · 80 m/)).toBeVisible();
   await expect(page.locator('body')).toHaveAttribute('data-has-vibrated');
@@ -92,7 +75,7 @@ test('45 km/h in a zone of 30 km/h shows the speed-zone alert', async ({ page, c
   await convertRoute(rider, id);
   await startNavigation(page, rider, { isMoving: true, speedKmh: 45 });
 
-  await page.evaluate(() => rideSimulator.advanceTime(60));
+  await advanceTime(page, 60);
 
   await expect(getVisibleText(page, 'Slow down · speed zone')).toBeVisible();
 });

@@ -18,3 +18,8 @@ export function rideDistance(page: Page, distanceM: number) {
     return recording;
   }, distanceM / 10);
 }
+
+/** Delivers the fixes of the next `durationS` seconds at once. */
+export function advanceTime(page: Page, durationS: number) {
+  return page.evaluate((seconds) => rideSimulator.advanceTime(seconds), durationS);
+}

@@ -3,10 +3,12 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 import type { RideDeviceService, RideSignal } from '@/shared/platform';
+import confirmationTone from '../../../../assets/sounds/confirmation.wav';
+import warningTone from '../../../../assets/sounds/warning.wav';
 import { RemoteKeyListener } from './RemoteKeyListener';
-import { toneAssets } from './toneAssets';
 
 const WARNING_VIBRATION_PATTERN_MS = [0, 500, 200, 500];
+const TONE_ASSETS = { warning: warningTone, confirmation: confirmationTone };
 
 const players: Partial<Record<RideSignal, AudioPlayer>> = {};
 
@@ -32,7 +34,7 @@ export const phoneRideDevice: RideDeviceService = {
       shouldPlayInBackground: true,
       interruptionMode: 'duckOthers',
     });
-    const player = (players[signal] ??= createAudioPlayer(toneAssets[signal]));
+    const player = (players[signal] ??= createAudioPlayer(TONE_ASSETS[signal]));
     await player.seekTo(0);
     player.play();
   },

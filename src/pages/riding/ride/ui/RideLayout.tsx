@@ -6,11 +6,13 @@ import { useWindowShape } from '../model/useWindowShape';
 
 interface RideLayoutProps {
   instruments: ReactNode;
-  /** The notes or the map. It fills the remaining height, or the right half in landscape. */
+  /** The notes or the map. It fills the remaining height, or the right side in landscape. */
   content: ReactNode;
   controls: ReactNode;
   /** Covers everything else. */
   overlay: ReactNode;
+  /** The width of the instruments in landscape, relative to that of `content`. */
+  panelFlex: number;
   /** Only `controls` receives touches. */
   isLocked: boolean;
 }
@@ -21,6 +23,7 @@ export function RideLayout({
   content,
   controls,
   overlay,
+  panelFlex,
   isLocked,
 }: RideLayoutProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -33,7 +36,7 @@ export function RideLayout({
         style={{ marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }}
       >
         <View aria-hidden={Boolean(overlay)} className="flex-1 flex-row">
-          <View className="flex-1">
+          <View style={{ flex: panelFlex }}>
             <View className="flex-1" pointerEvents={pointerEvents}>
               {instruments}
               {!isLandscape && content}

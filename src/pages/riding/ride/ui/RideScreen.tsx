@@ -18,6 +18,9 @@ import { RideLayout } from './RideLayout';
 import type { RideScreenProps } from './rideScreenProps';
 import { UpcomingNotes } from './UpcomingNotes';
 
+/** A map needs less width than the notes. */
+const PANEL_FLEX_BESIDE_MAP = 1.6;
+
 /** It reads no value of `readings` itself, so a fix does not render it. */
 export function RideScreen(props: RideScreenProps): ReactElement {
   const { route, readings, tilePack, view, preferences, onViewChange, onCommand, onEnd } = props;
@@ -83,6 +86,7 @@ export function RideScreen(props: RideScreenProps): ReactElement {
       instruments={instruments}
       content={content}
       controls={<ControlBar {...props} mapZoom={mapZoom} />}
+      panelFlex={mode === 'roadbook' ? 1 : PANEL_FLEX_BESIDE_MAP}
       overlay={view.overlay && overlays[view.overlay]}
       isLocked={view.isLocked}
     />

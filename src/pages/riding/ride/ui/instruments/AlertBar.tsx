@@ -78,6 +78,7 @@ export function AlertBar({ readings, hasRoute, onFinishPress }: AlertBarProps): 
         isTabular
         variant="appBar"
         allowFontScaling={false}
+        adjustsFontSizeToFit
         numberOfLines={1}
         className="shrink"
         style={{ color }}

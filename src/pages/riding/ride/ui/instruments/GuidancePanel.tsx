@@ -65,7 +65,7 @@ export function GuidancePanel({ readings }: { readings: ReadingsStore }): ReactE
           allowFontScaling={false}
           adjustsFontSizeToFit
           numberOfLines={1}
-          className={`text-center ${isLandscape ? 'w-3/5' : ''}`}
+          className={`text-center ${isLandscape ? 'w-2/3' : ''}`}
         >
           {distance.value}
           <AppText variant="noteTotal" allowFontScaling={false}>{` ${distance.unit}`}</AppText>
