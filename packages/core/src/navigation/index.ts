@@ -23,4 +23,4 @@ export {
   type RideSummary,
 } from './rideSummary';
 export { convertToKmh } from './speedZones';
-export { CORRECTION_STEP_M, type Counter } from './tripmaster';
+export { CORRECTION_STEP_M } from './tripmaster';
