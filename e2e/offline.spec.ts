@@ -1,0 +1,133 @@
+import type { Page } from '@playwright/test';
+import type { Route } from '@/shared/api/generated/schemas';
+import { API_URL } from './support/addresses';
+import { expect, getButton, getVisibleText, openApp, test } from './support/fixtures';
+import { rideDistance, updateSimulator } from './support/rideSimulator';
+import { createDraftRoute, createReadyRoute, DEMO_POINTS } from './support/routeFactory';
+
+/** A part of the demo ride keeps the pack small. */
+const SHORT_TRACK = { name: 'Short ride', points: DEMO_POINTS.slice(0, DEMO_POINTS.length / 4) };
+const RIDDEN_DISTANCE_M = 1200;
+
+const disconnectApi = (page: Page) => page.route(`${API_URL}/**`, (route) => route.abort());
+const getLoadedTiles = (page: Page) =>
+  page.locator('.leaflet-tile-loaded').filter({ visible: true });
+
+async function restartWithoutApi(page: Page) {
+  await disconnectApi(page);
+  await page.reload();
+  await getButton(page, /^Offline\./).waitFor();
+}
+
+async function startPackDownload(page: Page) {
+  await getButton(page, /Short ride/).click();
+  await getButton(page, 'Offline').click();
+  await getButton(page, 'Download map').click();
+}
+
+async function readCornerDistanceM(page: Page) {
+  const panelText = await getVisibleText(page, /^Next corner/)
+    .locator('..')
+    .innerText();
+  const [value, unit] = panelText.split(/\s/);
+  return Number(value) * (unit === 'km' ? 1000 : 1);
+}
+
+/** Ends in off-road mode, which shows the map. */
+async function expectWorkingNavigation(page: Page, route: Route) {
+  await getButton(page, /Short ride/).click();
+  await updateSimulator(page, { isMoving: false });
+  await getButton(page, 'Navigate').click();
+  await getButton(page, 'Ride menu').waitFor();
+
+  await rideDistance(page, RIDDEN_DISTANCE_M);
+  const nextNoteIndex = route.notes.findIndex(({ totalDistM }) => totalDistM > RIDDEN_DISTANCE_M);
+  await expect(page.getByRole('radio', { name: /^Total/ })).toContainText('1.20');
+  await expect(getButton(page, /^Note \d/).first()).toHaveAccessibleName(
+    new RegExp(`^Note ${nextNoteIndex + 1}\\b`)
+  );
+
+  await getButton(page, 'Ride menu').click();
+  await getButton(page, 'Off-road mode').click();
+  const cornerDistanceM = await readCornerDistanceM(page);
+  await rideDistance(page, 200);
+  await expect.poll(() => readCornerDistanceM(page)).toBeLessThan(cornerDistanceM);
+}
+
+test('navigation works on a blank map after a restart without the API', async ({
+  page,
+  createRider,
+}) => {
+  const rider = await createRider();
+  const route = await createReadyRoute(rider, SHORT_TRACK);
+  await openApp(page, rider);
+  await getButton(page, /Short ride/).waitFor();
+
+  await restartWithoutApi(page);
+
+  await expectWorkingNavigation(page, route);
+  await expect(getLoadedTiles(page)).toHaveCount(0);
+});
+
+test('navigation shows a downloaded map after a restart without the API', async ({
+  page,
+  createRider,
+}) => {
+  const rider = await createRider({ isPremium: true });
+  const route = await createReadyRoute(rider, SHORT_TRACK);
+  await openApp(page, rider);
+  await startPackDownload(page);
+  await getVisibleText(page, 'Downloaded').waitFor();
+
+  await restartWithoutApi(page);
+
+  await expectWorkingNavigation(page, route);
+  await expect(getLoadedTiles(page).first()).toHaveJSProperty('naturalWidth', 256);
+});
+
+test('an interrupted download resumes after a restart', async ({ page, createRider }) => {
+  const rider = await createRider({ isPremium: true });
+  await createReadyRoute(rider, SHORT_TRACK);
+  await openApp(page, rider);
+  await page.route(/\/tiles\?cursor=/, (route) => route.abort());
+  await startPackDownload(page);
+  await getVisibleText(page, 'Waiting for a connection').waitFor();
+  await page.unrouteAll();
+  // The first batch is on the phone, so the download must finish without it.
+  await page.route(/\/tiles\?limit=/, (route) => route.abort());
+
+  await page.reload();
+
+  await getButton(page, /Short ride/).click();
+  await getButton(page, 'Offline').click();
+  await expect(getVisibleText(page, 'Downloaded')).toBeVisible();
+});
+
+test('changes made offline reach a second device', async ({ page, browser, createRider }) => {
+  const rider = await createRider();
+  await createDraftRoute(rider, SHORT_TRACK);
+  const secondPage = await browser.newPage();
+  for (const device of [page, secondPage]) {
+    await openApp(device, rider);
+    await getButton(device, /Short ride/).waitFor();
+  }
+  await disconnectApi(page);
+  await getButton(page, /Short ride/).click();
+  await getButton(page, 'More').click();
+  await getButton(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Dune loop');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Convert').click();
+  await getVisibleText(page, 'Waiting for a connection').waitFor();
+  await restartWithoutApi(page);
+  await getButton(page, /2 changes are waiting/).click();
+
+  await page.unrouteAll();
+  await getButton(page, 'Sync now').click();
+  await getVisibleText(page, 'No changes are waiting').waitFor();
+  await secondPage.reload();
+
+  await expect(getButton(secondPage, /Dune loop/)).toContainText('Ready');
+  await expect(getButton(secondPage, /Short ride/)).toHaveCount(0);
+  await secondPage.close();
+});
