@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { API_URL } from './support/addresses';
@@ -92,4 +93,34 @@ test('a PDF is made offline and uploaded later', async ({ page, createRider }) =
   await expect
     .poll(() => listStoredFiles(rider))
     .toMatchObject([{ name: 'Valley ride.pdf', kind: 'pdf' }]);
+});
+
+async function openStoredFiles(page: Page, rider: Rider) {
+  await rider.api.post('/files', {
+    params: { id: randomUUID(), name: 'Stage.gpx', kind: 'gpx' },
+    data: Buffer.from('<gpx/>'),
+  });
+  await openApp(page, rider);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, /Stored files/).click();
+}
+
+test('a stored file can be downloaded', async ({ page, createRider }) => {
+  await openStoredFiles(page, await createRider());
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, /^Stage\.gpx/).click(),
+  ]);
+
+  expect(await readFile(await download.path(), 'utf8')).toBe('<gpx/>');
+});
+
+test('a stored file can be deleted', async ({ page, createRider }) => {
+  await openStoredFiles(page, await createRider());
+
+  await getButton(page, 'Delete Stage.gpx').click();
+  await getButton(page.getByRole('dialog'), 'Delete').click();
+
+  await expect(getVisibleText(page, 'No files yet')).toBeVisible();
 });
