@@ -11,14 +11,15 @@ import {
   type Maneuver,
   type RoadbookNote,
 } from '@dustbook/core/roadbook';
-import { formatNoteText } from '@dustbook/core/wording';
+import { formatNoteText, hasGeneratedText } from '@dustbook/core/wording';
 import { createEnglishTranslator } from '../../conversion/englishTranslator';
 import { assignIcons } from '../../conversion/noteIcons';
 import { isHiddenPosition, isInRange, type SharedRange } from './sharedRange';
 
 const CAP_BASELINE_M = 30;
 
-function hasGeneratedText({ edited, maneuvers }: RoadbookNote): boolean {
+/** An edited or imported note keeps its own row. */
+function isMergeable({ edited, maneuvers }: RoadbookNote): boolean {
   return !edited && maneuvers.length > 0;
 }
 
@@ -29,8 +30,9 @@ function listIcons(maneuvers: Maneuver[]): string[] {
 /** Drops the tulip and rewrites the text, since both describe the previous maneuvers. */
 function replaceManeuvers(note: RoadbookNote, maneuvers: Maneuver[]): RoadbookNote {
   const changedNote = { ...note, maneuvers, tulip: null };
-  if (note.edited) return changedNote;
-  return { ...changedNote, text: formatNoteText(changedNote, createEnglishTranslator()) };
+  const translate = createEnglishTranslator();
+  if (!hasGeneratedText(note, translate)) return changedNote;
+  return { ...changedNote, text: formatNoteText(changedNote, translate) };
 }
 
 function removeHiddenManeuvers(note: RoadbookNote, range: SharedRange): RoadbookNote {
@@ -80,7 +82,7 @@ function createEndNote(kind: 'start' | 'finish', path: MeasuredPath, distM: numb
 /** Takes over the generated notes of the first 100 m, and the shared maneuvers of a hidden note. */
 function addStartNote(notes: RoadbookNote[], path: MeasuredPath, distM: number): RoadbookNote[] {
   const mergedNotes = notes.filter(
-    (note) => note.totalDistM < distM + (hasGeneratedText(note) ? MIN_NOTE_GAP_M : 0)
+    (note) => note.totalDistM < distM + (isMergeable(note) ? MIN_NOTE_GAP_M : 0)
   );
   return [
     mergeNotes([createEndNote('start', path, distM), ...mergedNotes]),
@@ -96,7 +98,7 @@ function addFinishNote(notes: RoadbookNote[], path: MeasuredPath, distM: number)
     .filter((note) => note.totalDistM > distM)
     .flatMap((note) => note.maneuvers);
   const mergedNotes = sharedNotes.filter(
-    (note) => hasGeneratedText(note) && note.totalDistM > distM - MIN_NOTE_GAP_M
+    (note) => isMergeable(note) && note.totalDistM > distM - MIN_NOTE_GAP_M
   );
   return [
     ...sharedNotes.filter((note) => !mergedNotes.includes(note)),

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { measureDistanceM, movePosition, type Position } from '@dustbook/core/geometry';
 import { renumberNotes, type Maneuver, type RoadbookNote } from '@dustbook/core/roadbook';
+import { formatNoteText } from '@dustbook/core/wording';
 import { describe, expect, it } from 'vitest';
 import { buildImportedNote } from '../../../../test/importedRouteFactory';
+import { createEnglishTranslator } from '../../conversion/englishTranslator';
 import type { SharedRoadbook, ShareSnapshot } from '../snapshot';
 import { trimSnapshot } from './trimSnapshot';
 
@@ -127,6 +129,15 @@ describe('generated notes', () => {
 
     expect(notes[1]).toMatchObject({ text: 'Right, then finish after 50 m', tulip: null });
     expect(JSON.stringify(notes)).not.toMatch(/Home Street|gate/);
+  });
+
+  it('omit a hidden turn from the text when only another field was edited', () => {
+    const maneuvers = [buildTurn(2450), buildTurn(2530, { name: 'Home Street' })];
+    const note = buildNote(2450, { maneuvers, dangerLevel: 2, edited: true });
+
+    const notes = trimNotes({ ...note, text: formatNoteText(note, createEnglishTranslator()) });
+
+    expect(notes.map(({ text }) => text)).toEqual(['Start', 'Right', 'Finish']);
   });
 
   it('keep the danger level of a note that merges into the start', () => {
