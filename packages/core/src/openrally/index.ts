@@ -5,5 +5,4 @@ export {
   isWaypointElement,
   type OpenRallyElement,
 } from './elements';
-export { measureRowTurnDeg } from './rowTurn';
 export { replaceControlCharacters } from './xmlText';

@@ -2,11 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 import { measurePath, type MeasuredPath } from '@dustbook/core/geometry';
 import {
   findOpenRallyElement,
-  measureRowTurnDeg,
   OPTIONAL_WAYPOINT_TYPE,
   replaceControlCharacters,
   type OpenRallyElement,
 } from '@dustbook/core/openrally';
+import { measureLineTurn } from '@dustbook/core/roadbook';
 import { isSymbolName } from '@dustbook/core/symbols';
 import { drawTulip } from '@dustbook/core/tulip';
 import { buildExportRows, getImportedElements, type ExportRow } from './exportRows';
@@ -42,7 +42,7 @@ async function listImageElements(
     const turn = note ?? {
       tulip: null,
       dangerLevel: 0,
-      turnAngleDeg: measureRowTurnDeg(path, row.totalDistM),
+      turnAngleDeg: path ? measureLineTurn(path, row.totalDistM).turnAngleDeg : 0,
     };
     const text = replaceControlCharacters(getRowText(row));
     [tulipImage, descriptionImage] = await Promise.all([

@@ -3,10 +3,9 @@ import { MAX_DANGER_LEVEL, MAX_WAYPOINT_RADIUS_M } from '@dustbook/core/limits';
 import {
   DEFAULT_RADIUS_M_BY_WAYPOINT_TYPE,
   isWaypointElement,
-  measureRowTurnDeg,
   type OpenRallyElement,
 } from '@dustbook/core/openrally';
-import { renumberNotes, type RoadbookNote } from '@dustbook/core/roadbook';
+import { measureLineTurn, renumberNotes, type RoadbookNote } from '@dustbook/core/roadbook';
 import { DEFAULT_WAYPOINT_RADIUS_M, renumberWaypoints, type Waypoint } from '@dustbook/core/route';
 import type { FileRoadbook, FileTrack, SkippedCounts } from '../fileContent';
 import type { GpxDocument } from '../gpxDocument';
@@ -31,7 +30,7 @@ function buildNote(
   return {
     id,
     totalDistM: row.totalDistM,
-    turnAngleDeg: measureRowTurnDeg(path, row.totalDistM),
+    turnAngleDeg: path ? measureLineTurn(path, row.totalDistM).turnAngleDeg : 0,
     capDeg: readCapDeg(row),
     icons: [],
     text: row.text,
