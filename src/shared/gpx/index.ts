@@ -9,4 +9,4 @@ export type {
 export { findExceededTrackLimit, joinTracks } from './fileTracks';
 export { MAX_OFFSET_M } from './linePasses';
 export { selectWaypointsOnLine } from './lineWaypoints';
-export { readGpxFile, type FileReadResult } from './readGpxFile';
+export { readGpxFile } from './readGpxFile';

@@ -6,10 +6,5 @@ export {
   useSummaries,
   useSyncState,
 } from './localQueries';
-export {
-  SessionProvider,
-  useSession,
-  useSessionControl,
-  type SessionState,
-} from './SessionProvider';
+export { SessionProvider, useSession, useSessionControl } from './SessionProvider';
 export { getDeviceStorage, type ActiveSession } from './sessionLifecycle';

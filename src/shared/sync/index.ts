@@ -1,5 +1,5 @@
 export { applyChangeToRoute, putRouteNote } from './changeEffects';
 export { createPutChange, createUploadChange, type Change, type QueueEntry } from './changes';
 export { openLocalStore, type LocalStore } from './localStore';
-export { extractSummary, type Records, type RecordType, type Summaries } from './records';
+export type { Records, RecordType, Summaries } from './records';
 export { SyncScheduler, type SyncStatus } from './syncScheduler';

@@ -25,6 +25,7 @@ export { useToast } from './feedback/Toast';
 export { ActionBar } from './layout/ActionBar';
 export { MapLayout } from './layout/MapLayout';
 export { PendingScreen } from './layout/PendingScreen';
+export { RecyclingList } from './layout/RecyclingList';
 export { StackLayout } from './layout/StackLayout';
 export { TabBar } from './layout/TabBar';
 export { TabLayout, useTabContentStyle } from './layout/TabLayout';

@@ -6,7 +6,7 @@ export interface Position {
   lon: number;
 }
 
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 export const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 
 /** Returns the haversine distance. Notes and tripmaster agree because both use this function. */

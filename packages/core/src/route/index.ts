@@ -8,5 +8,5 @@ export {
   type Surface,
   type Waypoint,
 } from './route';
-export { computeClimbM, computeRouteStatistics, type RouteStatistics } from './routeStatistics';
+export { computeClimbM, computeRouteStatistics } from './routeStatistics';
 export { renumberWaypoints } from './waypointOrder';

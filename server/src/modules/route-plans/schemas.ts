@@ -42,7 +42,6 @@ export const speedZoneInputSchema = z
     message: 'Expected a value greater than startDistM',
   })
   .meta({ id: 'SpeedZoneInput' });
-export type SpeedZoneInput = z.infer<typeof speedZoneInputSchema>;
 
 export const speedZoneSchema = z
   .object({ id: idSchema, ...speedZoneInputSchema.shape })

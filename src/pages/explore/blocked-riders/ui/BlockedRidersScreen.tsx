@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import {
   EmptyState,
   ErrorState,
   ListRow,
+  RecyclingList,
   Skeleton,
   StackLayout,
 } from '@/shared/ui';
@@ -45,7 +45,7 @@ export function BlockedRidersScreen({
         />
       )}
       {hasRiders && (
-        <FlashList
+        <RecyclingList
           data={state.data}
           keyExtractor={(rider) => rider.id}
           renderItem={({ item: { id, displayName }, index }) => (

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Compass from 'lucide-react-native/icons/compass';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -15,6 +15,7 @@ import {
   Button,
   EmptyState,
   ErrorState,
+  RecyclingList,
   Skeleton,
   Spinner,
   useTabContentStyle,
@@ -123,7 +124,7 @@ export function ResultList(props: ResultListProps): ReactElement {
   }, [resultsKey]);
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={shares}
       keyExtractor={(share) => share.id}

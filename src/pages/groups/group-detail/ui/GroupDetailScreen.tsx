@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
@@ -19,6 +18,7 @@ import {
   ErrorState,
   FilterChips,
   IconButton,
+  RecyclingList,
   Skeleton,
   StackLayout,
 } from '@/shared/ui';
@@ -139,7 +139,7 @@ export function GroupDetailScreen(props: GroupDetailScreenProps): ReactElement {
       }
       footer={mainAction && <ActionBar primary={mainAction} />}
     >
-      <FlashList
+      <RecyclingList
         data={listSectionItems(section, group, shares)}
         keyExtractor={({ type, id }) => `${type}/${id}`}
         getItemType={({ type }) => type}

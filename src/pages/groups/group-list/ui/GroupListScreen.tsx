@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -16,6 +15,7 @@ import {
   Button,
   EmptyState,
   ErrorState,
+  RecyclingList,
   Skeleton,
   TabLayout,
   useTabContentStyle,
@@ -108,7 +108,7 @@ export function GroupListScreen(props: GroupListScreenProps): ReactElement {
   const groups = groupsState.status === 'ready' ? groupsState.data : [];
   return (
     <TabLayout title={t('common.tabs.Groups')}>
-      <FlashList
+      <RecyclingList
         data={[...groups].sort((first, second) => first.name.localeCompare(second.name))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -1,10 +1,18 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FileContent, FileTrack, FileWaypoint } from '@/shared/gpx';
-import { AppText, Button, FormTextField, Pill, StackLayout, TextField } from '@/shared/ui';
+import {
+  AppText,
+  Button,
+  FormTextField,
+  Pill,
+  RecyclingList,
+  StackLayout,
+  TextField,
+} from '@/shared/ui';
 import { isWaypointsOnly } from '../model/importPlan';
 import { NotePreview } from './NotePreview';
 import { PreviewFooter, type PreviewFooterProps } from './PreviewFooter';
@@ -102,7 +110,7 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
           <PreviewMap content={content} selectedIndexes={indexes} />
         </View>
       )}
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={items}
         extraData={selection}

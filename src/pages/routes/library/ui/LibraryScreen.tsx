@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
@@ -17,6 +16,7 @@ import {
   EmptyState,
   ErrorState,
   FilterChips,
+  RecyclingList,
   Skeleton,
   TabLayout,
   useTabContentStyle,
@@ -95,7 +95,7 @@ export function LibraryScreen(props: LibraryScreenProps): ReactElement {
   const { filter, listState, sync, isRefreshing, onRefresh, onSelectFilter, onOpenItem } = props;
   return (
     <TabLayout title={t('common.tabs.Routes')}>
-      <FlashList
+      <RecyclingList
         data={listState.status === 'ready' ? listState.data : []}
         keyExtractor={(item) => item.summary.id}
         getItemType={(item) => item.recordType}

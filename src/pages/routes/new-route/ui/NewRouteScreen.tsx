@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FileUp from 'lucide-react-native/icons/file-up';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Rows3 from 'lucide-react-native/icons/rows-3';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TrackRow } from '@/entities/track';
 import type { TrackSummary } from '@/shared/api';
-import { AppText, ListRow, ListSection, Pill, StackLayout } from '@/shared/ui';
+import { AppText, ListRow, ListSection, Pill, RecyclingList, StackLayout } from '@/shared/ui';
 
 interface NewRouteScreenProps {
   tracks: TrackSummary[];
@@ -31,7 +30,7 @@ export function NewRouteScreen({
   const { t } = useTranslation();
   return (
     <StackLayout title={t('routes.newRoute.title')} onBack={onBack} isScrollable={false}>
-      <FlashList
+      <RecyclingList
         data={tracks}
         keyExtractor={(track) => track.id}
         renderItem={({ item }) => (

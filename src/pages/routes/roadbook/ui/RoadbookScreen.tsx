@@ -1,5 +1,4 @@
 import { buildRoadbookRows, type RoadbookRow } from '@dustbook/core/roadbook';
-import { FlashList } from '@shopify/flash-list';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -11,7 +10,7 @@ import { RoadbookRowView } from '@/entities/roadbook';
 import type { SyncBannerProps } from '@/entities/sync-queue';
 import type { RoadbookNote, Route } from '@/shared/api';
 import type { TilePack } from '@/shared/map';
-import { ActionBar, IconButton, StackLayout } from '@/shared/ui';
+import { ActionBar, IconButton, RecyclingList, StackLayout } from '@/shared/ui';
 import type { NoteEdit } from '../model/noteEdit';
 import { useRowViewport } from '../model/useRowViewport';
 import { EmptyRoadbook } from './EmptyRoadbook';
@@ -147,7 +146,7 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
         />
       )}
       <View className="flex-1 border-t-2 border-rule">
-        <FlashList
+        <RecyclingList
           ref={listRef}
           data={rows}
           keyExtractor={({ note }) => note.id}

@@ -24,7 +24,7 @@ interface Paragraph {
 }
 
 /** SVG does not wrap text and the app cannot measure the printer's font, so widths are estimated. */
-export function estimateWidthEm(text: string): number {
+function estimateWidthEm(text: string): number {
   return [...text].reduce((widthEm, character) => {
     const entry = CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character));
     return widthEm + (entry?.[1] ?? DEFAULT_CHARACTER_WIDTH_EM);
@@ -37,7 +37,7 @@ export function fitFontSize(text: string, width: number, maxFontSize: number): n
 }
 
 /** Breaks at spaces, and inside a word that is wider than `maxWidthEm`. */
-export function wrapText(text: string, maxWidthEm: number): string[] {
+function wrapText(text: string, maxWidthEm: number): string[] {
   const words = text.match(/[^ \t\r\n]+/g) ?? [];
   const pieces = words.flatMap((word) =>
     estimateWidthEm(word) <= maxWidthEm ? [` ${word}`] : [' ', ...word]

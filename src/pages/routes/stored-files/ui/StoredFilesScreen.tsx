@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Files from 'lucide-react-native/icons/files';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import {
   ConfirmDialog,
   EmptyState,
   ErrorState,
+  RecyclingList,
   Skeleton,
   StackLayout,
 } from '@/shared/ui';
@@ -52,7 +52,7 @@ export function StoredFilesScreen({
         </EmptyState>
       )}
       {hasFiles && (
-        <FlashList
+        <RecyclingList
           data={filesState.data}
           extraData={busyFileId}
           keyExtractor={(file) => file.id}
