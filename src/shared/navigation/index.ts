@@ -1,1 +1,2 @@
 export type { PageProps, ScreenParams, TabParams } from './screenParams';
+export { useDiscardGuard } from './useDiscardGuard';

@@ -31,6 +31,7 @@ export { TabBar } from './layout/TabBar';
 export { TabLayout, useTabContentStyle } from './layout/TabLayout';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { Dialog } from './overlays/Dialog';
+export { DiscardDialog } from './overlays/DiscardDialog';
 export { NameDialog } from './overlays/NameDialog';
 export { Sheet } from './overlays/Sheet';
 export { ThemeScope, useColors, useThemeScheme } from './theme/ThemeScope';

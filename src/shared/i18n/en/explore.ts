@@ -162,8 +162,6 @@ export const explore = {
     save: 'Save place',
     saved: 'Place saved',
     discardNew: 'Discard this place?',
-    discardChanges: 'Discard your changes?',
-    keepEditing: 'Keep editing',
     copyCoordinates: 'Copy coordinates',
     coordinatesCopied: 'Coordinates copied',
     delete: 'Delete place',

@@ -157,8 +157,6 @@ export const groups = {
     noWaypointsHint: 'This route has no waypoints to score',
     scoreTime: 'Score time',
     scoreTimeHint: 'On equal scores the faster rider wins',
-    discardTitle: 'Discard your changes?',
-    keepEditing: 'Keep editing',
   },
   results: {
     title: 'Results',

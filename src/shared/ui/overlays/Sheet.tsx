@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,8 @@ interface SheetProps {
   onClose: () => void;
   /** Pass false when `onClose` can ask first, because a swipe has already moved the sheet away. */
   isSwipeEnabled?: boolean;
+  /** Stays visible while the content scrolls. It adds the bottom inset itself, as `ActionBar` does. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -23,11 +25,13 @@ export function Sheet({
   title,
   onClose,
   isSwipeEnabled = true,
+  footer,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const appearance = useSheetAppearance();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -57,7 +61,8 @@ export function Sheet({
           <View
             className="gap-lg"
             style={{
-              paddingBottom: insets.bottom + spacing.lg,
+              // The sheet takes its height from the scroll content, so the footer overlaps this padding.
+              paddingBottom: (footer ? footerHeight : insets.bottom) + spacing.lg,
               paddingLeft: insets.left + spacing.lg,
               paddingRight: insets.right + spacing.lg,
             }}
@@ -71,6 +76,19 @@ export function Sheet({
             <IsInsideSheetContext value>{children}</IsInsideSheetContext>
           </View>
         </BottomSheetScrollView>
+        {footer && (
+          <View
+            className="bg-surface"
+            style={{
+              marginTop: -footerHeight,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        )}
       </BottomSheet>
     </View>
   );

@@ -1,13 +1,12 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInitialCamera, useRiderPosition } from '@/features/locate-rider';
-import type { PageProps } from '@/shared/navigation';
+import { useDiscardGuard, type PageProps } from '@/shared/navigation';
 import { useSaveChanges, useSession, useSummaries } from '@/shared/session';
 import { createPutChange } from '@/shared/sync';
-import { ConfirmDialog, useToast } from '@/shared/ui';
+import { DiscardDialog, useToast } from '@/shared/ui';
 import { usePlaceForm, type ValidPlaceValues } from '../model/usePlaceForm';
 import { PlaceEditorScreen } from './PlaceEditorScreen';
 
@@ -24,7 +23,7 @@ export function PlaceEditorPage({
   const isNew = params.placeId === undefined;
   const place = useSummaries('place').find(({ id }) => id === params.placeId);
   const { control, formState, handleSubmit } = usePlaceForm(place);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const blockedExit = useDiscardGuard(formState.isDirty);
 
   const saving = useMutation({
     async mutationFn({ name, note, position }: ValidPlaceValues) {
@@ -35,16 +34,11 @@ export function PlaceEditorPage({
       ]);
       return id;
     },
-    onSuccess: () => toast.showMessage(t('explore.place.saved')),
+    onSuccess(placeId) {
+      toast.showMessage(t('explore.place.saved'));
+      navigation.popTo('PlaceDetail', { placeId });
+    },
   });
-  const savedPlaceId = saving.data;
-
-  usePreventRemove(formState.isDirty && !savedPlaceId, ({ data }) => setBlockedAction(data.action));
-
-  // `usePreventRemove` blocks the navigation until a render has seen `savedPlaceId`.
-  useEffect(() => {
-    if (savedPlaceId) navigation.popTo('PlaceDetail', { placeId: savedPlaceId });
-  }, [navigation, savedPlaceId]);
 
   return (
     <>
@@ -57,15 +51,8 @@ export function PlaceEditorPage({
         onSave={handleSubmit((values) => saving.mutate(values))}
         onBack={navigation.goBack}
       />
-      {blockedAction && (
-        <ConfirmDialog
-          isDestructive
-          title={t(isNew ? 'explore.place.discardNew' : 'explore.place.discardChanges')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('explore.place.keepEditing')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
+      {blockedExit && (
+        <DiscardDialog {...blockedExit} title={isNew ? t('explore.place.discardNew') : undefined} />
       )}
     </>
   );

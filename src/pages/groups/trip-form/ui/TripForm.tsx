@@ -1,10 +1,11 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TripResults } from '@/shared/api';
+import { useDiscardGuard } from '@/shared/navigation';
 import { useRecord, useSummaries } from '@/shared/session';
-import { ConfirmDialog } from '@/shared/ui';
+import { DiscardDialog } from '@/shared/ui';
 import { useTripForm, type TripFormValues } from '../model/tripForm';
 import { TripFormScreen } from './TripFormScreen';
 
@@ -18,17 +19,13 @@ interface TripFormProps {
 export function TripForm({ results, isSaving, onSubmit }: TripFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const form = useTripForm(results?.trip);
   const routes = useSummaries('route');
   const routeQuery = useRecord('route', useWatch({ control: form.control, name: 'routeId' }));
   const waypoints = (routeQuery.data ?? results?.route)?.waypoints;
   const canScoreWaypoints = waypoints?.some(({ mandatory }) => mandatory) ?? true;
 
-  usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') setBlockedAction(action);
-    else navigation.dispatch(action);
-  });
+  const blockedExit = useDiscardGuard(form.formState.isDirty);
 
   function submitValues({ competition, ...values }: TripFormValues): void {
     // Without waypoints the hit ratio is 1, so a rider who stays at the start would score 100.
@@ -48,16 +45,7 @@ export function TripForm({ results, isSaving, onSubmit }: TripFormProps): ReactE
         onSubmit={form.handleSubmit(submitValues)}
         onBack={navigation.goBack}
       />
-      {blockedAction && (
-        <ConfirmDialog
-          isDestructive
-          title={t('groups.form.discardTitle')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('groups.form.keepEditing')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      {blockedExit && <DiscardDialog {...blockedExit} />}
     </>
   );
 }
