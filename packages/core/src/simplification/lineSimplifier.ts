@@ -6,6 +6,8 @@ import {
   type Position,
 } from '../geometry';
 
+/** Douglas-Peucker is quadratic on a long winding line. Sections make it linear, for one more point each. */
+const SECTION_SEGMENT_COUNT = 128;
 const MAX_OUTLINE_POINT_COUNT = 100;
 const MAX_OUTLINE_SAMPLE_COUNT = 2000;
 const OUTLINE_TOLERANCE_PER_DIAGONAL = 1 / 500;
@@ -22,14 +24,22 @@ interface LineSimplifier {
 
 /** Adapts a planar algorithm to coordinates. The caller passes it, since this package has no dependencies. */
 export function createLineSimplifier(simplifyPlaneLine: SimplifyPlaneLine): LineSimplifier {
+  function simplifySection<Point extends Position>(points: Point[], toleranceM: number): Point[] {
+    const planePoints = points.map(createLocalProjection(points[0]).toPlane);
+    const keptPlanePoints = new Set(simplifyPlaneLine(planePoints, toleranceM));
+    return points.filter((_point, index) => keptPlanePoints.has(planePoints[index]));
+  }
+
   function simplifyLine<Point extends Position>(
     points: readonly Point[],
     toleranceM: number
   ): Point[] {
-    if (points.length <= 2) return [...points];
-    const planePoints = points.map(createLocalProjection(points[0]).toPlane);
-    const keptPlanePoints = new Set(simplifyPlaneLine(planePoints, toleranceM));
-    return points.filter((_point, index) => keptPlanePoints.has(planePoints[index]));
+    const keptPoints = points.slice(0, 1);
+    for (let index = 0; index < points.length - 1; index += SECTION_SEGMENT_COUNT) {
+      const section = points.slice(index, index + SECTION_SEGMENT_COUNT + 1);
+      keptPoints.push(...simplifySection(section, toleranceM).slice(1));
+    }
+    return keptPoints;
   }
 
   function simplifyToOutline(positions: readonly Position[]): Position[] {
