@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import type { RoadbookNote, Route, User } from '../api';
+import type { User } from '../api';
 import type { DeviceStorage } from '../storage';
-import { applyChangeToRoute, applyChangeToSummary, putRouteNote } from './changeEffects';
+import { applyChangeToSummary } from './changeEffects';
 import type { Change, QueuedChange, QueueEntry } from './changes';
+import { ContentCache } from './contentCache';
 import {
   getContentId,
   type Records,
@@ -18,10 +19,11 @@ import { StoreTables } from './storeTables';
  * An edit only adds to the queue, so a phone with an empty queue shows exactly the server's state.
  */
 export class LocalStore {
-  /** Keeps the lists of the open record identical between reads, so that they are not drawn again. */
-  private readonly latestContents = new Map<RecordType, { contentId: string; content: object }>();
+  private readonly contents: ContentCache;
 
-  constructor(readonly tables: StoreTables) {}
+  constructor(readonly tables: StoreTables) {
+    this.contents = new ContentCache(tables.files);
+  }
 
   /** A refused edit has no effect, except that a record which exists only here stays visible. */
   private listEffectiveChanges(): QueuedChange[] {
@@ -63,39 +65,16 @@ export class LocalStore {
     return this.listSummaries(recordType).find((summary) => summary.id === id) ?? null;
   }
 
-  private async readContent(recordType: RecordType, contentId: string): Promise<object> {
-    const latest = this.latestContents.get(recordType);
-    if (latest?.contentId === contentId) return latest.content;
-    const content = await this.tables.files.readJson<object>(contentId);
-    this.latestContents.set(recordType, { contentId, content });
-    return content;
-  }
-
-  private async applyRouteChanges(storedRoute: Route): Promise<Route> {
-    let route = storedRoute;
-    for (const change of this.listEffectiveChanges()) {
-      if (change.recordId !== route.id) continue;
-      route =
-        change.kind === 'putNote'
-          ? putRouteNote(route, await this.tables.files.readJson<RoadbookNote>(change.contentId))
-          : applyChangeToRoute(route, change);
-    }
-    return route;
-  }
-
   readRecord<Type extends RecordType>(recordType: Type, id: string): Promise<Records[Type] | null> {
     return this.tables.runRead(async () => {
       const summary = this.findSummary(recordType, id);
       if (!summary) return null;
       const contentId = getContentId(summary);
-      const record = {
-        ...(contentId && (await this.readContent(recordType, contentId))),
-        ...summary,
-      };
+      const changes = this.listEffectiveChanges().filter(({ recordId }) => recordId === id);
+      const content =
+        contentId && (await this.contents.readContent(recordType, contentId, changes));
       // The file of a content id holds a record of the same type as the summary that names it.
-      return (
-        recordType === 'route' ? await this.applyRouteChanges(record as Route) : record
-      ) as Records[Type];
+      return { ...content, ...summary } as Records[Type];
     });
   }
 

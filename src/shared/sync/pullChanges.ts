@@ -1,18 +1,12 @@
-import {
-  getRide,
-  getRoute,
-  getTrack,
-  isRefusal,
-  isServerFault,
-  listChanges,
-  TRANSFER_TIMEOUT_MS,
-  type Changes,
-  type Connection,
-} from '../api';
+import { isServerFault, listChanges, type Changes, type Connection } from '../api';
 import type { QueueEntry } from './changes';
-import { extractSummary, getContentId, type Records, type RecordType } from './records';
+import { downloadRecord } from './downloadRecord';
+import { extractSummary, getContentId } from './records';
 import { saveServerTime } from './serverClock';
 import type { ServerRecord, StoreTables } from './storeTables';
+
+/** A batch costs one round trip and one update of the screens, but its downloads share the bandwidth. */
+const DOWNLOAD_BATCH_SIZE = 5;
 
 function listSentEntries(tables: StoreTables): QueueEntry[] {
   return tables.listQueueEntries().filter(({ state }) => state === 'sent');
@@ -25,48 +19,51 @@ function deleteSentEntries(tables: StoreTables, recordIds: string[]): Promise<vo
   );
 }
 
-async function saveServerRecord(tables: StoreTables, record: ServerRecord): Promise<void> {
-  await tables.serverRecords.saveRows([[record.summary.id, record]]);
-  await deleteSentEntries(tables, [record.summary.id]);
+async function saveServerRecords(tables: StoreTables, records: ServerRecord[]): Promise<void> {
+  await tables.serverRecords.saveRows(records.map((record) => [record.summary.id, record]));
+  await deleteSentEntries(
+    tables,
+    records.map(({ summary }) => summary.id)
+  );
 }
 
-/** Returns null when the record was deleted after it was listed. A later page then reports that. */
-async function downloadRecord(
-  recordType: RecordType,
-  id: string,
-  connection: Connection
-): Promise<Records['route' | 'track' | 'ride'] | null> {
-  const options = { connection, timeoutMs: TRANSFER_TIMEOUT_MS };
-  try {
-    if (recordType === 'route') return await getRoute(id, { previousVersion: 'omit' }, options);
-    return await (recordType === 'track' ? getTrack(id, options) : getRide(id, options));
-  } catch (error) {
-    if (isRefusal(error) && error.code === 'not_found') return null;
-    throw error;
-  }
+/** Stores the records whose content the phone already has, and returns the others. */
+function saveCompleteRecords(
+  tables: StoreTables,
+  records: ServerRecord[]
+): Promise<ServerRecord[]> {
+  return tables.runWrite(async () => {
+    const incompleteRecords = records.filter(({ summary }) => {
+      const contentId = getContentId(summary);
+      return contentId !== undefined && !tables.hasContent(contentId);
+    });
+    const completeRecords = records.filter((record) => !incompleteRecords.includes(record));
+    await saveServerRecords(tables, completeRecords);
+    return incompleteRecords;
+  });
 }
 
-/** Downloads the content of the record only when the phone has no file with its content id. */
-async function pullRecord(
+/** Downloads `records` concurrently, stores those that arrive, and returns the errors of the others. */
+async function pullBatch(
   tables: StoreTables,
   connection: Connection,
-  { recordType, summary }: ServerRecord
-): Promise<void> {
-  const isSaved = await tables.runWrite(async () => {
-    const contentId = getContentId(summary);
-    if (contentId && !tables.hasContent(contentId)) return false;
-    await saveServerRecord(tables, { recordType, summary });
-    return true;
-  });
-  if (isSaved) return;
-
-  const record = await downloadRecord(recordType, summary.id, connection);
-  if (!record) return;
+  records: ServerRecord[]
+): Promise<unknown[]> {
+  const results = await Promise.allSettled(
+    records.map((record) => downloadRecord(connection, record))
+  );
   await tables.runWrite(async () => {
-    if (!tables.hasContent(record.contentId))
-      await tables.files.writeContent(record.contentId, record);
-    await saveServerRecord(tables, { recordType, summary: extractSummary(recordType, record) });
+    for (const [index, result] of results.entries()) {
+      if (result.status === 'rejected' || result.value === null) continue;
+      const { recordType } = records[index];
+      const record = result.value;
+      if (!tables.hasContent(record.contentId))
+        await tables.files.writeContent(record.contentId, record);
+      const summary = extractSummary(recordType, record);
+      await saveServerRecords(tables, [{ recordType, summary }]);
+    }
   });
+  return results.filter((result) => result.status === 'rejected').map(({ reason }) => reason);
 }
 
 /** Returns the server's faults instead of rejecting, so that one record cannot block the others. */
@@ -75,11 +72,12 @@ async function pullRecords(
   connection: Connection,
   records: ServerRecord[]
 ): Promise<unknown[]> {
+  if (records.length === 0) return [];
+  const incompleteRecords = await saveCompleteRecords(tables, records);
   const faults: unknown[] = [];
-  for (const record of records) {
-    try {
-      await pullRecord(tables, connection, record);
-    } catch (error) {
+  for (let index = 0; index < incompleteRecords.length; index += DOWNLOAD_BATCH_SIZE) {
+    const batch = incompleteRecords.slice(index, index + DOWNLOAD_BATCH_SIZE);
+    for (const error of await pullBatch(tables, connection, batch)) {
       if (!isServerFault(error)) throw error;
       faults.push(error);
     }

@@ -46,3 +46,13 @@ export function extractSummary(recordType: RecordType, record: Records[RecordTyp
 export function getContentId(summary: Summary): string | undefined {
   return 'contentId' in summary ? summary.contentId : undefined;
 }
+
+/** A version number names one line, except in a draft and in a route that was purged and created again. */
+export function hasSameLine(first: RouteSummary, second: RouteSummary): boolean {
+  return (
+    first.id === second.id &&
+    first.createdAt === second.createdAt &&
+    first.version === second.version &&
+    first.version > 0
+  );
+}

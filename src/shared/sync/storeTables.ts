@@ -97,15 +97,17 @@ export class StoreTables extends ExclusiveStore {
     );
   }
 
-  private getReferencedContentIds(): Set<string | undefined> {
-    return new Set([
+  private listReferencedContentIds(): (string | undefined)[] {
+    return [
       ...this.serverRecords.listRows().map(({ summary }) => getContentId(summary)),
       ...this.queue.listRows().map(({ change }) => change.contentId),
-    ]);
+    ];
   }
 
   hasContent(contentId: string): boolean {
-    return this.getReferencedContentIds().has(contentId) && !this.files.isUnreadable(contentId);
+    return (
+      this.listReferencedContentIds().includes(contentId) && !this.files.isUnreadable(contentId)
+    );
   }
 
   listUnreadableRecords(): ServerRecord[] {
@@ -115,6 +117,6 @@ export class StoreTables extends ExclusiveStore {
   }
 
   deleteUnreferencedFiles(): Promise<void> {
-    return this.files.deleteOtherFiles(this.getReferencedContentIds());
+    return this.files.deleteOtherFiles(new Set(this.listReferencedContentIds()));
   }
 }
