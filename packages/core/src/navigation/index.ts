@@ -20,6 +20,7 @@ export {
   listAcceptedFixes,
   selectRideSummary,
   summarizeRide,
+  summarizeRideInSteps,
   type RideSummary,
 } from './rideSummary';
 export { convertToKmh } from './speedZones';

@@ -3,9 +3,8 @@ import { measureCoveredM } from './coverage';
 import { measureDurationS, type Fix } from './fix';
 import { filterFix, INITIAL_FIX_FILTER } from './fixFilter';
 import type { PreparedRoute } from './preparedRoute';
-import type { RideEvent } from './rideEvent';
-import { replayRide } from './rideReducer';
-import { getRiddenDistanceM, type RideState } from './rideState';
+import { reduceRide } from './rideReducer';
+import { createRideState, getRiddenDistanceM, type RideState } from './rideState';
 import type { NavigationSpeedZone } from './speedZones';
 import type { NavigationWaypoint, WaypointResult } from './waypoints';
 
@@ -28,8 +27,23 @@ export interface RideSummary extends RideResult {
 
 /** Computes the saved ride. `fixes` may be in any order, and include duplicates and bad fixes. */
 export function summarizeRide(route: PreparedRoute, fixes: readonly Fix[]): RideSummary {
-  const events = sortByTime(fixes).map((fix): RideEvent => ({ ...fix, type: 'fix' }));
-  return selectRideSummary(route, replayRide(route, events));
+  const steps = summarizeRideInSteps(route, fixes);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** Like `summarizeRide`, but it yields after each fix, so that the caller can keep a screen responsive. */
+export function* summarizeRideInSteps(
+  route: PreparedRoute,
+  fixes: readonly Fix[]
+): Generator<undefined, RideSummary> {
+  let state = createRideState(route);
+  for (const fix of sortByTime(fixes)) {
+    state = reduceRide(route, state, { ...fix, type: 'fix' });
+    yield;
+  }
+  return selectRideSummary(route, state);
 }
 
 export function selectRideSummary(route: PreparedRoute, state: RideState): RideSummary {

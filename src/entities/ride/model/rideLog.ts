@@ -1,6 +1,7 @@
 import type { RideEvent, RideState } from '@dustbook/core/navigation';
 import { randomUUID } from 'expo-crypto';
 import type { RidePoint, RouteVersion } from '@/shared/api';
+import { runSteps, type Steps } from '@/shared/lib/steps';
 import { getServices } from '@/shared/platform';
 import { getUserPath, StorageWriteError } from '@/shared/storage';
 
@@ -10,6 +11,7 @@ const HEADER_FILE_NAME = 'header.json';
 const ENTRIES_FILE_NAME = 'entries.ndjson';
 /** Increase it when `RideState` changes. A log with older snapshots is then replayed from its start. */
 const SNAPSHOT_VERSION = 1;
+const LINES_PER_STEP = 500;
 
 /** A copy of the route version, which sync, conversion and deletion cannot change during the ride. */
 export interface RiddenRoute extends Pick<
@@ -108,8 +110,22 @@ export async function readLogTail(userId: string): Promise<LogTail> {
   return { snapshot: null, events: events.reverse() };
 }
 
-export async function readLogEntries(userId: string): Promise<LogEntry[]> {
-  return (await readLines(userId)).flatMap((line) => parseCompleteJson<LogEntry>(line) ?? []);
+export function extractFixes(entries: readonly (LogEntry | null)[]): RidePoint[] {
+  return entries.filter((entry) => entry?.type === 'fix').map(({ type, ...fix }) => fix);
+}
+
+function* parseFixes(lines: readonly string[]): Steps<RidePoint[]> {
+  const fixes: RidePoint[] = [];
+  for (let index = 0; index < lines.length; index += LINES_PER_STEP) {
+    const entries = lines.slice(index, index + LINES_PER_STEP).map(parseCompleteJson<LogEntry>);
+    fixes.push(...extractFixes(entries));
+    yield;
+  }
+  return fixes;
+}
+
+export async function readLoggedFixes(userId: string): Promise<RidePoint[]> {
+  return runSteps(parseFixes(await readLines(userId)));
 }
 
 export async function deleteRideLog(userId: string): Promise<void> {

@@ -4,7 +4,8 @@ import type { RidePoint } from '@/shared/api';
 import {
   appendLogEntries,
   createSnapshot,
-  readLogEntries,
+  extractFixes,
+  readLoggedFixes,
   type LogEntry,
   type LoggedEvent,
 } from './rideLog';
@@ -52,10 +53,9 @@ export class RideLogWriter {
 
   /** Returns the written and the unwritten fixes, in the order of arrival. */
   listFixes(): Promise<RidePoint[]> {
-    return this.mutex.runExclusive(async () =>
-      [...(await readLogEntries(this.userId)), ...this.unwrittenEvents]
-        .filter((entry) => entry.type === 'fix')
-        .map(({ type, ...fix }) => fix)
-    );
+    return this.mutex.runExclusive(async () => [
+      ...(await readLoggedFixes(this.userId)),
+      ...extractFixes(this.unwrittenEvents),
+    ]);
   }
 }
