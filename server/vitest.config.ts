@@ -5,6 +5,9 @@ const OSM_IMPORT_TESTS = 'src/**/*.osm.test.ts';
 export default defineConfig({
   test: {
     globalSetup: './test/globalSetup.ts',
+    // Importing the server takes longer than most test files do. Each file has its own database.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

@@ -65,6 +65,14 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   return databaseUrl;
 }
 
+/** A commit then does not wait for the disk. Use it only for a database whose data can be lost. */
+export async function disableSynchronousCommit(databaseUrl: string): Promise<void> {
+  await queryServer(
+    databaseUrl,
+    `ALTER DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} SET synchronous_commit = off`
+  );
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await queryServer(
     databaseUrl,

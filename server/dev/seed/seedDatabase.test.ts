@@ -1,4 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { searchShares } from '../../src/modules/explore/repository';
+import type { ExploreQuery } from '../../src/modules/explore/schemas';
+import { listGroups } from '../../src/modules/groups/repository';
+import { getGroup } from '../../src/modules/groups/service';
 import { findDatasetId } from '../../src/modules/map-data/repository';
 import { listRoutes } from '../../src/modules/routes/repository';
 import { getRoute, renameRoute } from '../../src/modules/routes/service';
@@ -7,6 +11,7 @@ import { DEMO_ITINERARIES } from '../demoRegion/demoTracks';
 import { TEST_USERS } from '../testLogins/testUsers';
 import { seedDatabase } from './seedDatabase';
 import { getSeedRecordId } from './seedRoutes';
+import { seedShares } from './seedShares';
 
 const server = setUpTestServer();
 
@@ -75,4 +80,72 @@ it("keeps the user's changes on a later run", async () => {
   await seedDatabase(context);
 
   expect(await getRoute(context.database, ownerId, draft.id)).toMatchObject({ name: 'Renamed' });
+});
+
+async function listJoinedGroups(userId: string) {
+  const { database } = server.getContext();
+  const { items } = await listGroups(database, userId, { limit: 50 });
+  return Promise.all(items.map(({ id }) => getGroup(database, userId, id)));
+}
+
+describe.each(Object.values(TEST_USERS))('the groups of $displayName', ({ id }) => {
+  it('are one as organiser and one as member', async () => {
+    const groups = await listJoinedGroups(id);
+
+    expect(groups.map(({ ownerId }) => ownerId === id).sort()).toEqual([false, true]);
+  });
+
+  it('each have a past and an upcoming trip', async () => {
+    const expectedGroup = { trips: [{ isPast: false }, { isPast: true }] };
+
+    const groups = (await listJoinedGroups(id)).map(({ trips }) => ({
+      trips: trips.map(({ date }) => ({ isPast: Date.parse(date) < Date.now() })),
+    }));
+
+    expect(groups).toEqual([expectedGroup, expectedGroup]);
+  });
+
+  it('have leaderboards without ties', async () => {
+    const groups = await listJoinedGroups(id);
+
+    const ranks = groups.map(({ leaderboard }) => leaderboard.map(({ rank }) => rank).join());
+
+    expect(ranks.sort()).toEqual(['1,2,3', '1,2,3,4']);
+  });
+});
+
+async function listShares(query: Partial<ExploreQuery> = {}) {
+  const { database } = server.getContext();
+  const page = await searchShares(database, TEST_USERS.free.id, {
+    scope: 'all',
+    limit: 50,
+    ...query,
+  });
+  return page.items;
+}
+
+it('has one full share', async () => {
+  const fullShares = (await listShares()).filter((share) => share.ridersCount === share.capacity);
+
+  expect(fullShares).toMatchObject([{ name: 'Tizi switchbacks' }]);
+});
+
+it('publishes six tracks with their roadbooks', async () => {
+  const publicShares = (await listShares()).filter(({ visibility }) => visibility === 'public');
+
+  expect(publicShares.filter(({ noteCount }) => noteCount > 0)).toHaveLength(6);
+});
+
+it("shares a track and a place with a test user's group", async () => {
+  const groupShares = await listShares({ scope: 'my_groups' });
+  const ownShares = groupShares.filter(({ ownerId }) => ownerId === TEST_USERS.free.id);
+  expect(ownShares).toMatchObject([{ kind: 'track' }, { kind: 'place' }]);
+});
+
+it('adds no share on a second run', async () => {
+  const { length } = await listShares();
+
+  await seedShares(server.getContext());
+
+  expect(await listShares()).toHaveLength(length);
 });

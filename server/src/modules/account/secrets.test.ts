@@ -1,8 +1,5 @@
-import { hash } from '@node-rs/argon2';
 import { expect, it, vi } from 'vitest';
 import { generateRecoveryCode, hashSecret, verifySecret } from './secrets';
-
-vi.mock('@node-rs/argon2', { spy: true });
 
 it('hashes with Argon2id', async () => {
   expect(await hashSecret('secret')).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
@@ -13,9 +10,17 @@ it('accepts another Unicode encoding of the same password', async () => {
 });
 
 it('computes one hash for an unknown account too', async () => {
-  vi.mocked(hash).mockClear();
+  // Test files share their modules, so the spy needs a new instance of the module.
+  vi.resetModules();
+  vi.doMock('@node-rs/argon2', { spy: true });
+  onTestFinished(() => {
+    vi.doUnmock('@node-rs/argon2');
+    vi.resetModules();
+  });
+  const { hash } = await import('@node-rs/argon2');
+  const secrets = await import('./secrets');
 
-  expect(await verifySecret(undefined, 'secret')).toBe(false);
+  expect(await secrets.verifySecret(undefined, 'secret')).toBe(false);
   expect(hash).toHaveBeenCalledOnce();
 });
 

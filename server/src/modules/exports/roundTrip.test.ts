@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { OpenRallyElement } from '@dustbook/core/openrally';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { readGpxFile } from '../../../../src/shared/gpx';
 import {
   buildExportedRoute,
@@ -23,10 +23,14 @@ async function readXml(xml: string) {
   return result.content;
 }
 
-async function exportAndImport(route: ExportedRoute): Promise<ExportedRoute> {
-  const { name, tracks, roadbook } = await readXml(await writeOpenRally(route));
+async function importRoute(xml: string): Promise<ExportedRoute> {
+  const { name, tracks, roadbook } = await readXml(xml);
   if (!roadbook) throw new Error('The export has no roadbook');
   return { name, geometry: tracks.at(0)?.points ?? [], segments: [], ...roadbook };
+}
+
+async function exportAndImport(route: ExportedRoute) {
+  return importRoute(await writeOpenRally(route));
 }
 
 function buildImportedNote(
@@ -112,20 +116,27 @@ const routeArbitrary = fc
     })
   );
 
-function assertPreserved(selectValues: (route: ExportedRoute) => unknown) {
-  return fc.assert(
-    fc.asyncProperty(routeArbitrary, async (route) => {
-      expect(selectValues(await exportAndImport(route))).toEqual(selectValues(route));
-    }),
-    PROPERTY_OPTIONS
-  );
-}
-
 function listZoneValues({ speedZones }: ExportedRoute) {
   return speedZones.map((zone) => [zone.startDistM, zone.endDistM, zone.limitKmh]);
 }
 
 describe('OpenRally round trip', () => {
+  // Rendering the images is slow, so the tests share one sample of routes.
+  const roundTrips: { route: ExportedRoute; xml: string; importedRoute: ExportedRoute }[] = [];
+
+  beforeAll(async () => {
+    for (const route of fc.sample(routeArbitrary, PROPERTY_OPTIONS)) {
+      const xml = await writeOpenRally(route);
+      roundTrips.push({ route, xml, importedRoute: await importRoute(xml) });
+    }
+  });
+
+  function assertPreserved(selectValues: (route: ExportedRoute) => unknown) {
+    for (const { route, importedRoute } of roundTrips) {
+      expect(selectValues(importedRoute)).toEqual(selectValues(route));
+    }
+  }
+
   it('preserves distance, CAP, text and danger of every note', () =>
     assertPreserved(({ notes }) =>
       notes
@@ -140,27 +151,19 @@ describe('OpenRally round trip', () => {
 
   it('preserves speed zones', () => assertPreserved(listZoneValues));
 
-  it('writes the same rows, images included, after importing its own export', () =>
-    fc.assert(
-      fc.asyncProperty(routeArbitrary, async (route) => {
-        const secondExport = await writeOpenRally(await exportAndImport(route));
+  it('writes the same rows, images included, after importing its own export', async () => {
+    for (const { xml, importedRoute } of roundTrips) {
+      expect(await writeOpenRally(importedRoute)).toBe(xml);
+    }
+  });
 
-        expect(secondExport).toBe(await writeOpenRally(route));
-      }),
-      PROPERTY_OPTIONS
-    ));
+  it('gives a roadbook that the API accepts', () => {
+    for (const { importedRoute: roadbook } of roundTrips) {
+      const result = routeInputSchema.safeParse({ name: 'Stage', trackId: null, roadbook });
 
-  it('gives a roadbook that the API accepts', () =>
-    fc.assert(
-      fc.asyncProperty(routeArbitrary, async (route) => {
-        const roadbook = await exportAndImport(route);
-
-        const result = routeInputSchema.safeParse({ name: 'Stage', trackId: null, roadbook });
-
-        expect(result.error).toBeUndefined();
-      }),
-      PROPERTY_OPTIONS
-    ));
+      expect(result.error).toBeUndefined();
+    }
+  });
 
   it('continues the printed total of an added row from the last reset', async () => {
     const route = buildExportedRoute({
