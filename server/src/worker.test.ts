@@ -1,13 +1,13 @@
 import { expect, it, onTestFinished } from 'vitest';
+import { runWithLostConnection } from '../test/databaseLocks';
 import { createReadyRoute, fetchRoute } from '../test/routeFactory';
 import { startServerProcess } from '../test/serverProcess';
 import { setUpTestServer } from '../test/testServer';
 import { runTransaction } from './common/database/database';
-import { failAbandonedConversionsJob } from './modules/routes/conversionJobs';
 
 const POLL_OPTIONS = { timeout: 45_000, interval: 100 };
 
-const server = setUpTestServer();
+const server = setUpTestServer(() => ({ LOG_LEVEL: 'silent' }));
 
 function startWorkerProcess() {
   const { DATABASE_URL } = server.getContext().config;
@@ -42,6 +42,15 @@ it('finishes a conversion whose worker was killed', async () => {
     .toMatchObject({ status: 'ready', version: 2, previousVersion: { notes: firstVersion.notes } });
 });
 
+it('repeats a conversion that lost its database connection', async () => {
+  const { fetchCurrentRoute } = await queueSecondConversion();
+  await runWithLostConnection(server.getContext().database, 'osm.ways', server.runJobs);
+
+  await server.retryJobs();
+
+  expect(await fetchCurrentRoute()).toMatchObject({ version: 2, hasConversionFailed: false });
+});
+
 it('returns to the previous version when a conversion has no attempt left', async () => {
   const { firstVersion, fetchCurrentRoute } = await queueSecondConversion();
   await server
@@ -50,7 +59,7 @@ it('returns to the previous version when a conversion has no attempt left', asyn
       'SELECT graphile_worker.permanently_fail_jobs(array_agg(id)) FROM graphile_worker.jobs'
     );
 
-  await failAbandonedConversionsJob.runJob(server.getContext(), {});
+  await server.runScheduledJob('fail_abandoned_conversions');
 
   expect(await fetchCurrentRoute()).toMatchObject({
     status: 'ready',

@@ -3,7 +3,11 @@ import type { Server } from 'node:http';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
 import { afterAll, beforeAll, inject } from 'vitest';
-import { createTemporaryDatabase, dropDatabase } from '../dev/databaseAdministration';
+import {
+  createTemporaryDatabase,
+  disableSynchronousCommit,
+  dropDatabase,
+} from '../dev/databaseAdministration';
 import { insertTestUser } from '../dev/testLogins/repository';
 import { createSession } from '../src/common/authentication/sessions';
 import { parseConfig } from '../src/common/config';
@@ -21,7 +25,7 @@ export interface TestUser {
 
 async function hasDueJobs({ database }: ServerContext) {
   const { rows } = await database.query(
-    'SELECT 1 FROM graphile_worker.jobs WHERE attempts = 0 AND run_at <= now()'
+    'SELECT 1 FROM graphile_worker.jobs WHERE attempts < max_attempts AND run_at <= now()'
   );
   return rows.length > 0;
 }
@@ -33,6 +37,7 @@ export function setUpTestServer(getEnvironment: () => NodeJS.ProcessEnv = () => 
 
   beforeAll(async () => {
     const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+    await disableSynchronousCommit(databaseUrl);
     context = createContext(
       parseConfig({ DATABASE_URL: databaseUrl, LOG_LEVEL: 'error', ...getEnvironment() })
     );
@@ -46,6 +51,13 @@ export function setUpTestServer(getEnvironment: () => NodeJS.ProcessEnv = () => 
     await dropDatabase(context.config.DATABASE_URL);
   });
 
+  /** Runs the queued jobs until none is due. */
+  async function runJobs() {
+    // runOnce returns early while the queue of a finished job is still locked.
+    do await runOnce(createWorkerOptions(context, serverModules));
+    while (await hasDueJobs(context));
+  }
+
   return {
     getContext: () => context,
     createAnonymousApi: () => supertest.agent(httpServer),
@@ -54,11 +66,18 @@ export function setUpTestServer(getEnvironment: () => NodeJS.ProcessEnv = () => 
       const token = await createSession(context.database, id);
       return { id, token, api: supertest.agent(httpServer).auth(token, { type: 'bearer' }) };
     },
-    /** Runs the queued jobs until none is due. */
-    async runJobs() {
-      // runOnce returns early while the queue of a finished job is still locked.
-      do await runOnce(createWorkerOptions(context, serverModules));
-      while (await hasDueJobs(context));
+    runScheduledJob(name: string) {
+      const job = serverModules.flatMap(({ jobs = [] }) => jobs).find((job) => job.name === name);
+      if (!job?.schedule) throw new Error(`No scheduled job has name=${name}`);
+      return job.runJob(context, {});
+    },
+    runJobs,
+    /** Runs the failed jobs that have an attempt left, without their backoff delay. */
+    async retryJobs() {
+      await context.database
+        .query(`SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+         FROM graphile_worker.jobs`);
+      await runJobs();
     },
   };
 }

@@ -1,3 +1,5 @@
+import { queueCleanupModule } from '../common/jobs/queueCleanup';
+import type { ServerModule } from '../common/serverModule';
 import { accountModule } from './account/router';
 import { authModule } from './auth/router';
 import { exploreModule } from './explore/router';
@@ -19,7 +21,6 @@ import { thumbnailsModule } from './thumbnails/router';
 import { tracksModule } from './tracks/router';
 import { tripsModule } from './trips/router';
 import { usersModule } from './users/router';
-import type { ServerModule } from '../common/serverModule';
 
 export const serverModules: ServerModule[] = [
   healthModule,
@@ -43,4 +44,5 @@ export const serverModules: ServerModule[] = [
   exploreModule,
   groupsModule,
   tripsModule,
+  queueCleanupModule,
 ];

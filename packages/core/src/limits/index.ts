@@ -23,3 +23,21 @@ export const MAX_SHARE_CAPACITY = 500;
 export const MAX_SHARE_TRIM_M = 10_000;
 export const MIN_SHARED_LENGTH_M = 200;
 export const MAX_REPORT_COMMENT_LENGTH = 1000;
+
+/** Applies to tracks, routes and places separately. Rides have no limit. */
+export const MAX_RECORD_COUNT_PER_USER = 5000;
+/** Applies to the rider's waypoints and speed zones separately. */
+export const MAX_ROUTE_PLAN_ITEM_COUNT = 10_000;
+/** The longest route can have 50,000 generated notes. */
+export const MAX_ROUTE_NOTE_COUNT = 60_000;
+export const MAX_GROUP_COUNT_PER_USER = 100;
+/** A group's trips are returned without pagination. */
+export const MAX_GROUP_TRIP_COUNT = 500;
+export const MAX_PACK_TILE_COUNT = 50_000;
+/** The longest file name that Android and iOS store. */
+export const MAX_FILE_NAME_LENGTH = 255;
+
+export const MIN_USER_NAME_LENGTH = 3;
+export const MAX_USER_NAME_LENGTH = 30;
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 128;

@@ -1,12 +1,14 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import { isDeadlockError } from './databaseErrors';
 
 export type Database = pg.Pool;
 export type Transaction = pg.PoolClient;
 export type Queryable = Database | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 15_000;
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 
 /** Rows carry timestamps as ISO 8601 strings and `bigint` as numbers, as the API does. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -35,8 +37,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
   return pool;
 }
 
-/** Commits when `runStatements` resolves and rolls back when it rejects. */
-export async function runTransaction<Result>(
+async function attemptTransaction<Result>(
   database: Database,
   runStatements: (transaction: Transaction) => Promise<Result>
 ): Promise<Result> {
@@ -51,6 +52,23 @@ export async function runTransaction<Result>(
     throw error;
   } finally {
     transaction.release();
+  }
+}
+
+/**
+ * Commits when `runStatements` resolves and rolls back when it rejects. Cascades and triggers lock
+ * rows in no fixed order, so a deadlock repeats `runStatements`, which must be safe to repeat.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  runStatements: (transaction: Transaction) => Promise<Result>
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await attemptTransaction(database, runStatements);
+    } catch (error) {
+      if (!isDeadlockError(error) || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) throw error;
+    }
   }
 }
 

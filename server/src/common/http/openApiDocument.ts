@@ -7,13 +7,13 @@ import type { z } from 'zod';
 import { errorResponseSchema } from '../schemas';
 import type { ServerModule } from '../serverModule';
 import type { Operation } from './operation';
-import { isBinaryBody } from './requestParsing';
+import { getBodyContentType } from './requestParsing';
 
 type OpenApiDocument = ReturnType<OpenApiGeneratorV31['generateDocument']>;
 type RequestBodyConfig = NonNullable<RouteConfig['request']>['body'];
 
 function describeRequestBody(schema: z.ZodType): RequestBodyConfig {
-  const contentType = isBinaryBody(schema) ? 'application/octet-stream' : 'application/json';
+  const contentType = getBodyContentType(schema);
   return { required: !schema.safeParse(undefined).success, content: { [contentType]: { schema } } };
 }
 

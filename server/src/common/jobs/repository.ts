@@ -1,6 +1,12 @@
-import type { Queryable } from '../database/database';
+import type { Queryable, Transaction } from '../database/database';
 
 const MAX_ATTEMPT_COUNT = 3;
+const JOB_QUEUES_LOCK_KEY = "hashtext('job_queues')";
+
+/** Selects the `key` of each job that runs or has an attempt left. */
+export const SELECT_ACTIVE_JOB_KEYS = `
+  SELECT key FROM graphile_worker.jobs
+  WHERE key IS NOT NULL AND (locked_at IS NOT NULL OR attempts < max_attempts)`;
 
 interface JobRequest {
   name: string;
@@ -18,9 +24,15 @@ export async function enqueueJob(
 ): Promise<void> {
   await database.query(
     `SELECT graphile_worker.add_job(
-       $1, $2::json, queue_name => $3, max_attempts => $4, job_key => $5)`,
+       $1, $2::json, queue_name => $3, max_attempts => $4, job_key => $5)
+     FROM pg_advisory_xact_lock_shared(${JOB_QUEUES_LOCK_KEY})`,
     [name, JSON.stringify(payload), `${name}:${userId}`, MAX_ATTEMPT_COUNT, key]
   );
+}
+
+/** Excludes `enqueueJob` until `transaction` ends. A job whose queue is deleted never runs. */
+export async function lockJobQueues(transaction: Transaction): Promise<void> {
+  await transaction.query(`SELECT pg_advisory_xact_lock(${JOB_QUEUES_LOCK_KEY})`);
 }
 
 export async function recordWorkerHeartbeat(database: Queryable, workerId: string): Promise<void> {

@@ -15,11 +15,17 @@ export interface ChangedRecord {
   changeNumber: number;
 }
 
-/** Locks the owner's counter until the transaction ends, which serialises the owner's writes. */
+/**
+ * Locks the owner's counter until the transaction ends, which serialises the owner's writes.
+ * The counter is at least the epoch time in microseconds, so that after the restore of a backup
+ * new changes still come after the cursors that phones have stored.
+ */
 export async function lockOwnerRecords(transaction: Transaction, ownerId: string): Promise<void> {
   await transaction.query(
-    `INSERT INTO sync_counters (owner_id, change_count) VALUES ($1, 1)
-     ON CONFLICT (owner_id) DO UPDATE SET change_count = sync_counters.change_count + 1`,
+    `INSERT INTO sync_counters (owner_id, last_change_number)
+     VALUES ($1, 1e6 * extract(epoch FROM now()))
+     ON CONFLICT (owner_id) DO UPDATE SET last_change_number =
+       greatest(sync_counters.last_change_number + 1, excluded.last_change_number)`,
     [ownerId]
   );
 }
@@ -35,6 +41,16 @@ export async function insertReceivedEdit(
     [ownerId, editId]
   );
   return rowCount === 1;
+}
+
+export async function purgeReceivedEdits(
+  database: Queryable,
+  retentionDays: number
+): Promise<void> {
+  await database.query(
+    'DELETE FROM received_edits WHERE received_at < now() - make_interval(days => $1)',
+    [retentionDays]
+  );
 }
 
 /** Returns the database's time, which all server processes share. */
@@ -69,7 +85,7 @@ export async function markRecordChanged(
   await lockOwnerRecords(transaction, key.ownerId);
   await transaction.query(
     `INSERT INTO sync_records (owner_id, record_type, record_id, edited_at, change_number)
-     SELECT $1, $2, $3, coalesce($4::timestamptz, 'epoch'), change_count
+     SELECT $1, $2, $3, coalesce($4::timestamptz, 'epoch'), last_change_number
      FROM sync_counters WHERE owner_id = $1
      ON CONFLICT (owner_id, record_type, record_id) DO UPDATE
      SET edited_at = greatest(sync_records.edited_at, excluded.edited_at),

@@ -1,9 +1,10 @@
+import {
+  MAX_PASSWORD_LENGTH,
+  MAX_USER_NAME_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  MIN_USER_NAME_LENGTH,
+} from '@dustbook/core/limits';
 import { z } from 'zod';
-
-const MIN_USER_NAME_LENGTH = 3;
-const MAX_USER_NAME_LENGTH = 30;
-const MIN_PASSWORD_LENGTH = 10;
-const MAX_PASSWORD_LENGTH = 128;
 
 /** Shown under the fields of a form. */
 export const FIELD_HINTS = {

@@ -1,11 +1,10 @@
-import { randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { generateRandomCode } from '../../common/randomCode';
 
 /** OWASP's parameters for Argon2id, which is the library's default algorithm. */
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
-/** Without 0, 1, I and O, which are easily confused. 20 characters hold 100 bits. */
-const RECOVERY_CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+/** 20 characters hold 100 bits. */
 const RECOVERY_CODE_GROUP_COUNT = 5;
 const RECOVERY_CODE_GROUP_LENGTH = 4;
 
@@ -24,13 +23,6 @@ export async function verifySecret(
   return false;
 }
 
-function generateRecoveryCodeGroup(): string {
-  return Array.from(
-    { length: RECOVERY_CODE_GROUP_LENGTH },
-    () => RECOVERY_CODE_ALPHABET[randomInt(RECOVERY_CODE_ALPHABET.length)]
-  ).join('');
-}
-
 export function normalizeRecoveryCode(recoveryCode: string): string {
   return recoveryCode.toUpperCase().replaceAll(/[^A-Z0-9]/g, '');
 }
@@ -39,6 +31,8 @@ export async function generateRecoveryCode(): Promise<{
   recoveryCode: string;
   recoveryCodeHash: string;
 }> {
-  const groups = Array.from({ length: RECOVERY_CODE_GROUP_COUNT }, generateRecoveryCodeGroup);
+  const groups = Array.from({ length: RECOVERY_CODE_GROUP_COUNT }, () =>
+    generateRandomCode(RECOVERY_CODE_GROUP_LENGTH)
+  );
   return { recoveryCode: groups.join('-'), recoveryCodeHash: await hashSecret(groups.join('')) };
 }

@@ -10,22 +10,22 @@ export const USER_JOIN_LIMIT: AttemptLimit = {
 };
 
 /** Bounds the guesses of a client that creates many accounts. */
-const ADDRESS_JOIN_LIMIT: AttemptLimit = {
+export const ADDRESS_JOIN_LIMIT: AttemptLimit = {
   name: 'group_join_by_address',
   maxAttemptCount: 100,
   windowS: 3600,
 };
 
-/** Only failed attempts count towards the limits. `address` is undefined after a disconnect. */
+/** Only failed attempts count towards the limits. */
 export async function attemptToJoinGroup(
   database: Database,
-  { userId, address = 'unknown' }: { userId: string; address: string | undefined },
+  { userId, clientAddress }: { userId: string; clientAddress: string },
   joinRequest: JoinRequest
 ): Promise<Group> {
   await consumeAttempt(database, USER_JOIN_LIMIT, userId);
-  await consumeAttempt(database, ADDRESS_JOIN_LIMIT, address);
+  await consumeAttempt(database, ADDRESS_JOIN_LIMIT, clientAddress);
   const group = await joinGroup(database, userId, joinRequest);
   await refundAttempt(database, USER_JOIN_LIMIT, userId);
-  await refundAttempt(database, ADDRESS_JOIN_LIMIT, address);
+  await refundAttempt(database, ADDRESS_JOIN_LIMIT, clientAddress);
   return group;
 }

@@ -9,10 +9,12 @@ import {
   fetchGroup,
 } from '../../../test/groupFactory';
 import { setUpTestServer } from '../../../test/testServer';
-import { USER_JOIN_LIMIT } from './joinAttempts';
+import { getClientAddress } from '../../common/authentication/clientAddress';
+import { consumeAttempt } from '../../common/rateLimiting';
+import { ADDRESS_JOIN_LIMIT, USER_JOIN_LIMIT } from './joinAttempts';
 import { groupSchema } from './schemas';
 
-const server = setUpTestServer();
+const server = setUpTestServer(() => ({ TRUSTED_PROXY_COUNT: '1' }));
 
 /** No generated code contains a zero. */
 const UNUSED_INVITE_CODE = '000000';
@@ -104,6 +106,21 @@ describe('joining', () => {
     }
 
     const response = await rider.api.post(`/groups/${id}/join`).send({ inviteCode });
+
+    expect(response.status).toBe(429);
+  });
+
+  it('counts the failed attempts of one IPv6 network together', async () => {
+    const network = getClientAddress({ ip: '2001:db8::1' });
+    for (let attempt = 0; attempt < ADDRESS_JOIN_LIMIT.maxAttemptCount; attempt++) {
+      await consumeAttempt(server.getContext().database, ADDRESS_JOIN_LIMIT, network);
+    }
+    const rider = await server.createUser();
+
+    const response = await rider.api
+      .post('/groups/join')
+      .set('X-Forwarded-For', '2001:db8::2')
+      .send({ inviteCode: UNUSED_INVITE_CODE });
 
     expect(response.status).toBe(429);
   });

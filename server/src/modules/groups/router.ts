@@ -1,3 +1,4 @@
+import { getClientAddress } from '../../common/authentication/clientAddress';
 import { defineOperation } from '../../common/http/operation';
 import { defineJsonResponse, emptyResponse } from '../../common/http/responses';
 import { pageQuerySchema } from '../../common/pagination';
@@ -114,7 +115,11 @@ export const groupsModule: ServerModule = {
       body: inviteSchema,
       response: groupResponse,
       handleRequest: ({ database, user, request, body }) =>
-        attemptToJoinGroup(database, { userId: user.id, address: request.ip }, body),
+        attemptToJoinGroup(
+          database,
+          { userId: user.id, clientAddress: getClientAddress(request) },
+          body
+        ),
     }),
     defineOperation({
       operationId: 'joinGroup',
@@ -127,7 +132,7 @@ export const groupsModule: ServerModule = {
       handleRequest: ({ database, user, request, params, body }) =>
         attemptToJoinGroup(
           database,
-          { userId: user.id, address: request.ip },
+          { userId: user.id, clientAddress: getClientAddress(request) },
           { ...body, groupId: params.id }
         ),
     }),

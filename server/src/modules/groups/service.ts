@@ -1,4 +1,5 @@
-import { MAX_GROUP_MEMBER_COUNT } from '@dustbook/core/groups';
+import { INVITE_CODE_LENGTH, MAX_GROUP_MEMBER_COUNT } from '@dustbook/core/groups';
+import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import {
   runTransaction,
   type Database,
@@ -6,9 +7,9 @@ import {
   type Transaction,
 } from '../../common/database/database';
 import { ConflictError, HttpError, NotFoundError } from '../../common/errors';
+import { generateRandomCode } from '../../common/randomCode';
 import { listGroupTrips } from '../trips/repository';
 import { lockGroupAsMember, runAsOrganiser } from './groupAccess';
-import { generateInviteCode } from './inviteCode';
 import {
   deleteGroupRow,
   deleteMember,
@@ -42,7 +43,7 @@ export async function getGroup(database: Queryable, userId: string, id: string):
 
 async function generateUnusedInviteCode(database: Queryable): Promise<string> {
   let inviteCode: string;
-  do inviteCode = generateInviteCode();
+  do inviteCode = generateRandomCode(INVITE_CODE_LENGTH);
   while (await isInviteCodeUsed(database, inviteCode));
   return inviteCode;
 }
@@ -73,6 +74,7 @@ export function createGroup(database: Database, ownerId: string, name: string): 
     const inviteCode = await generateUnusedInviteCode(transaction);
     const id = await insertGroup(transaction, { ownerId, name, inviteCode });
     await insertMember(transaction, id, ownerId);
+    await enforceCountLimit(transaction, 'group', ownerId);
     return getGroup(transaction, ownerId, id);
   });
 }
@@ -143,6 +145,7 @@ export function joinGroup(
       throw new HttpError(404, 'invalid_invite_code', `No group matches inviteCode=${inviteCode}`);
     }
     await insertMember(transaction, id, userId);
+    await enforceCountLimit(transaction, 'group', userId);
     const group = await getGroup(transaction, userId, id);
     if (group.members.length > MAX_GROUP_MEMBER_COUNT) {
       throw new ConflictError(

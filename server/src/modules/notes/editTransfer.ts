@@ -4,19 +4,15 @@ import { MAX_NOTE_ICON_COUNT, moveNote, turnNote } from '@dustbook/core/roadbook
 import { WORDING_SEPARATOR, formatNoteText, hasGeneratedText } from '@dustbook/core/wording';
 import { createEnglishTranslator } from '../conversion/englishTranslator';
 import { clampTurnDeg } from '../conversion/maneuvers/routeEvent';
-import { assignIcons } from '../conversion/noteIcons';
+import { listManeuverIcons } from './maneuverIcons';
 import { isGeneratedNote } from './noteEdit';
 import type { EditLocation } from './noteMatching';
 import type { StoredNote } from './repository';
 
 const DIRECTION_PATTERN = /\b(left|right|straight|hairpin|exit \d+|cap \d+)\b/i;
 
-function listManeuverIcons({ maneuvers }: StoredNote): string[] {
-  return assignIcons([{ distM: 0, events: maneuvers }], [])[0];
-}
-
 function listAddedIcons(note: StoredNote): string[] {
-  const maneuverIcons = listManeuverIcons(note);
+  const maneuverIcons = listManeuverIcons(note.maneuvers);
   return note.icons.filter((icon) => !maneuverIcons.includes(icon));
 }
 
@@ -56,7 +52,10 @@ export function copyAllChanges(
   const movedNote = moveNote(equivalent, Math.min(distanceM, remainingM), path);
   const note = angleDeg === 0 ? movedNote : turnNote(movedNote, edited.turnAngleDeg);
 
-  const [oldIcons, newIcons] = [listManeuverIcons(edited), listManeuverIcons(equivalent)];
+  const [oldIcons, newIcons] = [
+    listManeuverIcons(edited.maneuvers),
+    listManeuverIcons(equivalent.maneuvers),
+  ];
   return {
     ...note,
     id: edited.id,
@@ -131,7 +130,7 @@ export function revertChanges(edited: StoredNote, path: MeasuredPath): StoredNot
     ...note,
     edited: false,
     text: formatNoteText(note, createEnglishTranslator()),
-    icons: listManeuverIcons(note),
+    icons: listManeuverIcons(note.maneuvers),
     dangerLevel: 0,
     adjustment: undefined,
   };

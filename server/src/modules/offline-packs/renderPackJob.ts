@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Database, Queryable } from '../../common/database/database';
+import { isTransientDatabaseError } from '../../common/database/databaseErrors';
 import { defineJob } from '../../common/jobs/job';
 import { enqueueJob } from '../../common/jobs/repository';
 import { getMapRevision, getTile } from '../tiles/service';
@@ -50,6 +51,8 @@ export const renderPackJob = defineJob({
       if (isComplete) await updatePackStatus(database, packId, 'ready');
       else await enqueuePackJob(database, payload);
     } catch (error) {
+      // The job queue repeats a job that throws.
+      if (isTransientDatabaseError(error)) throw error;
       logger.warn({ err: error, packId }, 'Offline pack failed');
       await updatePackStatus(database, packId, 'error');
     }

@@ -1,4 +1,5 @@
 import { queryFirstRow, type Queryable, type Transaction } from '../../common/database/database';
+import { SELECT_ACTIVE_JOB_KEYS } from '../../common/jobs/repository';
 import { createPage, type Page, type PageQuery } from '../../common/pagination';
 import type { OfflinePack } from './schemas';
 
@@ -105,8 +106,6 @@ export async function updatePackStatus(
 export async function failAbandonedPacks(database: Queryable): Promise<void> {
   await database.query(
     `UPDATE offline_packs SET status = 'error'
-     WHERE status IN ('queued', 'downloading') AND NOT EXISTS (
-       SELECT 1 FROM graphile_worker.jobs
-       WHERE key = offline_packs.id::text AND (locked_at IS NOT NULL OR attempts < max_attempts))`
+     WHERE status IN ('queued', 'downloading') AND id::text NOT IN (${SELECT_ACTIVE_JOB_KEYS})`
   );
 }

@@ -4,6 +4,7 @@ import {
   toRadians,
   type Position,
 } from '@dustbook/core/geometry';
+import { MAX_PACK_TILE_COUNT } from '@dustbook/core/limits';
 import { pointToTileFraction } from '@mapbox/tilebelt';
 import { ConflictError } from '../../common/errors';
 import { clampLatitude, WORLD_WIDTH_M } from '../map-data/webMercator';
@@ -11,7 +12,6 @@ import type { TileCoordinates } from '../tiles/repository';
 
 export const MIN_PACK_ZOOM = 4;
 export const MAX_PACK_ZOOM = 15;
-const MAX_PACK_TILE_COUNT = 50_000;
 
 const GRID_SIZE = 2 ** MAX_PACK_ZOOM;
 const SAMPLE_SPACING_M = 200;

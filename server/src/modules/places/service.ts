@@ -1,3 +1,4 @@
+import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import type { Database, Queryable } from '../../common/database/database';
 import { NotFoundError } from '../../common/errors';
 import { applyEdit, type RecordEdit } from '../../common/sync/edits';
@@ -15,6 +16,7 @@ export function putPlace(database: Database, edit: RecordEdit, input: PlaceInput
     const place = { ...input, id: edit.recordId, ownerId: edit.ownerId, createdAt: editedAt };
     const isOwnPlace = await upsertPlace(transaction, place);
     if (!isOwnPlace) throw new NotFoundError('Place', edit.recordId);
+    await enforceCountLimit(transaction, 'place', edit.ownerId);
   });
 }
 

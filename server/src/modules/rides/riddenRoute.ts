@@ -5,7 +5,7 @@ import { listRouteSummariesByIds } from '../routes/repository';
 import { findTripRouteOfParticipant } from '../trips/tripRouteRepository';
 import type { UnscoredRide } from './scoringRepository';
 
-interface RiddenRoute extends RouteVersion {
+export interface RiddenRoute extends RouteVersion {
   /** Null unless the ride counts in the results of its trip. */
   tripRouteId: string | null;
 }

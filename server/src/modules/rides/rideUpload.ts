@@ -1,3 +1,5 @@
+import { MAX_RIDE_POINT_COUNT } from '@dustbook/core/limits';
+import { validateJsonBody, type ValidationResult } from '../../common/http/validation';
 import { encodeOutline } from '../../common/lineSimplification';
 import { rideInputSchema, type RideInput } from './schemas';
 
@@ -8,10 +10,6 @@ export interface RideUpload extends Omit<RideInput, 'points'> {
   outline: string;
 }
 
-/** Plain data, because an error loses its class between threads. */
-export type UploadParseResult =
-  { upload: RideUpload } | { issue: { path: string; message: string } };
-
 export function buildRideUpload({ points, ...fields }: RideInput): RideUpload {
   return {
     ...fields,
@@ -21,15 +19,11 @@ export function buildRideUpload({ points, ...fields }: RideInput): RideUpload {
   };
 }
 
-export function parseRideUpload(body: Uint8Array | undefined): UploadParseResult {
-  let json: unknown;
-  try {
-    json = JSON.parse(new TextDecoder().decode(body));
-  } catch {
-    return { issue: { path: 'body', message: 'Expected JSON' } };
-  }
-  const result = rideInputSchema.safeParse(json);
-  if (result.success) return { upload: buildRideUpload(result.data) };
-  const [{ path, message }] = result.error.issues;
-  return { issue: { path: ['body', ...path].join('.'), message } };
+export function validateRideUpload(body: Uint8Array | undefined): ValidationResult<RideUpload> {
+  const result = validateJsonBody(
+    rideInputSchema,
+    body,
+    `Expected valid values, and at most maxPointCount=${MAX_RIDE_POINT_COUNT} points`
+  );
+  return 'value' in result ? { value: buildRideUpload(result.value) } : result;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_RIDE_POINT_COUNT } from '@dustbook/core/limits';
 import polylineCodec from '@googlemaps/polyline-codec';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   buildRideInput,
   buildRidePoints,
@@ -16,7 +16,7 @@ import { createTrack } from '../../../test/trackFactory';
 import type { Changes } from '../sync/schemas';
 import { rideSchema, rideSummarySchema, type RideInput } from './schemas';
 
-const server = setUpTestServer();
+const server = setUpTestServer(() => ({ LOG_LEVEL: 'silent' }));
 
 async function fetchChanges(user: TestUser, cursor = 0): Promise<Changes> {
   return (await user.api.get('/sync/changes').query({ cursor }).expect(200)).body;
@@ -232,4 +232,15 @@ describe('scoring', () => {
 
     expect(ride.waypoints).toEqual([]);
   });
+});
+
+it("keeps the phone's figures when the evaluation of a ride times out", async () => {
+  const rider = await server.createUser();
+  const route = await createWaypointRoute(rider);
+  const id = await uploadRide(rider, { routeId: route.id, routeVersion: route.version });
+  vi.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
+
+  await server.runJobs();
+
+  expect((await fetchRide(rider, id)).scoredBy).toBe('phone');
 });

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { listAcceptedFixes, prepareRoute, summarizeRide } from '@dustbook/core/navigation';
+import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 import { runTransaction, type Database, type Transaction } from '../../common/database/database';
 import { defineJob, type Job } from '../../common/jobs/job';
 import { enqueueJob } from '../../common/jobs/repository';
-import { encodeOutline } from '../../common/lineSimplification';
 import { lockOwnerRecords, markRecordChanged } from '../../common/sync/repository';
+import { createThreadPool } from '../../common/threads/threadPool';
 import { insertTripResult } from '../trips/resultRepository';
-import { buildTripResult } from '../trips/tripResult';
 import { findRiddenRoute } from './riddenRoute';
+import type { evaluateRide } from './rideEvaluation';
 import {
   completeScoring,
   endAbandonedScorings,
@@ -17,19 +17,23 @@ import {
   updateRideFigures,
 } from './scoringRepository';
 
-/** Also replaces the outline of the upload with one that omits the rejected fixes. */
+const EVALUATION_TIMEOUT_MS = 60_000;
+
+/** On a route that passes one position thousands of times, an evaluation outlasts the heartbeat timeout. */
+const evaluationPool = createThreadPool<typeof evaluateRide>({
+  moduleUrl: new URL('./rideEvaluation.ts', import.meta.url),
+  exportName: 'evaluateRide',
+  maxThreadCount: Math.max(2, availableParallelism()),
+});
+
 async function scoreRide(database: Database, scoringId: string): Promise<void> {
   const ride = await findUnscoredRide(database, scoringId);
   if (!ride) return;
-  const { id, userId, points } = ride;
-  const route = await findRiddenRoute(database, ride);
-  const acceptedFixes = listAcceptedFixes(points);
-  const outline = encodeOutline(acceptedFixes);
-  const figures = route && summarizeRide(prepareRoute(route), points);
-  const tripResult =
-    figures && route.tripRouteId
-      ? buildTripResult(route.tripRouteId, figures, acceptedFixes)
-      : null;
+  const { id, userId, pointsJson } = ride;
+  const { outline, figures, tripResult } = await evaluationPool.run(
+    { route: await findRiddenRoute(database, ride), pointsJson },
+    { signal: AbortSignal.timeout(EVALUATION_TIMEOUT_MS) }
+  );
 
   await runTransaction(database, async (transaction) => {
     await lockOwnerRecords(transaction, userId);

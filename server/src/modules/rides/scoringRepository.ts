@@ -1,10 +1,11 @@
 import type { RideSummary as RideFigures } from '@dustbook/core/navigation';
 import { queryFirstRow, type Queryable, type Transaction } from '../../common/database/database';
-import type { Ride } from './schemas';
+import { SELECT_ACTIVE_JOB_KEYS } from '../../common/jobs/repository';
+import type { StoredRide } from './repository';
 
 export type UnscoredRide = Pick<
-  Ride,
-  'id' | 'userId' | 'routeId' | 'routeVersion' | 'tripId' | 'points'
+  StoredRide,
+  'id' | 'userId' | 'routeId' | 'routeVersion' | 'tripId' | 'pointsJson'
 >;
 
 export async function markRideScoring(
@@ -23,7 +24,7 @@ export function findUnscoredRide(
   return queryFirstRow(
     database,
     `SELECT id, user_id AS "userId", route_id AS "routeId", route_version AS "routeVersion",
-            trip_id AS "tripId", points
+            trip_id AS "tripId", points::text AS "pointsJson"
      FROM rides WHERE scoring_id = $1`,
     [scoringId]
   );
@@ -74,8 +75,6 @@ export async function endAbandonedScorings(database: Queryable): Promise<void> {
     `UPDATE rides SET scoring_id = NULL
      WHERE scoring_id IN (
        SELECT scoring_id FROM rides
-       WHERE scoring_id IS NOT NULL AND NOT EXISTS (
-         SELECT 1 FROM graphile_worker.jobs
-         WHERE key = scoring_id::text AND (locked_at IS NOT NULL OR attempts < max_attempts)))`
+       WHERE scoring_id IS NOT NULL AND scoring_id::text NOT IN (${SELECT_ACTIVE_JOB_KEYS}))`
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { runTransaction, type Database, type Transaction } from '../../common/database/database';
+import { isTransientDatabaseError } from '../../common/database/databaseErrors';
 import { ConflictError } from '../../common/errors';
 import { defineJob, type Job } from '../../common/jobs/job';
 import { enqueueJob } from '../../common/jobs/repository';
@@ -97,13 +98,15 @@ export const convertRouteJob = defineJob({
         storeConversionResult(transaction, conversion, result)
       );
     } catch (error) {
+      // The job queue repeats a job that throws.
+      if (isTransientDatabaseError(error)) throw error;
       logger.warn({ err: error, routeId: conversion.routeId }, 'Conversion failed');
       await failConversion(database, conversionId);
     }
   },
 });
 
-/** Ends the conversions whose worker was killed on every attempt. */
+/** Ends the conversions that lost their worker or the database on every attempt. */
 export const failAbandonedConversionsJob: Job = {
   name: 'fail_abandoned_conversions',
   schedule: '* * * * *',

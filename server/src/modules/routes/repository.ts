@@ -1,4 +1,5 @@
 import { queryFirstRow, type Queryable, type Transaction } from '../../common/database/database';
+import { SELECT_ACTIVE_JOB_KEYS } from '../../common/jobs/repository';
 import { createPage, type Page, type PageQuery } from '../../common/pagination';
 import type { ConversionStep } from '../conversion/conversionContract';
 import type { RouteSummary } from './schemas';
@@ -203,9 +204,7 @@ export async function markConversionFailed(transaction: Transaction, id: string)
 export async function listAbandonedConversionIds(database: Queryable): Promise<string[]> {
   const { rows } = await database.query<{ conversionId: string }>(
     `SELECT conversion_id AS "conversionId" FROM routes
-     WHERE conversion_id IS NOT NULL AND NOT EXISTS (
-       SELECT 1 FROM graphile_worker.jobs
-       WHERE key = conversion_id::text AND (locked_at IS NOT NULL OR attempts < max_attempts))`
+     WHERE conversion_id IS NOT NULL AND conversion_id::text NOT IN (${SELECT_ACTIVE_JOB_KEYS})`
   );
   return rows.map(({ conversionId }) => conversionId);
 }

@@ -1,3 +1,4 @@
+import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import type { Database, Queryable, Transaction } from '../../common/database/database';
 import { applyEdit, type RecordEdit } from '../../common/sync/edits';
 import { getRoutePlan } from '../route-plans/repository';
@@ -32,6 +33,7 @@ export function applyRouteItemEdit(
   return applyEdit(database, edit, async (transaction) => {
     const { version, roadbookOnly } = await getRouteSummary(transaction, ownerId, routeId);
     await writeItem(transaction, { routeId, version });
+    await enforceCountLimit(transaction, edit.recordType, routeId);
     // No conversion has produced a draft or a roadbook-only route, so its plan applies at once.
     if (version === 0 || roadbookOnly) {
       await applyPlanToRouteVersion(

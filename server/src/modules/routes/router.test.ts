@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_FILE_WAYPOINT_COUNT } from '@dustbook/core/limits';
+import { renumberNotes } from '@dustbook/core/roadbook';
 import { describe, expect, it } from 'vitest';
 import { rejectNewRouteVersions } from '../../../dev/conversionFaults/repository';
+import { buildImportedNote } from '../../../test/importedRouteFactory';
 import {
   convertRoute,
   createDraftRoute,
@@ -44,6 +47,30 @@ describe('PUT /routes/:id', () => {
     const response = await rider.api.put(`/routes/${randomUUID()}`).send({ name: 'Copy', trackId });
 
     expect(response.status).toBe(404);
+  });
+
+  it('creates a route from a track that another phone has deleted', async () => {
+    const rider = await server.createUser();
+    const trackId = await createTrack(rider);
+    await rider.api.delete(`/tracks/${trackId}`).expect(204);
+    const id = randomUUID();
+
+    await rider.api.put(`/routes/${id}`).send({ name: 'Made offline', trackId });
+
+    expect((await fetchRoute(rider, id)).distanceM).toBeCloseTo(1000);
+  });
+
+  it('refuses a roadbook with more notes than a file can have', async () => {
+    const rider = await server.createUser();
+    const notes = renumberNotes(
+      Array.from({ length: MAX_FILE_WAYPOINT_COUNT + 1 }, () => buildImportedNote({}))
+    );
+
+    const { body } = await rider.api
+      .put(`/routes/${randomUUID()}`)
+      .send({ name: 'Stage', trackId: null, roadbook: { notes, waypoints: [], speedZones: [] } });
+
+    expect(body.error.message).toContain(`<=${MAX_FILE_WAYPOINT_COUNT}`);
   });
 
   it('keeps the line of a ready route when its track changes', async () => {

@@ -1,3 +1,4 @@
+import { MAX_FILE_WAYPOINT_COUNT, MAX_ROUTE_PLAN_ITEM_COUNT } from '@dustbook/core/limits';
 import { z } from 'zod';
 import { createPageSchema } from '../../common/pagination';
 import { idSchema, nameSchema, outlineSchema, timestampSchema } from '../../common/schemas';
@@ -16,9 +17,10 @@ const { notes, waypoints, speedZones } = routeVersionSchema.shape;
 
 const roadbookInputSchema = z
   .object({
-    notes: notes.refine(hasUniqueIds, 'Expected unique ids'),
-    waypoints: waypoints.refine(hasUniqueIds, 'Expected unique ids'),
+    notes: notes.max(MAX_FILE_WAYPOINT_COUNT).refine(hasUniqueIds, 'Expected unique ids'),
+    waypoints: waypoints.max(MAX_ROUTE_PLAN_ITEM_COUNT).refine(hasUniqueIds, 'Expected unique ids'),
     speedZones: speedZones
+      .max(MAX_ROUTE_PLAN_ITEM_COUNT)
       .refine(hasUniqueIds, 'Expected unique ids')
       .refine(
         (zones) => zones.every((zone) => zone.endDistM > zone.startDistM),

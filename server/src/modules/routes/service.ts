@@ -1,4 +1,5 @@
 import { buildFirstRouteVersion } from '@dustbook/core/route-version';
+import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import type { Database, Queryable, Transaction } from '../../common/database/database';
 import { ConflictError, NotFoundError } from '../../common/errors';
 import { simplifyLine } from '../../common/lineSimplification';
@@ -8,8 +9,8 @@ import { copyHiddenEdits } from '../notes/hiddenEditsRepository';
 import { getRoutePlan, upsertSpeedZones, upsertWaypoints } from '../route-plans/repository';
 import { findRouteVersion, getRouteVersion, saveRouteVersion } from '../route-versions/repository';
 import type { RouteVersion } from '../route-versions/schemas';
+import { findTrackIncludingDeleted } from '../tracks/repository';
 import type { Track } from '../tracks/schemas';
-import { getTrack } from '../tracks/service';
 import {
   activateRouteVersion,
   insertRoute,
@@ -130,7 +131,9 @@ export function putRoute(
 ): Promise<void> {
   const { ownerId, recordId: id } = edit;
   return applyEdit(database, { ...edit, recordType: 'route' }, async (transaction, editedAt) => {
-    const track = trackId ? await getTrack(transaction, ownerId, trackId) : null;
+    // Another phone can have deleted the track since, and the routes of a deleted track stay.
+    const track = trackId ? await findTrackIncludingDeleted(transaction, ownerId, trackId) : null;
+    if (trackId && !track) throw new NotFoundError('Track', trackId);
     const isExistingRoute = await updateRouteName(transaction, ownerId, id, name);
     if (!isExistingRoute) {
       const route = {
@@ -145,6 +148,7 @@ export function putRoute(
     } else if (track) {
       await replaceRouteTrack(transaction, await getRouteSummary(transaction, ownerId, id), track);
     }
+    await enforceCountLimit(transaction, 'route', ownerId);
   });
 }
 
@@ -152,6 +156,7 @@ export function renameRoute(database: Database, edit: RecordEdit, name: string):
   return applyEdit(database, { ...edit, recordType: 'route' }, async (transaction) => {
     const isOwnRoute = await updateRouteName(transaction, edit.ownerId, edit.recordId, name);
     if (!isOwnRoute) throw new NotFoundError('Route', edit.recordId);
+    await enforceCountLimit(transaction, 'route', edit.ownerId);
   });
 }
 

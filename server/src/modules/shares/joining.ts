@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildFirstRouteVersion } from '@dustbook/core/route-version';
+import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import { runTransaction, type Database, type Transaction } from '../../common/database/database';
 import { ConflictError } from '../../common/errors';
 import { getServerTime, lockOwnerRecords, markRecordChanged } from '../../common/sync/repository';
@@ -61,11 +62,13 @@ async function completeCopy(
   const fields = { ownerId: userId, name: share.name, sourceShareId: share.id, createdAt };
   if (!trackId && !share.roadbookOnly) {
     trackId = await createTrackCopy(transaction, fields, snapshot);
+    await enforceCountLimit(transaction, 'track', userId);
   }
   if (!routeId && snapshot.roadbook) {
     routeId = randomUUID();
     const firstVersion = buildCopiedVersion(snapshot, snapshot.roadbook);
     await createRoute(transaction, { ...fields, id: routeId, trackId }, firstVersion);
+    await enforceCountLimit(transaction, 'route', userId);
   }
   return { trackId, routeId };
 }

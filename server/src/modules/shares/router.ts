@@ -57,7 +57,7 @@ export const sharesModule: ServerModule = {
       operationId: 'getShareThumbnail',
       method: 'get',
       path: '/shares/{id}/thumbnail',
-      summary: 'Get a 1074 × 450 map image of a share',
+      summary: 'Get a 1075 × 450 map image of a share',
       params: idParamsSchema,
       response: thumbnailResponse,
       handleRequest: ({ database, user, params }) =>

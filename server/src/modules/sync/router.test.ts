@@ -52,3 +52,15 @@ it('keeps the latest of concurrent edits', async () => {
 
   expect((await user.api.get(path)).body.name).toBe('Day 9');
 });
+
+it('lists a new change after the restore of a backup that is older than the cursor', async () => {
+  const user = await server.createUser();
+  await createTrack(user);
+  const { cursor } = (await user.api.get('/sync/changes')).body;
+  await server.getContext().database.query('TRUNCATE sync_counters, sync_records');
+  const trackId = await createTrack(user);
+
+  const { body } = await user.api.get('/sync/changes').query({ cursor });
+
+  expect(body.tracks).toMatchObject([{ id: trackId }]);
+});

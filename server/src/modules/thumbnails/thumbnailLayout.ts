@@ -1,6 +1,6 @@
 import { computeBounds, normalizeSignedDeg, type Position } from '@dustbook/core/geometry';
 import type { RouteSegment, Surface } from '@dustbook/core/route';
-import simplify from 'simplify-js';
+import { simplifyPlaneLine } from '../../common/lineSimplification';
 import { getMetersPerPixel, projectPosition } from '../map-data/webMercator';
 import type { MapOverlay, Pixel, Viewport } from '../tiles/mapScene';
 
@@ -69,7 +69,7 @@ function buildOverlay(pixels: Pixel[], segments: readonly RouteSegment[]): MapOv
   const plainLine = { fromIdx: 0, toIdx: lastIndex, surface: 'unknown' as const };
   return {
     lines: (segments.length > 0 ? segments : [plainLine]).map(({ fromIdx, toIdx, surface }) => ({
-      points: simplify(pixels.slice(fromIdx, toIdx + 1), SIMPLIFICATION_TOLERANCE_PX),
+      points: simplifyPlaneLine(pixels.slice(fromIdx, toIdx + 1), SIMPLIFICATION_TOLERANCE_PX),
       color: SURFACE_COLORS[surface],
       isDashed: surface === 'off_piste',
     })),

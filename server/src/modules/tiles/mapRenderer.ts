@@ -1,24 +1,22 @@
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 import type { Database } from '../../common/database/database';
+import { createThreadPool } from '../../common/threads/threadPool';
 import type { LabelKind } from '../map-data/mapKinds';
 import { getMetersPerPixel, WORLD_WIDTH_M } from '../map-data/webMercator';
 import { LABEL_BUFFER_PX, type MapScene, type Viewport } from './mapScene';
+import type { paintScene } from './scenePainter';
 import { listLabels, listLayers } from './sceneRepository';
 
 const THREAD_COUNT = Math.min(2, availableParallelism());
-const THREAD_IDLE_TIMEOUT_MS = 60_000;
 
 /** Each render uses one database connection at a time, which leaves the rest to other requests. */
 const limitConcurrency = pLimit(2 * THREAD_COUNT);
-const painterPool = new Piscina<MapScene, Uint8Array>({
-  filename: new URL('./painterThread.js', import.meta.url).href,
-  execArgv: [],
-  minThreads: 0,
-  maxThreads: THREAD_COUNT,
-  concurrentTasksPerWorker: 2,
-  idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+const painterPool = createThreadPool<typeof paintScene>({
+  moduleUrl: new URL('./scenePainter.ts', import.meta.url),
+  exportName: 'paintScene',
+  maxThreadCount: THREAD_COUNT,
+  taskCountPerThread: 2,
 });
 
 interface MapImageRequest extends Pick<MapScene, 'viewport' | 'pixelRatio' | 'overlay'> {

@@ -7,6 +7,9 @@ const SUMMARY_COLUMNS = `
   content_id AS "contentId", point_count AS "pointCount", distance_m AS "distanceM", outline,
   created_at AS "createdAt"`;
 
+const SELECT_OWN_TRACK = `
+  SELECT ${SUMMARY_COLUMNS}, points, legs FROM tracks WHERE owner_id = $1 AND id = $2`;
+
 export async function listTracks(
   database: Queryable,
   ownerId: string,
@@ -35,12 +38,15 @@ export async function listTrackSummariesByIds(
 }
 
 export function findTrack(database: Queryable, ownerId: string, id: string): Promise<Track | null> {
-  return queryFirstRow(
-    database,
-    `SELECT ${SUMMARY_COLUMNS}, points, legs FROM tracks
-     WHERE owner_id = $1 AND id = $2 AND deleted_at IS NULL`,
-    [ownerId, id]
-  );
+  return queryFirstRow(database, `${SELECT_OWN_TRACK} AND deleted_at IS NULL`, [ownerId, id]);
+}
+
+export function findTrackIncludingDeleted(
+  database: Queryable,
+  ownerId: string,
+  id: string
+): Promise<Track | null> {
+  return queryFirstRow(database, SELECT_OWN_TRACK, [ownerId, id]);
 }
 
 /** Returns false when the id belongs to another user. A stored `sourceShareId` is never cleared. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { measurePathLengthM } from '@dustbook/core/geometry';
 import { MAX_ROUTE_LENGTH_M } from '@dustbook/core/limits';
+import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import type { Database, Queryable } from '../../common/database/database';
 import { InvalidRequestError, NotFoundError } from '../../common/errors';
 import { encodeOutline } from '../../common/lineSimplification';
@@ -47,6 +48,7 @@ export function putTrack(database: Database, edit: RecordEdit, input: TrackInput
     });
     const isOwnTrack = await upsertTrack(transaction, track);
     if (!isOwnTrack) throw new NotFoundError('Track', edit.recordId);
+    await enforceCountLimit(transaction, 'track', edit.ownerId);
   });
 }
 
@@ -54,6 +56,7 @@ export function renameTrack(database: Database, edit: RecordEdit, name: string):
   return applyEdit(database, { ...edit, recordType: 'track' }, async (transaction) => {
     const isOwnTrack = await updateTrackName(transaction, edit.ownerId, edit.recordId, name);
     if (!isOwnTrack) throw new NotFoundError('Track', edit.recordId);
+    await enforceCountLimit(transaction, 'track', edit.ownerId);
   });
 }
 

@@ -1,6 +1,5 @@
 import type { Position } from '@dustbook/core/geometry';
-import polylineCodec from '@googlemaps/polyline-codec';
-import { simplifyLine } from '../../common/lineSimplification';
+import { encodePolyline, simplifyLine } from '../../common/lineSimplification';
 import type { RouteVersion } from '../route-versions/schemas';
 import type { RouteOverview } from './schemas';
 
@@ -22,19 +21,15 @@ function simplifyToPointLimit(positions: readonly Position[]): {
   return { line, toleranceM };
 }
 
-function encodeLine(positions: readonly Position[]): string {
-  return polylineCodec.encode(positions.map(({ lat, lon }) => [lat, lon]));
-}
-
 export function encodeRideLine(positions: readonly Position[]): string {
-  return encodeLine(simplifyToPointLimit(positions).line);
+  return encodePolyline(simplifyToPointLimit(positions).line);
 }
 
 export function buildRouteOverview({ geometry, segments, waypoints }: RouteVersion): RouteOverview {
   const { toleranceM } = simplifyToPointLimit(geometry);
   const sections = segments.map(({ fromIdx, toIdx, surface }) => ({
     surface,
-    line: encodeLine(simplifyLine(geometry.slice(fromIdx, toIdx + 1), toleranceM)),
+    line: encodePolyline(simplifyLine(geometry.slice(fromIdx, toIdx + 1), toleranceM)),
   }));
   return { sections, waypoints };
 }

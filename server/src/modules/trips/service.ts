@@ -1,3 +1,4 @@
+import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import {
   runTransaction,
   type Database,
@@ -52,6 +53,7 @@ async function assignRoute(
 export function createTrip(database: Database, userId: string, input: TripInput): Promise<Trip> {
   return runAsOrganiser(database, userId, input.groupId, async (transaction) => {
     const id = await insertTrip(transaction, input);
+    await enforceCountLimit(transaction, 'trip', input.groupId);
     await assignRoute(transaction, userId, id, input.routeId);
     await insertParticipant(transaction, id, userId);
     return getTrip(transaction, userId, id);

@@ -13,7 +13,7 @@ import {
 } from '@dustbook/core/roadbook';
 import { formatNoteText, hasGeneratedText } from '@dustbook/core/wording';
 import { createEnglishTranslator } from '../../conversion/englishTranslator';
-import { assignIcons } from '../../conversion/noteIcons';
+import { listManeuverIcons } from '../../notes/maneuverIcons';
 import { isHiddenPosition, isInRange, type SharedRange } from './sharedRange';
 
 const CAP_BASELINE_M = 30;
@@ -21,10 +21,6 @@ const CAP_BASELINE_M = 30;
 /** An edited or imported note keeps its own row. */
 function isMergeable({ edited, maneuvers }: RoadbookNote): boolean {
   return !edited && maneuvers.length > 0;
-}
-
-function listIcons(maneuvers: Maneuver[]): string[] {
-  return assignIcons([{ distM: 0, events: maneuvers }], [])[0];
 }
 
 /** Drops the tulip and rewrites the text, since both describe the previous maneuvers. */
@@ -39,9 +35,9 @@ function removeHiddenManeuvers(note: RoadbookNote, range: SharedRange): Roadbook
   const maneuvers = note.maneuvers.filter(({ distM }) => isInRange(range, distM));
   if (maneuvers.length === note.maneuvers.length) return note;
   const hiddenManeuvers = note.maneuvers.filter((maneuver) => !maneuvers.includes(maneuver));
-  const hiddenIcons = listIcons(hiddenManeuvers);
+  const hiddenIcons = listManeuverIcons(hiddenManeuvers);
   const otherIcons = note.icons.filter((icon) => !hiddenIcons.includes(icon));
-  const icons = [...new Set([...listIcons(maneuvers), ...otherIcons])];
+  const icons = [...new Set([...listManeuverIcons(maneuvers), ...otherIcons])];
   return replaceManeuvers({ ...note, icons }, maneuvers);
 }
 
@@ -69,7 +65,7 @@ function createEndNote(kind: 'start' | 'finish', path: MeasuredPath, distM: numb
     partialDistM: 0,
     turnAngleDeg: 0,
     capDeg: normalizeBearingDeg(Math.round(bearingDeg)),
-    icons: listIcons(maneuvers),
+    icons: listManeuverIcons(maneuvers),
     text: '',
     edited: false,
     dangerLevel: 0,
