@@ -1,7 +1,7 @@
 -- Every write of a rider's data locks this row first, so change numbers are in commit order.
 CREATE TABLE sync_counters (
   owner_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  last_change_number bigint NOT NULL
+  change_count bigint NOT NULL
 );
 
 -- The latest edit of each record. The row outlives its record, as a tombstone.
@@ -18,8 +18,5 @@ CREATE TABLE sync_records (
 CREATE TABLE received_edits (
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   edit_id uuid NOT NULL,
-  received_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (owner_id, edit_id)
 );
-
-CREATE INDEX ON received_edits (received_at);

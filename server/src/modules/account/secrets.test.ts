@@ -1,3 +1,4 @@
+import argon2 from '@node-rs/argon2';
 import { expect, it, vi } from 'vitest';
 import { generateRecoveryCode, hashSecret, verifySecret } from './secrets';
 
@@ -10,17 +11,9 @@ it('accepts another Unicode encoding of the same password', async () => {
 });
 
 it('computes one hash for an unknown account too', async () => {
-  // Test files share their modules, so the spy needs a new instance of the module.
-  vi.resetModules();
-  vi.doMock('@node-rs/argon2', { spy: true });
-  onTestFinished(() => {
-    vi.doUnmock('@node-rs/argon2');
-    vi.resetModules();
-  });
-  const { hash } = await import('@node-rs/argon2');
-  const secrets = await import('./secrets');
+  const hash = vi.spyOn(argon2, 'hash');
 
-  expect(await secrets.verifySecret(undefined, 'secret')).toBe(false);
+  expect(await verifySecret(undefined, 'secret')).toBe(false);
   expect(hash).toHaveBeenCalledOnce();
 });
 

@@ -1,4 +1,4 @@
-import { hash, verify } from '@node-rs/argon2';
+import argon2 from '@node-rs/argon2';
 import { generateRandomCode } from '../../common/randomCode';
 
 /** OWASP's parameters for Argon2id, which is the library's default algorithm. */
@@ -10,7 +10,7 @@ const RECOVERY_CODE_GROUP_LENGTH = 4;
 
 /** Normalizes `secret` first, since keyboards encode accented letters in different ways. */
 export function hashSecret(secret: string): Promise<string> {
-  return hash(secret.normalize('NFKC'), ARGON2_OPTIONS);
+  return argon2.hash(secret.normalize('NFKC'), ARGON2_OPTIONS);
 }
 
 /** Does the same work without a `secretHash`, so the duration does not reveal an unknown account. */
@@ -18,7 +18,7 @@ export async function verifySecret(
   secretHash: string | undefined,
   secret: string
 ): Promise<boolean> {
-  if (secretHash !== undefined) return verify(secretHash, secret.normalize('NFKC'));
+  if (secretHash !== undefined) return argon2.verify(secretHash, secret.normalize('NFKC'));
   await hashSecret(secret);
   return false;
 }
