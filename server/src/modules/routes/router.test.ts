@@ -15,6 +15,27 @@ import { buildTrackPoints, createTrack } from '../../../test/trackFactory';
 
 const server = setUpTestServer();
 
+describe('GET /routes/:id', () => {
+  it('omits the line when knownVersion is the current version', async () => {
+    const rider = await server.createUser();
+    const { id, notes } = await createReadyRoute(server, rider);
+
+    const { body } = await rider.api.get(`/routes/${id}`).query({ knownVersion: 1 });
+
+    expect(body).toMatchObject({ geometry: [], notes });
+  });
+
+  it('returns the line when knownVersion is an earlier version', async () => {
+    const rider = await server.createUser();
+    const { id } = await createReadyRoute(server, rider);
+    const { geometry } = await convertRoute(server, rider, id);
+
+    const { body } = await rider.api.get(`/routes/${id}`).query({ knownVersion: 1 });
+
+    expect(body.geometry).toEqual(geometry);
+  });
+});
+
 describe('PUT /routes/:id', () => {
   it("creates a draft with the track's line", async () => {
     const route = await createDraftRoute(await server.createUser());

@@ -43,8 +43,10 @@ export const routesModule: ServerModule = {
       params: idParamsSchema,
       query: routeQuerySchema,
       response: defineJsonResponse(routeSchema),
-      handleRequest: ({ database, user, params, query }) =>
-        getRoute(database, user.id, params.id, query.previousVersion),
+      async handleRequest({ database, user, params, query }) {
+        const route = await getRoute(database, user.id, params.id, query.previousVersion);
+        return route.version === query.knownVersion ? { ...route, geometry: [] } : route;
+      },
     }),
     defineEditOperation({
       operationId: 'putRoute',
