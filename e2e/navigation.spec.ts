@@ -7,12 +7,14 @@ import { expect, getButton, getVisibleText, openApp, test, type Rider } from './
 import { advanceTime, rideDistance, updateSimulator } from './support/rideSimulator';
 import { convertRoute, createDraftRoute, createReadyRoute } from './support/routeFactory';
 
+let rider: Rider;
+
+test.beforeEach(async ({ createRider }) => {
+  rider = await createRider();
+});
+
 /** Starts to navigate the rider's only route, standing at its start. */
-async function startNavigation(
-  page: Page,
-  rider: Rider,
-  settings: Partial<SimulatorSettings> = {}
-) {
+async function startNavigation(page: Page, settings: Partial<SimulatorSettings> = {}) {
   await openApp(page, rider);
   await getButton(page, /Valley ride/).click();
   await updateSimulator(page, { isMoving: false, ...settings });
@@ -23,13 +25,9 @@ async function startNavigation(
 const getTotal = (page: Page) => page.getByRole('radio', { name: /^Total/ });
 const getPartial = (page: Page) => page.getByRole('radio', { name: /^Partial/ });
 
-test('corrections and a reset change the partial but not the total', async ({
-  page,
-  createRider,
-}) => {
-  const rider = await createRider();
+test('corrections and a reset change the partial but not the total', async ({ page }) => {
   await createReadyRoute(rider);
-  await startNavigation(page, rider);
+  await startNavigation(page);
   await rideDistance(page, 1200);
   await expect(getPartial(page)).toContainText('1.20');
 
@@ -42,16 +40,12 @@ test('corrections and a reset change the partial but not the total', async ({
   await expect(getTotal(page)).toContainText('1.20');
 });
 
-test('12 s at 80 m from the route vibrates and shows the off-track indicator', async ({
-  page,
-  createRider,
-}) => {
-  const rider = await createRider();
+test('12 s at 80 m from the route vibrates and shows the off-track indicator', async ({ page }) => {
   await createReadyRoute(rider);
   await page.addInitScript(() => {
     navigator.vibrate = () => document.body.toggleAttribute('data-has-vibrated', true);
   });
-  await startNavigation(page, rider, { offsetM: 80 });
+  await startNavigation(page, { offsetM: 80 });
 
   await advanceTime(page, 12);
 
@@ -59,8 +53,7 @@ test('12 s at 80 m from the route vibrates and shows the off-track indicator', a
   await expect(page.locator('body')).toHaveAttribute('data-has-vibrated');
 });
 
-test('45 km/h in a zone of 30 km/h shows the speed-zone alert', async ({ page, createRider }) => {
-  const rider = await createRider();
+test('45 km/h in a zone of 30 km/h shows the speed-zone alert', async ({ page }) => {
   const { id, geometry } = await createDraftRoute(rider);
   const path = measurePath(geometry);
   await rider.api.put(`/routes/${id}/speed-zones/${randomUUID()}`, {
@@ -73,7 +66,7 @@ test('45 km/h in a zone of 30 km/h shows the speed-zone alert', async ({ page, c
     },
   });
   await convertRoute(rider, id);
-  await startNavigation(page, rider, { isMoving: true, speedKmh: 45 });
+  await startNavigation(page, { isMoving: true, speedKmh: 45 });
 
   await advanceTime(page, 60);
 
@@ -83,11 +76,9 @@ test('45 km/h in a zone of 30 km/h shows the speed-zone alert', async ({ page, c
 test('a whole ride without a connection is saved, and scored again by the server', async ({
   page,
   context,
-  createRider,
 }) => {
-  const rider = await createRider();
   const { distanceM } = await createReadyRoute(rider);
-  await startNavigation(page, rider);
+  await startNavigation(page);
   await context.setOffline(true);
   await rideDistance(page, distanceM);
 
@@ -103,13 +94,9 @@ test('a whole ride without a connection is saved, and scored again by the server
     .toMatchObject([{ routeName: 'Valley ride', score: 100, scoredBy: 'server' }]);
 });
 
-test('a ride resumes after a restart with its counters and waypoints', async ({
-  page,
-  createRider,
-}) => {
-  const rider = await createRider();
+test('a ride resumes after a restart with its counters and waypoints', async ({ page }) => {
   await createReadyRoute(rider);
-  await startNavigation(page, rider);
+  await startNavigation(page);
   await rideDistance(page, 7000);
   await getButton(page, 'Reset').click();
   await rideDistance(page, 100);
@@ -127,13 +114,9 @@ test('a ride resumes after a restart with its counters and waypoints', async ({
   await expect(getVisibleText(page, waypointCount)).toBeVisible();
 });
 
-test('a newly assigned remote button switches the mode under touch lock', async ({
-  page,
-  createRider,
-}) => {
-  const rider = await createRider();
+test('a newly assigned remote button switches the mode under touch lock', async ({ page }) => {
   await createReadyRoute(rider);
-  await startNavigation(page, rider);
+  await startNavigation(page);
   await getButton(page, 'Ride menu').click();
   await getButton(page, 'Handlebar remote').click();
   await getButton(page, /^Switch mode/).click();

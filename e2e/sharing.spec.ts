@@ -24,6 +24,11 @@ async function createOtherTracks(owner: Rider) {
   await Promise.all([createTrack(owner), createTrack(owner)]);
 }
 
+async function publishTrack(owner: Rider) {
+  await createOtherTracks(owner);
+  return publishShare(owner, { targetId: await createTrack(owner, { name: createUniqueName() }) });
+}
+
 async function publishRoute(owner: Rider) {
   await createOtherTracks(owner);
   const route = await createReadyRoute(owner, { name: createUniqueName() });
@@ -65,7 +70,7 @@ async function publishTrackInApp(page: Page, owner: Rider) {
 }
 
 test('a full share shows Full and disables Use track', async ({ page, createRider }) => {
-  const share = await publishRoute(await createRider());
+  const share = await publishTrack(await createRider());
   for (const rider of [await createRider(), await createRider()]) {
     await rider.api.post(`/shares/${share.id}/join`);
   }
@@ -110,7 +115,7 @@ test('Use track opens a copy that is ready to navigate', async ({ page, createRi
 });
 
 test('leaving a share frees the slot', async ({ page, createRider }) => {
-  const share = await publishRoute(await createRider());
+  const share = await publishTrack(await createRider());
   const rider = await createRider();
   await rider.api.post(`/shares/${share.id}/join`);
   await openShare(page, rider, share);
@@ -168,7 +173,7 @@ test('scrolling to the end loads the next page', async ({ page, createRider }) =
 
 test('the owner can change the capacity', async ({ page, createRider }) => {
   const owner = await createRider();
-  await openShare(page, owner, await publishRoute(owner));
+  await openShare(page, owner, await publishPlace(owner));
 
   await getButton(page, 'Change sharing').click();
   await getButton(page, 'More riders').click();

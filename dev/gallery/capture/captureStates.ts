@@ -1,20 +1,9 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test, type Page, type ViewportSize } from '@playwright/test';
-import { typeScale } from '@/shared/config';
+import { emulateLargeText } from './largeText';
 
-const LARGE_TEXT_SCALE = 1.4;
-/** Larger digits do not follow the system's text size. */
-const MAX_SCALED_FONT_SIZE = 26;
 const SETTLE_FRAME_COUNT = 15;
-
-const largeTextStyles = Object.entries(typeScale)
-  .filter(([, [fontSize]]) => fontSize <= MAX_SCALED_FONT_SIZE)
-  .map(
-    ([name, [fontSize, lineHeight]]) =>
-      `.text-${name} { font-size: ${fontSize * LARGE_TEXT_SCALE}px; line-height: ${lineHeight * LARGE_TEXT_SCALE}px }`
-  )
-  .join('\n');
 
 async function emulatePhone(
   page: Page,
@@ -45,7 +34,7 @@ for (const fileName of readdirSync(path.join(__dirname, '../states'))) {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await page.goto('/?gallery');
-    if (project.name === 'large-text') await page.addStyleTag({ content: largeTextStyles });
+    if (project.name === 'large-text') await emulateLargeText(page);
     const stateLinks = page.locator(`a[href^="#${screenName}/"]`);
     await stateLinks.first().waitFor();
 

@@ -56,7 +56,8 @@ export default {
   empty: () => <EmptyRideScreen {...handlers} />,
   saved: () => (
     <RideDetailScreen
-      ride={{ ...createRide(sampleRiddenRoute, 19_000), name: LONG_NAME }}
+      ride={{ ...createRide(sampleRiddenRoute, 19_000), name: LONG_NAME, tripId: 'trip' }}
+      onOpenResults={ignoreEvent}
       onBack={ignoreEvent}
       onRename={ignoreEvent}
       onDelete={ignoreEvent}

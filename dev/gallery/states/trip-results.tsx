@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { findSelectedRider } from '@/pages/groups/trip-results/model/resultOverlays';
+import { findSelectedRider } from '@/pages/groups/trip-results/model/comparedRiders';
 import { ResultMapScreen } from '@/pages/groups/trip-results/ui/ResultMapScreen';
 import { ResultsScreen } from '@/pages/groups/trip-results/ui/ResultsScreen';
 import type { TripResults } from '@/shared/api';

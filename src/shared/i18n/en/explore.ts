@@ -104,9 +104,11 @@ export const explore = {
   },
   sheet: {
     selectorTitle: 'Choose what to share',
-    findByName: 'Find by name',
-    rowCount: '{{rowCount}} of {{matchCount}}',
-    noTargets: { route: 'No routes found', track: 'No tracks found', place: 'No places found' },
+    noTargets: {
+      route: 'No routes to share',
+      track: 'No tracks to share',
+      place: 'No places to share',
+    },
     noTargetsMessage:
       'Add your own in the Routes tab. Copies from other riders can’t be shared again.',
     withRoadbook: 'with roadbook',

@@ -151,6 +151,7 @@ export const riding = {
   },
   detail: {
     title: 'Ride',
+    results: 'Trip results',
     unconfirmedScore: 'This score comes from your phone and has not been confirmed yet.',
     deletionMessage: 'Its line and score are deleted, also from the results of a trip.',
   },

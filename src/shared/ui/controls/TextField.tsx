@@ -11,6 +11,7 @@ import { fontFamilies, radii, sizes, spacing, typeScale } from '../../config';
 import { AppText, MAX_FONT_SCALE } from '../content/AppText';
 import { IsInsideSheetContext } from '../overlays/sheetContext';
 import { useColors } from '../theme/ThemeScope';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
@@ -67,11 +68,7 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="metadata" color="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      <FieldError message={errorMessage} />
     </View>
   );
 }

@@ -1,24 +1,28 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config';
 import { Button, type ButtonProps } from '../controls/Button';
 
-export function ActionBar({
-  primary,
-  secondary,
-}: {
+interface ActionBarProps {
   primary: ButtonProps;
   secondary?: ButtonProps;
-}): ReactElement {
+  /** Shown above the buttons, such as the reason why their action failed. */
+  notice?: ReactNode;
+}
+
+export function ActionBar({ primary, secondary, notice }: ActionBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="flex-row gap-md border-t border-divider bg-surface px-lg pt-md"
+      className="gap-md border-t border-divider bg-surface px-lg pt-md"
       style={{ paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg) }}
     >
-      {secondary && <Button variant="outlined" className="w-secondaryAction" {...secondary} />}
-      <Button className="flex-1" {...primary} />
+      {notice}
+      <View className="flex-row gap-md">
+        {secondary && <Button variant="outlined" className="w-secondaryAction" {...secondary} />}
+        <Button className="flex-1" {...primary} />
+      </View>
     </View>
   );
 }

@@ -34,7 +34,8 @@ export function MapLayout({
 }: MapLayoutProps): ReactElement {
   const { t } = useTranslation();
   const appearance = useSheetAppearance();
-  const buttonsTop = Math.max(useSafeAreaInsets().top + spacing.xs, spacing.lg);
+  const statusBarHeight = useSafeAreaInsets().top;
+  const buttonsTop = Math.max(statusBarHeight + spacing.xs, spacing.lg);
   const top = buttonsTop + sizes.touch;
   const bottom = Math.min(
     sheetHeight,
@@ -45,6 +46,12 @@ export function MapLayout({
     <View className="flex-1 bg-sand">
       <View className="flex-1 overflow-hidden">
         <View className="absolute inset-0">{renderMap({ top, bottom })}</View>
+        {/* The base map is light in both themes, so light status bar icons need this background. */}
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-0 top-0 bg-glass"
+          style={{ height: statusBarHeight }}
+        />
         <View className="absolute left-lg" style={{ top: buttonsTop }}>
           <IconButton isFloating icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
         </View>

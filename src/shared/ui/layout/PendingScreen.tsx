@@ -1,6 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../api';
+import { getErrorMessage } from '../../i18n';
 import type { LoadState } from '../../lib/load-state';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
@@ -15,23 +17,28 @@ interface PendingScreenProps {
   onBack: () => void;
 }
 
-/** Stands in for a detail screen while its record is loading, unreadable or deleted. */
-export function PendingScreen({ title, state, onBack }: PendingScreenProps): ReactElement {
+function PendingContent({ state, onBack }: PendingScreenProps): ReactElement {
   const { t } = useTranslation();
+  if (state.status === 'loading') return <Skeleton shape="card" itemCount={1} />;
+  if (state.status === 'error' && !isRefusal(state.error))
+    return <ErrorState error={state.error} onRetry={state.onRetry} />;
   return (
-    <StackLayout title={title} onBack={onBack}>
-      {state.status === 'loading' && <Skeleton shape="card" itemCount={1} />}
-      {state.status === 'error' && <ErrorState error={state.error} onRetry={state.onRetry} />}
-      {state.status === 'ready' && (
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title={t('common.missingTitle')}
-          message={t('common.missingMessage')}
-        >
-          <Button variant="outlined" label={t('common.goBack')} onPress={onBack} />
-        </EmptyState>
-      )}
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('common.missingTitle')}
+      message={state.status === 'error' ? getErrorMessage(state.error) : t('common.missingMessage')}
+    >
+      <Button variant="outlined" label={t('common.goBack')} onPress={onBack} />
+    </EmptyState>
+  );
+}
+
+/** Replaces a detail screen while its record is loading, unreadable, deleted or refused. */
+export function PendingScreen(props: PendingScreenProps): ReactElement {
+  return (
+    <StackLayout title={props.title} onBack={props.onBack}>
+      <PendingContent {...props} />
     </StackLayout>
   );
 }

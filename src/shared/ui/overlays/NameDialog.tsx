@@ -23,7 +23,10 @@ export function NameDialog({
 }: NameDialogProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useNameForm(initialName);
-  const submitName = handleSubmit(({ name }) => onSubmit(name));
+  const submitName = handleSubmit(({ name }) => {
+    // The return key still works while the button is busy.
+    if (!isBusy) onSubmit(name);
+  });
   return (
     <ConfirmDialog
       title={title}

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,15 +32,18 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const appearance = useSheetAppearance();
+  const navigation = use(NavigationContext);
   const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      // Another page, such as the paywall, can be open above this sheet.
+      if (navigation?.isFocused() === false) return false;
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [navigation, onClose]);
 
   return (
     <View role="dialog" aria-modal aria-label={title} className="absolute inset-0 overflow-hidden">

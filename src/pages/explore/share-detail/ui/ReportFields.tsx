@@ -5,7 +5,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ShareReportReason } from '@/shared/api';
-import { AppText, FormTextField, Icon } from '@/shared/ui';
+import { AppText, FieldError, FormTextField, Icon } from '@/shared/ui';
 import type { ReportValues } from '../model/useReportForm';
 
 export function ReportFields({ control }: { control: Control<ReportValues> }): ReactElement {
@@ -35,11 +35,7 @@ export function ReportFields({ control }: { control: Control<ReportValues> }): R
           );
         })}
       </View>
-      {fieldState.error && (
-        <AppText role="alert" variant="metadata" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <FormTextField
         multiline
         control={control}

@@ -21,6 +21,10 @@ export interface ShareValues {
 
 export type ShareSettings = Omit<ShareInput, 'kind' | 'targetId'>;
 
+export function getMinCapacity(share: OwnShare | null): number {
+  return Math.max(1, share?.ridersCount ?? 0);
+}
+
 export function createShareSchema(minCapacity: number): z.ZodType<ShareValues, ShareValues> {
   const isValidCapacity = (text: string): boolean =>
     /^\d+$/.test(text) && Number(text) >= minCapacity && Number(text) <= MAX_SHARE_CAPACITY;

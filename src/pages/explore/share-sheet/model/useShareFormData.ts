@@ -53,7 +53,7 @@ export function useShareFormData(
   const targets = useShareTargets();
   const groupsQuery = useListGroups({ limit: listGroupsParamsLimitMax });
   const groupsState = getLoadState(groupsQuery);
-  // The form copies its initial values once, so they must not come from a stale cache entry.
+  // A stale cache entry would reset the form, with the rider's edits, when its refetch arrives.
   const sharesQuery = useListShares(
     { targetId: target.id, limit: listSharesParamsLimitMax },
     { query: { gcTime: 0 } }

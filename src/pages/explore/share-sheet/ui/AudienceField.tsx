@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ShareVisibility } from '@/shared/api';
-import { AppText, FilterChips, SegmentedControl } from '@/shared/ui';
+import { AppText, FieldError, FilterChips, SegmentedControl } from '@/shared/ui';
 import type { ShareValues } from '../model/shareForm';
 import type { ShareFormData } from '../model/useShareFormData';
 
@@ -40,11 +40,7 @@ export function AudienceField({ control, groups }: AudienceFieldProps): ReactEle
           onSelect={groupId.onChange}
         />
       )}
-      {isForGroup && fieldState.error && (
-        <AppText role="alert" variant="metadata" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      {isForGroup && <FieldError message={fieldState.error?.message} />}
     </View>
   );
 }

@@ -5,22 +5,21 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, IconButton, TextField } from '@/shared/ui';
-import type { ShareValues } from '../model/shareForm';
+import type { OwnShare } from '@/shared/api';
+import { FieldError, IconButton, TextField } from '@/shared/ui';
+import { getMinCapacity, type ShareValues } from '../model/shareForm';
 
 interface CapacityFieldProps {
   control: Control<ShareValues>;
-  minCapacity: number;
-  ridersCount: number;
+  /** Null for a new share. */
+  share: OwnShare | null;
 }
 
-export function CapacityField({
-  control,
-  minCapacity,
-  ridersCount,
-}: CapacityFieldProps): ReactElement {
+export function CapacityField({ control, share }: CapacityFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'capacity' });
+  const minCapacity = getMinCapacity(share);
+  const ridersCount = share?.ridersCount ?? 0;
 
   function changeCapacity(increment: number): void {
     const capacity = (Number.parseInt(field.value, 10) || 0) + increment;
@@ -58,11 +57,7 @@ export function CapacityField({
           />
         </View>
       </View>
-      {fieldState.error && (
-        <AppText role="alert" variant="metadata" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </View>
   );
 }

@@ -6,10 +6,14 @@ import { View } from 'react-native';
 import type { LoadState } from '@/shared/lib/load-state';
 import { AppText, Banner, Card, ErrorState, FilterChips, Sheet, Skeleton } from '@/shared/ui';
 import type { ShareTarget } from '../model/shareTargets';
+import { useShareForm } from '../model/useShareForm';
 import { NEW_SHARE_ID, type ShareFormData } from '../model/useShareFormData';
 import type { ShareMutations } from '../model/useShareMutations';
-import { ShareForm } from './ShareForm';
+import { AudienceField } from './AudienceField';
+import { CapacityField } from './CapacityField';
+import { ShareFooter } from './ShareFooter';
 import { TargetRow } from './TargetRow';
+import { TrimField } from './TrimField';
 
 export interface ShareSettingsSheetProps {
   target: ShareTarget;
@@ -62,9 +66,14 @@ export function ShareSettingsSheet({
 }: ShareSettingsSheetProps): ReactElement {
   const { t } = useTranslation();
   const formData = state.status === 'ready' ? state.data : null;
+  const form = useShareForm(formData, initialGroupId);
 
   return (
-    <Sheet title={t('common.share')} onClose={onClose}>
+    <Sheet
+      title={t('common.share')}
+      footer={formData && <ShareFooter {...formData} form={form} mutations={mutations} />}
+      onClose={onClose}
+    >
       <Card>
         <TargetRow
           target={formData?.source ?? target}
@@ -82,12 +91,13 @@ export function ShareSettingsSheet({
         <ExistingShares {...formData} target={target} onSelectShare={onSelectShare} />
       )}
       {formData && (
-        <ShareForm
-          key={formData.share?.id}
-          {...formData}
-          initialGroupId={initialGroupId}
-          mutations={mutations}
-        />
+        <>
+          <AudienceField control={form.control} groups={formData.groups} />
+          <CapacityField control={form.control} share={formData.share} />
+          {formData.source.recordType !== 'place' && (
+            <TrimField control={form.control} positions={formData.positions} />
+          )}
+        </>
       )}
     </Sheet>
   );

@@ -1,12 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListSection, SegmentedControl, Sheet, TextField } from '@/shared/ui';
+import { EmptyState, SearchableSection, SegmentedControl, Sheet } from '@/shared/ui';
 import { TARGET_TYPES, type ShareTarget } from '../model/shareTargets';
 import { TARGET_ICONS, TargetRow } from './TargetRow';
-
-/** The sheet does not virtualise its rows. The name filter reaches the older records. */
-const MAX_ROW_COUNT = 30;
-const MIN_FILTERED_TARGET_COUNT = 8;
 
 interface TargetSelectorSheetProps {
   targets: ShareTarget[];
@@ -27,13 +23,7 @@ export function TargetSelectorSheet({
 }: TargetSelectorSheetProps): ReactElement {
   const { t } = useTranslation();
   const [selectedType, setSelectedType] = useState(() => findFirstUsedType(targets));
-  const [nameFilter, setNameFilter] = useState('');
-
-  const searchText = nameFilter.trim().toLowerCase();
-  const matches = targets.filter(
-    ({ recordType, name }) => recordType === selectedType && name.toLowerCase().includes(searchText)
-  );
-  const rows = matches.slice(0, MAX_ROW_COUNT);
+  const selectedTargets = targets.filter(({ recordType }) => recordType === selectedType);
 
   return (
     <Sheet title={t('explore.sheet.selectorTitle')} onClose={onClose}>
@@ -46,27 +36,19 @@ export function TargetSelectorSheet({
         selectedValue={selectedType}
         onSelect={setSelectedType}
       />
-      {targets.length >= MIN_FILTERED_TARGET_COUNT && (
-        <TextField
-          label={t('explore.sheet.findByName')}
-          hint={t('explore.sheet.rowCount', { rowCount: rows.length, matchCount: matches.length })}
-          value={nameFilter}
-          autoCorrect={false}
-          onChangeText={setNameFilter}
-        />
-      )}
-      {rows.length === 0 ? (
+      {selectedTargets.length === 0 ? (
         <EmptyState
           icon={TARGET_ICONS[selectedType]}
           title={t(`explore.sheet.noTargets.${selectedType}`)}
           message={t('explore.sheet.noTargetsMessage')}
         />
       ) : (
-        <ListSection>
-          {rows.map((target) => (
+        <SearchableSection
+          items={selectedTargets}
+          renderRow={(target) => (
             <TargetRow key={target.id} target={target} onPress={() => onSelect(target.id)} />
-          ))}
-        </ListSection>
+          )}
+        />
       )}
     </Sheet>
   );

@@ -2,13 +2,13 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getMemberLoadState } from '@/entities/group';
-import { invalidateShareQueries, useShareList } from '@/entities/share';
+import { invalidateShareQueries, useRefreshSharesOnFocus, useShareList } from '@/entities/share';
 import { useGroupMutation } from '@/entities/trip';
 import { useShareActions } from '@/features/join-share';
 import { useGetGroup, type Group } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
-import { PendingScreen } from '@/shared/ui';
+import { PendingScreen, useToast } from '@/shared/ui';
 import { sendGroupAction, type GroupAction } from '../model/groupActions';
 import type { GroupSection } from '../model/sectionItems';
 import { GroupDetailScreen } from './GroupDetailScreen';
@@ -19,6 +19,7 @@ export function GroupDetailPage({ route, navigation }: PageProps<'GroupDetail'>)
   const { t } = useTranslation();
   const { userId } = useSession();
   const queryClient = useQueryClient();
+  const toast = useToast();
   const [section, setSection] = useState<GroupSection>('trips');
   const [dialog, setDialog] = useState<GroupDialogState | null>(null);
   const groupQuery = useGetGroup(groupId);
@@ -29,8 +30,11 @@ export function GroupDetailPage({ route, navigation }: PageProps<'GroupDetail'>)
     mutationFn: () => Promise.all([groupQuery.refetch(), shareList.refetch()]),
   });
 
-  function showChangedGroup(group: Group | null): void {
+  useRefreshSharesOnFocus();
+
+  function showChangedGroup(group: Group | null, action: GroupAction): void {
     setDialog(null);
+    toast.showMessage(t(`groups.detail.confirmations.${action.type}`));
     if (group) queryClient.setQueryData(groupQuery.queryKey, group);
     else navigation.goBack();
     void invalidateShareQueries(queryClient);

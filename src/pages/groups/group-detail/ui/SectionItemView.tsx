@@ -45,7 +45,7 @@ export function SectionItemView({
         <ScoreCard
           name={item.entry.displayName}
           isViewer={item.id === viewerId}
-          colorIndex={item.entry.rank - 1}
+          colorIndex={group.memberIds.indexOf(item.id)}
           rank={item.entry.rank}
           score={item.entry.totalScore}
           description={t('groups.tripCount', { count: item.entry.tripCount })}

@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import * as Clipboard from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
@@ -8,7 +7,7 @@ import { useGroupMutation } from '@/entities/trip';
 import { renewInviteCode, useGetGroup } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
-import { PendingScreen, useToast } from '@/shared/ui';
+import { PendingScreen, useCopyText } from '@/shared/ui';
 import { GroupInviteScreen } from './GroupInviteScreen';
 
 export function GroupInvitePage({ route, navigation }: PageProps<'GroupInvite'>): ReactElement {
@@ -16,17 +15,12 @@ export function GroupInvitePage({ route, navigation }: PageProps<'GroupInvite'>)
   const { t } = useTranslation();
   const { userId } = useSession();
   const queryClient = useQueryClient();
-  const toast = useToast();
+  const copyText = useCopyText();
   const groupQuery = useGetGroup(groupId);
   const renewal = useGroupMutation(async () =>
     queryClient.setQueryData(groupQuery.queryKey, await renewInviteCode(groupId))
   );
-  const copying = useMutation({ mutationFn: (text: string) => Clipboard.setStringAsync(text) });
   const sharing = useMutation({ mutationFn: (message: string) => Share.share({ message }) });
-
-  function copyText(text: string, confirmation: string): void {
-    copying.mutate(text, { onSuccess: () => toast.showMessage(confirmation) });
-  }
 
   const state = getMemberLoadState(groupQuery);
   if (state.status !== 'ready')

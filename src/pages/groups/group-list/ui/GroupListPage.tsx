@@ -30,7 +30,6 @@ export function GroupListPage(): ReactElement {
   useFocusEffect(useCallback(() => void refreshLists(), [refreshLists]));
 
   function submitName(name: string): void {
-    if (creation.isPending) return;
     creation.mutate(name, {
       onSuccess({ id: groupId }) {
         setIsNameDialogOpen(false);

@@ -6,7 +6,7 @@ import { useGroupMutation, useStoredTrips, useTripSync } from '@/entities/trip';
 import { deleteTrip, joinTrip, leaveTrip, useGetTrip } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
-import { ConfirmDialog, PendingScreen } from '@/shared/ui';
+import { ConfirmDialog, PendingScreen, useToast } from '@/shared/ui';
 import { getRouteAvailability } from '../model/routeAvailability';
 import { TripDetailScreen } from './TripDetailScreen';
 
@@ -15,6 +15,7 @@ export function TripDetailPage({ route, navigation }: PageProps<'TripDetail'>): 
   const { t } = useTranslation();
   const { userId } = useSession();
   const queryClient = useQueryClient();
+  const toast = useToast();
   const [dialog, setDialog] = useState<'leave' | 'delete' | null>(null);
   const { data: serverTrip, error, refetch, queryKey } = useGetTrip(tripId);
   const storedTrips = useStoredTrips();
@@ -25,7 +26,10 @@ export function TripDetailPage({ route, navigation }: PageProps<'TripDetail'>): 
   const leaving = useGroupMutation(async () =>
     queryClient.setQueryData(queryKey, await leaveTrip(tripId))
   );
-  const deletion = useGroupMutation(() => deleteTrip(tripId));
+  const deletion = useGroupMutation(async () => {
+    await deleteTrip(tripId);
+    toast.showMessage(t('groups.trip.deleted'));
+  });
 
   function confirmDialog(): void {
     if (dialog === 'leave') leaving.mutate(undefined, { onSuccess: () => setDialog(null) });

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RefreshErrorBanner, RiderRow } from '@/entities/group';
 import type { Competition, Trip } from '@/shared/api';
+import { spacing } from '@/shared/config';
 import { formatDateTime } from '@/shared/i18n';
 import {
   ActionBar,
@@ -22,6 +23,7 @@ import {
   IconButton,
   ListRow,
   ListSection,
+  RecyclingList,
   StackLayout,
   type Tone,
 } from '@/shared/ui';
@@ -94,34 +96,24 @@ function TripActionBar(props: TripDetailScreenProps): ReactElement {
   );
 }
 
-export function TripDetailScreen(props: TripDetailScreenProps): ReactElement {
+function TripHeader(props: TripDetailScreenProps): ReactElement {
   const { t } = useTranslation();
   const { trip, viewerId } = props;
   const routeStatus = props.routeAvailability.status;
   const hasDownloadFailed = routeStatus === 'stale' || routeStatus === 'missing';
-  const isParticipant = trip.participantIds.includes(viewerId);
-  const isOrganiser = trip.organiserId === viewerId;
   return (
-    <StackLayout
-      title={t('groups.trip.title')}
-      onBack={props.onBack}
-      actions={
-        isOrganiser && (
-          <IconButton icon={Pencil} label={t('groups.form.editTitle')} onPress={props.onEdit} />
-        )
-      }
-      footer={<TripActionBar {...props} />}
-    >
+    <View className="gap-lg pt-xs">
       <View className="gap-2xs">
         <AppText role="heading" variant="headline">
           {trip.name}
         </AppText>
-        <AppText variant="metadata" color="secondary">
-          {`${formatDateTime(trip.date)} · ${trip.groupName}`}
-        </AppText>
+        <AppText
+          variant="metadata"
+          color="secondary"
+        >{`${formatDateTime(trip.date)} · ${trip.groupName}`}</AppText>
       </View>
       <RefreshErrorBanner error={props.refreshError} />
-      {isParticipant && (
+      {trip.participantIds.includes(viewerId) && (
         <Banner
           {...ROUTE_BANNERS[routeStatus]}
           message={t(`groups.trip.routeStatus.${routeStatus}`)}
@@ -132,33 +124,85 @@ export function TripDetailScreen(props: TripDetailScreenProps): ReactElement {
       <Card>
         <CompetitionRow {...trip.competition} />
       </Card>
-      <ListSection title={t('groups.riderCount', { count: trip.participants.length })}>
-        {trip.participants.length === 0 && <ListRow title={t('groups.trip.noRiders')} />}
-        {trip.participants.map((rider, index) => (
-          <RiderRow
-            key={rider.userId}
-            rider={rider}
-            colorIndex={index}
-            viewerId={viewerId}
-            organiserId={trip.organiserId}
+      <AppText role="heading" variant="cardTitle">
+        {trip.participants.length === 0
+          ? t('groups.trip.noRiders')
+          : t('groups.riderCount', { count: trip.participants.length })}
+      </AppText>
+    </View>
+  );
+}
+
+function TripFooter({
+  trip,
+  viewerId,
+  onLeave,
+  onDelete,
+}: TripDetailScreenProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isParticipant = trip.participantIds.includes(viewerId);
+  const isOrganiser = trip.organiserId === viewerId;
+  if (!isParticipant && !isOrganiser) return null;
+  return (
+    <View className="pt-2xl">
+      <ListSection>
+        {isParticipant && (
+          <ListRow
+            icon={LogOut}
+            title={t('groups.trip.leave.action')}
+            trailing={null}
+            onPress={onLeave}
           />
-        ))}
+        )}
+        {isOrganiser && (
+          <ListRow
+            isDestructive
+            icon={Trash}
+            title={t('groups.trip.delete.action')}
+            trailing={null}
+            onPress={onDelete}
+          />
+        )}
       </ListSection>
-      {(isParticipant || isOrganiser) && (
-        <ListSection>
-          {isParticipant && (
-            <ListRow icon={LogOut} title={t('groups.trip.leave.action')} onPress={props.onLeave} />
-          )}
-          {isOrganiser && (
-            <ListRow
-              isDestructive
-              icon={Trash}
-              title={t('groups.trip.delete.action')}
-              onPress={props.onDelete}
-            />
-          )}
-        </ListSection>
-      )}
+    </View>
+  );
+}
+
+export function TripDetailScreen(props: TripDetailScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { trip, viewerId } = props;
+  return (
+    <StackLayout
+      isScrollable={false}
+      title={t('groups.trip.title')}
+      onBack={props.onBack}
+      actions={
+        trip.organiserId === viewerId && (
+          <IconButton icon={Pencil} label={t('groups.form.editTitle')} onPress={props.onEdit} />
+        )
+      }
+      footer={<TripActionBar {...props} />}
+    >
+      <RecyclingList
+        data={trip.participants}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item, index }) => (
+          <View className="pt-sm">
+            <Card>
+              <RiderRow
+                rider={item}
+                colorIndex={index}
+                viewerId={viewerId}
+                organiserId={trip.organiserId}
+              />
+            </Card>
+          </View>
+        )}
+        ListHeaderComponent={<TripHeader {...props} />}
+        ListFooterComponent={<TripFooter {...props} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: spacing['2xl'] }}
+      />
     </StackLayout>
   );
 }

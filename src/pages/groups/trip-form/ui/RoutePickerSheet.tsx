@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import type { RouteSummary } from '@/shared/api';
 import { useUnitFormatter } from '@/shared/i18n';
-import { EmptyState, Icon, ListRow, ListSection, Sheet } from '@/shared/ui';
+import { EmptyState, Icon, ListRow, SearchableSection, Sheet } from '@/shared/ui';
 import { getRouteRestriction } from '../model/tripForm';
 
 interface RoutePickerSheetProps {
@@ -24,6 +24,8 @@ export function RoutePickerSheet({
 }: RoutePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatter();
+  const allowedRoutes = routes.filter((route) => !getRouteRestriction(route));
+  const restrictedRoutes = routes.filter((route) => getRouteRestriction(route));
 
   function renderOption(route: RouteSummary): ReactElement {
     const restriction = getRouteRestriction(route);
@@ -59,10 +61,10 @@ export function RoutePickerSheet({
           message={t('groups.form.noRoutesMessage')}
         />
       ) : (
-        <ListSection>
-          {routes.filter((route) => !getRouteRestriction(route)).map(renderOption)}
-          {routes.filter((route) => getRouteRestriction(route)).map(renderOption)}
-        </ListSection>
+        <SearchableSection
+          items={[...allowedRoutes, ...restrictedRoutes]}
+          renderRow={renderOption}
+        />
       )}
     </Sheet>
   );

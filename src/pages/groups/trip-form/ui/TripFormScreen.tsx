@@ -3,7 +3,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import type { RouteSummary, Trip } from '@/shared/api';
-import { ActionBar, AppText, FormTextField, StackLayout } from '@/shared/ui';
+import { ActionBar, AppText, FieldError, FormTextField, StackLayout } from '@/shared/ui';
 import type { TripFormValues } from '../model/tripForm';
 import { RoutePickerSheet } from './RoutePickerSheet';
 import { CompetitionFields, DateFields, RouteField } from './TripFields';
@@ -69,11 +69,7 @@ export function TripFormScreen({
             isLocked={isRouteLocked}
             onPress={openPicker}
           />
-          {routeState.error && (
-            <AppText role="alert" variant="metadata" color="danger">
-              {routeState.error.message}
-            </AppText>
-          )}
+          <FieldError message={routeState.error?.message} />
         </View>
         <DateFields control={control} />
         <CompetitionFields control={control} canScoreWaypoints={canScoreWaypoints} />

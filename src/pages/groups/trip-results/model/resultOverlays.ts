@@ -18,12 +18,6 @@ export function getLineColor(riderIndex: number): string {
   return riderColors[riderIndex % riderColors.length].line;
 }
 
-/** Returns the rider with `userId` when they have a ride, and otherwise the first rider who has one. */
-export function findSelectedRider(riders: RiderResult[], userId: string): RiderResult | undefined {
-  const ridersWithRide = riders.filter(({ ride }) => ride !== null);
-  return ridersWithRide.find((rider) => rider.userId === userId) ?? ridersWithRide.at(0);
-}
-
 export function decodeRoute({ sections, waypoints }: RouteOverview): DecodedRoute {
   const route: DecodedRoute = { geometry: [], segments: [], waypoints };
   for (const { surface, line } of sections) {
@@ -43,12 +37,13 @@ export function createWideRouteLines({ geometry, segments }: DecodedRoute): MapL
   }));
 }
 
-/** Returns one line for each ride that touched the route. Its `id` is the rider's user id. */
-export function createRiderLines(riders: RiderResult[]): MapLine[] {
-  return riders.flatMap(({ userId, ride }, index) => {
-    if (!ride?.line) return [];
-    const positions = decodeOutline(ride.line);
-    return [{ id: userId, positions, color: getLineColor(index), width: RIDER_LINE_WIDTH }];
+/** Returns one line for each compared ride that touched the route. Its `id` is the rider's user id. */
+export function createRiderLines(riders: RiderResult[], comparedRiders: RiderResult[]): MapLine[] {
+  return comparedRiders.flatMap((rider) => {
+    if (!rider.ride?.line) return [];
+    const positions = decodeOutline(rider.ride.line);
+    const color = getLineColor(riders.indexOf(rider));
+    return [{ id: rider.userId, positions, color, width: RIDER_LINE_WIDTH }];
   });
 }
 

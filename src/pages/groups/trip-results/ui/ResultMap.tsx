@@ -1,7 +1,7 @@
 import { computeBounds } from '@dustbook/core/geometry';
 import { useMemo, type ReactElement } from 'react';
-import type { RiderResult, TripResults } from '@/shared/api';
 import { MapView, type MapViewProps } from '@/shared/map';
+import { listComparedRiders } from '../model/comparedRiders';
 import {
   createResultMarkers,
   createRiderLines,
@@ -9,25 +9,30 @@ import {
   decodeRoute,
   raiseSelectedLine,
 } from '../model/resultOverlays';
+import type { ResultViewProps } from './resultViewProps';
 
-interface ResultMapProps extends Pick<MapViewProps, 'coveredInsets' | 'isInteractive'> {
-  /** Its route must have a section or a waypoint. */
-  results: TripResults;
-  selectedRider?: RiderResult;
-}
+type ResultMapProps = ResultViewProps & Pick<MapViewProps, 'coveredInsets' | 'isInteractive'>;
 
-export function ResultMap({ results, selectedRider, ...mapProps }: ResultMapProps): ReactElement {
+/** The route of `results` must have a section or a waypoint. */
+export function ResultMap({
+  results,
+  viewerId,
+  selectedRider,
+  coveredInsets,
+  isInteractive,
+}: ResultMapProps): ReactElement {
   const route = useMemo(() => decodeRoute(results.route), [results.route]);
   const routeLines = useMemo(() => createWideRouteLines(route), [route]);
-  const riderLines = useMemo(() => createRiderLines(results.riders), [results.riders]);
-  const lines = useMemo(
-    () => [...routeLines, ...raiseSelectedLine(riderLines, selectedRider?.userId)],
-    [routeLines, riderLines, selectedRider?.userId]
-  );
+  const lines = useMemo(() => {
+    const comparedRiders = listComparedRiders(results.riders, viewerId, selectedRider);
+    const riderLines = createRiderLines(results.riders, comparedRiders);
+    return [...routeLines, ...raiseSelectedLine(riderLines, selectedRider?.userId)];
+  }, [routeLines, results.riders, viewerId, selectedRider]);
   const bounds = useMemo(() => computeBounds([...route.geometry, ...route.waypoints]), [route]);
   return (
     <MapView
-      {...mapProps}
+      coveredInsets={coveredInsets}
+      isInteractive={isInteractive}
       camera={{ bounds }}
       lines={lines}
       markers={createResultMarkers(route, selectedRider?.ride)}

@@ -5,7 +5,7 @@ import { useGetTripResults } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
 import { PendingScreen } from '@/shared/ui';
-import { findSelectedRider } from '../model/resultOverlays';
+import { findSelectedRider } from '../model/comparedRiders';
 import { ResultMapScreen } from './ResultMapScreen';
 
 export function ResultMapPage({ route, navigation }: PageProps<'TripResultMap'>): ReactElement {

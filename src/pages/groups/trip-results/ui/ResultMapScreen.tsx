@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionBar, AppText, MapLayout } from '@/shared/ui';
+import { listComparedRiders } from '../model/comparedRiders';
 import { ResultMap } from './ResultMap';
-import { RiderResultList, type RiderResultListProps } from './RiderResultList';
+import type { ResultViewProps } from './resultViewProps';
+import { RiderResultCard } from './RiderResultCard';
 
 const SHEET_HEIGHT = 260;
 
 export function ResultMapScreen({
   onBack,
-  ...listProps
-}: RiderResultListProps & { onBack: () => void }): ReactElement {
+  ...viewProps
+}: ResultViewProps & { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { results, selectedRider } = listProps;
+  const { results, viewerId, selectedRider } = viewProps;
   return (
     <MapLayout
       sheetHeight={SHEET_HEIGHT}
       onBack={onBack}
-      renderMap={(coveredInsets) => (
-        <ResultMap results={results} selectedRider={selectedRider} coveredInsets={coveredInsets} />
-      )}
+      renderMap={(coveredInsets) => <ResultMap {...viewProps} coveredInsets={coveredInsets} />}
       footer={
         <ActionBar primary={{ variant: 'outlined', label: t('common.done'), onPress: onBack }} />
       }
@@ -26,7 +27,11 @@ export function ResultMapScreen({
       <AppText variant="metadata" color="secondary">
         {t('groups.results.selectHint')}
       </AppText>
-      <RiderResultList {...listProps} />
+      <View role="radiogroup" aria-label={t('groups.trip.riders')} className="gap-sm">
+        {listComparedRiders(results.riders, viewerId, selectedRider).map((rider) => (
+          <RiderResultCard key={rider.userId} {...viewProps} rider={rider} />
+        ))}
+      </View>
     </MapLayout>
   );
 }

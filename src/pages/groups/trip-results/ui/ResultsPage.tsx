@@ -7,7 +7,7 @@ import { useUnitFormatter } from '@/shared/i18n';
 import type { PageProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
 import { PendingScreen } from '@/shared/ui';
-import { findSelectedRider } from '../model/resultOverlays';
+import { findSelectedRider } from '../model/comparedRiders';
 import { formatResultsText } from '../model/resultText';
 import { useLiveResults } from '../model/useLiveResults';
 import { ResultsScreen } from './ResultsScreen';

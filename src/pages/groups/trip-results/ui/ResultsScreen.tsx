@@ -5,39 +5,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RefreshErrorBanner } from '@/entities/group';
-import { AppText, Banner, Card, IconButton, StackLayout } from '@/shared/ui';
+import type { TripResults } from '@/shared/api';
+import { spacing } from '@/shared/config';
+import { AppText, Banner, Card, IconButton, RecyclingList, StackLayout } from '@/shared/ui';
 import { formatTripFacts } from '../model/resultText';
 import { ResultMap } from './ResultMap';
-import { RiderResultList, type RiderResultListProps } from './RiderResultList';
+import type { ResultViewProps } from './resultViewProps';
+import { RiderResultCard } from './RiderResultCard';
 import { WaypointTable } from './WaypointTable';
 
-interface ResultsScreenProps extends RiderResultListProps {
+interface ResultsScreenProps extends ResultViewProps {
   refreshError: unknown;
   onOpenMap: () => void;
   onShare: () => void;
   onBack: () => void;
 }
 
-export function ResultsScreen({
-  refreshError,
-  onOpenMap,
-  onShare,
-  onBack,
-  ...listProps
-}: ResultsScreenProps): ReactElement {
+function hasRides({ riders }: TripResults): boolean {
+  return riders.some(({ ride, isScoring }) => ride !== null || isScoring);
+}
+
+function ResultsHeader(props: ResultsScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { results, viewerId, selectedRider } = listProps;
-  const { trip, route, riders } = results;
+  const { results, refreshError, onOpenMap } = props;
+  const { trip, route } = results;
   const hasMap = route.sections.length > 0 || route.waypoints.length > 0;
-  const hasRides = riders.some(({ ride, isScoring }) => ride !== null || isScoring);
   return (
-    <StackLayout
-      title={t('groups.results.title')}
-      onBack={onBack}
-      actions={
-        hasRides && <IconButton icon={Share} label={t('groups.results.share')} onPress={onShare} />
-      }
-    >
+    <View className="gap-lg pb-lg pt-xs">
       <View className="-mb-xs gap-2xs">
         <AppText role="heading" variant="headline">
           {trip.name}
@@ -49,7 +43,7 @@ export function ResultsScreen({
       <RefreshErrorBanner error={refreshError} />
       {hasMap && (
         <Card className="h-inlineMap">
-          <ResultMap results={results} selectedRider={selectedRider} isInteractive={false} />
+          <ResultMap {...props} isInteractive={false} />
           <View className="absolute right-sm top-sm">
             <IconButton
               isFloating
@@ -60,15 +54,44 @@ export function ResultsScreen({
           </View>
         </Card>
       )}
-      {!hasRides && (
+      {!hasRides(results) && (
         <Banner
           icon={Flag}
           title={t('groups.results.emptyTitle')}
           message={t('groups.results.emptyMessage')}
         />
       )}
-      <RiderResultList {...listProps} />
-      <WaypointTable results={results} viewerId={viewerId} />
+    </View>
+  );
+}
+
+export function ResultsScreen(props: ResultsScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { results, onShare, onBack } = props;
+  return (
+    <StackLayout
+      isScrollable={false}
+      title={t('groups.results.title')}
+      onBack={onBack}
+      actions={
+        hasRides(results) && (
+          <IconButton icon={Share} label={t('groups.results.share')} onPress={onShare} />
+        )
+      }
+    >
+      <RecyclingList
+        data={results.riders}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => (
+          <View className="pb-sm">
+            <RiderResultCard {...props} rider={item} />
+          </View>
+        )}
+        ListHeaderComponent={<ResultsHeader {...props} />}
+        ListFooterComponent={<WaypointTable {...props} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: spacing['2xl'] }}
+      />
     </StackLayout>
   );
 }

@@ -2,9 +2,11 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import type { RiderResult, TripResults } from '@/shared/api';
+import type { RiderResult } from '@/shared/api';
 import { formatDuration, useUnitFormatter } from '@/shared/i18n';
 import { AppText, Card } from '@/shared/ui';
+import { listComparedRiders, MAX_LEADER_COUNT } from '../model/comparedRiders';
+import type { ResultViewProps } from './resultViewProps';
 
 /** Rows have a fixed height, so that the name column stays aligned with the scrolling columns. */
 const ROW_CLASSES = 'h-appBar justify-center px-md';
@@ -56,17 +58,16 @@ function HitCell({ rider, order }: { rider: RiderResult; order: number }): React
 export function WaypointTable({
   results,
   viewerId,
-}: {
-  results: TripResults;
-  viewerId: string;
-}): ReactElement | null {
+  selectedRider,
+}: ResultViewProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatter();
-  const riders = results.riders.filter(({ ride }) => ride !== null);
+  const riders = listComparedRiders(results.riders, viewerId, selectedRider);
+  const rideCount = results.riders.filter(({ ride }) => ride !== null).length;
   const waypoints = results.route.waypoints.filter(({ mandatory }) => mandatory);
   if (riders.length === 0 || waypoints.length === 0) return null;
   return (
-    <View className="gap-sm">
+    <View className="gap-sm pt-sm">
       <View>
         <AppText role="heading" variant="cardTitle">
           {t('groups.results.waypoints')}
@@ -112,6 +113,11 @@ export function WaypointTable({
           )}
         />
       </Card>
+      {riders.length < rideCount && (
+        <AppText variant="metadata" color="secondary">
+          {t('groups.results.leadersOnly', { count: MAX_LEADER_COUNT })}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { getErrorMessage } from '@/shared/i18n';
 import { ActionBar, Banner, StackLayout } from '@/shared/ui';
 import { isWrongPassword } from '../model/passwordForms';
@@ -38,15 +38,14 @@ export function PasswordFormLayout({
   children,
 }: PasswordFormLayoutProps): ReactElement {
   const variant = isDestructive ? 'destructive' : 'accent';
+  const notice = error && !isWrongPassword(error) && (
+    <Banner tone="danger" icon={CircleAlert} message={getErrorMessage(error)} />
+  );
   const footer = (
-    <>
-      {error && !isWrongPassword(error) && (
-        <View className="px-lg py-md">
-          <Banner tone="danger" icon={CircleAlert} message={getErrorMessage(error)} />
-        </View>
-      )}
-      <ActionBar primary={{ label: submitLabel, variant, isBusy, onPress: onSubmit }} />
-    </>
+    <ActionBar
+      notice={notice}
+      primary={{ label: submitLabel, variant, isBusy, onPress: onSubmit }}
+    />
   );
   return (
     <StackLayout title={title} footer={footer} onBack={onBack}>

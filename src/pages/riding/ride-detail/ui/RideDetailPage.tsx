@@ -23,5 +23,12 @@ export function RideDetailPage({
         onBack={navigation.goBack}
       />
     );
-  return <RideDetailScreen {...recordActions} ride={rideQuery.data} onBack={navigation.goBack} />;
+  return (
+    <RideDetailScreen
+      {...recordActions}
+      ride={rideQuery.data}
+      onOpenResults={(tripId) => navigation.navigate('TripResults', { tripId })}
+      onBack={navigation.goBack}
+    />
+  );
 }

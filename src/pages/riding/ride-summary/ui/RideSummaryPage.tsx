@@ -30,7 +30,7 @@ async function buildRideRecords(userId: string): Promise<RideRecords | null> {
 
 export function RideSummaryPage({ navigation }: PageProps<'RideSummary'>): ReactElement {
   const { t } = useTranslation();
-  const { userId } = useSession();
+  const { userId, scheduler } = useSession();
   const toast = useToast();
   const saveChanges = useSaveChanges();
   const recordsQuery = useQuery({
@@ -52,8 +52,11 @@ export function RideSummaryPage({ navigation }: PageProps<'RideSummary'>): React
       await saveChanges(track ? [rideChange, createPutChange('track', track)] : [rideChange]);
       await deleteUnsavedRide(userId);
     },
-    onSuccess: (_result, { track }) =>
-      leavePage(t(track ? 'riding.summary.savedWithTrack' : 'riding.summary.saved')),
+    onSuccess(_result, { ride: { tripId }, track }) {
+      leavePage(t(track ? 'riding.summary.savedWithTrack' : 'riding.summary.saved'));
+      if (tripId && scheduler.getStatus() !== 'offline')
+        navigation.navigate('TripResults', { tripId });
+    },
   });
   const discarding = useMutation({
     mutationFn: () => deleteUnsavedRide(userId),
