@@ -1,4 +1,4 @@
-import { prepareRoute } from '@dustbook/core/navigation';
+import { prepareRoute, summarizeRide } from '@dustbook/core/navigation';
 import type { RiddenRoute } from '@/entities/ride';
 import { createRideHeader } from '@/entities/ride/model/rideLog';
 import { RideDetailScreen } from '@/pages/riding/ride-detail/ui/RideDetailScreen';
@@ -15,18 +15,13 @@ const handlers = { onBack: ignoreEvent, onSave: ignoreEvent, onDiscard: ignoreEv
 /** The ride passes the second waypoint at a distance of 85 m. */
 function createRide(route: RiddenRoute | null, toM: number): Ride {
   const startT = Date.now() - 3_600_000;
-  const ride = buildRide(
-    {
-      userId: sampleRoute.ownerId,
-      header: createRideHeader(route),
-      preparedRoute: prepareRoute(route),
-    },
-    [
-      ...createSampleFixes({ toM: 6100, startT }),
-      ...createSampleFixes({ fromM: 6110, toM: 6400, offsetM: 85, startT }),
-      ...createSampleFixes({ fromM: 6410, toM, startT }),
-    ]
-  );
+  const points = [
+    ...createSampleFixes({ toM: 6100, startT }),
+    ...createSampleFixes({ fromM: 6110, toM: 6400, offsetM: 85, startT }),
+    ...createSampleFixes({ fromM: 6410, toM, startT }),
+  ];
+  const session = { userId: sampleRoute.ownerId, header: createRideHeader(route) };
+  const ride = buildRide(session, points, summarizeRide(prepareRoute(route), points));
   if (ride === null) throw new Error('The sample ride has no accepted fix');
   return ride;
 }

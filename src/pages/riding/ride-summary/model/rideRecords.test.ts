@@ -3,8 +3,8 @@ import { prepareRoute } from '@dustbook/core/navigation';
 import { createSampleFixes, sampleRiddenRoute } from '@dev/fixtures/sampleRides';
 import type { RiddenRoute } from '@/entities/ride';
 import type { RidePoint } from '@/shared/api';
-import { buildRide } from './buildRide';
-import { buildRecordedTrack } from './recordedTrack';
+import { runSteps } from '@/shared/lib/steps';
+import { buildRideRecords } from './rideRecords';
 
 // Rides at the real limits would take seconds to replay.
 jest.mock('@dustbook/core/limits', () => ({
@@ -15,19 +15,22 @@ jest.mock('@dustbook/core/limits', () => ({
 
 const createFixes = (fromM: number, toM: number) => createSampleFixes({ fromM, toM, startT: 0 });
 
-function createRide(route: RiddenRoute | null, fixes: RidePoint[]) {
+function createRecords(route: RiddenRoute | null, fixes: RidePoint[]) {
   const header = { rideId: 'ride', trackId: 'track', route };
-  return buildRide({ userId: 'rider', header, preparedRoute: prepareRoute(route) }, fixes);
+  const session = { userId: 'rider', header, preparedRoute: prepareRoute(route) };
+  return runSteps(buildRideRecords(session, fixes));
 }
 
-function createTrack(route: RiddenRoute | null, fixes: RidePoint[]) {
-  const ride = createRide(route, fixes);
-  if (ride === null) throw new Error('Expected a ride');
-  return buildRecordedTrack(ride, 'track');
+async function createRide(route: RiddenRoute | null, fixes: RidePoint[]) {
+  return (await createRecords(route, fixes))?.ride;
 }
 
-it('counts a waypoint whose fixes arrived late', () => {
-  const ride = createRide(sampleRiddenRoute, [
+async function createTrack(route: RiddenRoute | null, fixes: RidePoint[]) {
+  return (await createRecords(route, fixes))?.track;
+}
+
+it('counts a waypoint whose fixes arrived late', async () => {
+  const ride = await createRide(sampleRiddenRoute, [
     ...createFixes(0, 4000),
     ...createFixes(5000, 5500),
     ...createFixes(4010, 4990),
@@ -36,14 +39,14 @@ it('counts a waypoint whose fixes arrived late', () => {
   expect(ride?.waypointsHit).toBe(1);
 });
 
-it('stores the points once each, in time order', () => {
-  const ride = createRide(null, [...createFixes(50, 100), ...createFixes(0, 100)]);
+it('stores the points once each, in time order', async () => {
+  const ride = await createRide(null, [...createFixes(50, 100), ...createFixes(0, 100)]);
 
   expect(ride?.points).toEqual(createFixes(0, 100));
 });
 
-it('names the trip and the route version that was ridden', () => {
-  const ride = createRide(
+it('names the trip and the route version that was ridden', async () => {
+  const ride = await createRide(
     { ...sampleRiddenRoute, tripId: 'trip', version: 7 },
     createFixes(0, 100)
   );
@@ -55,33 +58,30 @@ it('names the trip and the route version that was ridden', () => {
   });
 });
 
-it('builds no ride without an accurate fix', () => {
-  expect(
-    createRide(
-      null,
-      createFixes(0, 100).map((fix) => ({ ...fix, accuracyM: 80 }))
-    )
-  ).toBeNull();
+it('builds no ride without an accurate fix', async () => {
+  const fixes = createFixes(0, 100).map((fix) => ({ ...fix, accuracyM: 80 }));
+
+  expect(await createRecords(null, fixes)).toBeNull();
 });
 
-it('thins a ride over the point limit without shortening it', () => {
-  const ride = createRide(null, createFixes(0, 12_000));
+it('thins a ride over the point limit without shortening it', async () => {
+  const ride = await createRide(null, createFixes(0, 12_000));
 
   expect(ride?.pointCount).toBeLessThanOrEqual(MAX_RIDE_POINT_COUNT);
   expect(ride?.durationS).toBe(1200);
 });
 
-it('simplifies the track of a recording over the point limit', () => {
-  const track = createTrack(null, createFixes(0, 5000));
+it('simplifies the track of a recording over the point limit', async () => {
+  const track = await createTrack(null, createFixes(0, 5000));
 
   expect(track?.pointCount).toBeLessThanOrEqual(MAX_TRACK_POINT_COUNT);
   expect(track?.distanceM).toBeCloseTo(5000, -2);
 });
 
-it('builds no track from a ride along a route', () => {
-  expect(createTrack(sampleRiddenRoute, createFixes(0, 100))).toBeNull();
+it('builds no track from a ride along a route', async () => {
+  expect(await createTrack(sampleRiddenRoute, createFixes(0, 100))).toBeNull();
 });
 
-it('builds no track from a recording without movement', () => {
-  expect(createTrack(null, createFixes(0, 0))).toBeNull();
+it('builds no track from a recording without movement', async () => {
+  expect(await createTrack(null, createFixes(0, 0))).toBeNull();
 });

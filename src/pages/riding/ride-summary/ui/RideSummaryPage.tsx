@@ -1,32 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteUnsavedRide, loadUnsavedRide, type RiddenRoute } from '@/entities/ride';
-import type { Ride, Track } from '@/shared/api';
+import { deleteUnsavedRide } from '@/entities/ride';
 import { getLoadState } from '@/shared/lib/load-state';
 import type { PageProps } from '@/shared/navigation';
 import { useSaveChanges, useSession } from '@/shared/session';
 import { createPutChange } from '@/shared/sync';
 import { PendingScreen, useToast } from '@/shared/ui';
-import { buildRide } from '../model/buildRide';
-import { buildRecordedTrack } from '../model/recordedTrack';
+import { loadRideRecords, type RideRecords } from '../model/rideRecords';
 import { EmptyRideScreen } from './EmptyRideScreen';
 import { RideSummaryScreen } from './RideSummaryScreen';
-
-interface RideRecords {
-  ride: Ride;
-  track: Track | null;
-  route: RiddenRoute | null;
-}
-
-async function buildRideRecords(userId: string): Promise<RideRecords | null> {
-  const session = await loadUnsavedRide(userId);
-  if (session === null) return null;
-  const ride = buildRide(session, await session.log.listFixes());
-  return (
-    ride && { ride, track: buildRecordedTrack(ride, session.header.trackId), route: session.route }
-  );
-}
 
 export function RideSummaryPage({ navigation }: PageProps<'RideSummary'>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +18,7 @@ export function RideSummaryPage({ navigation }: PageProps<'RideSummary'>): React
   const saveChanges = useSaveChanges();
   const recordsQuery = useQuery({
     queryKey: ['unsavedRide', userId],
-    queryFn: () => buildRideRecords(userId),
+    queryFn: () => loadRideRecords(userId),
     staleTime: Infinity,
     gcTime: 0,
   });
