@@ -10,7 +10,11 @@ import { createInitialDraft } from '@/pages/routes/route-editor/model/draft/init
 import { setLegMode } from '@/pages/routes/route-editor/model/draft/lineEdits';
 import { createEditorState, type EditorState } from '@/pages/routes/route-editor/model/editorState';
 import { applyLegResult } from '@/pages/routes/route-editor/model/routing/legResults';
-import { LeaveDialog, RestoredDraftDialog } from '@/pages/routes/route-editor/ui/DraftDialogs';
+import {
+  LeaveDialog,
+  OutdatedDraftDialog,
+  RestoredDraftDialog,
+} from '@/pages/routes/route-editor/ui/DraftDialogs';
 import { NoLineScreen } from '@/pages/routes/route-editor/ui/NoLineScreen';
 import { RouteEditorScreen } from '@/pages/routes/route-editor/ui/RouteEditorScreen';
 import { PendingScreen } from '@/shared/ui';
@@ -90,6 +94,12 @@ export default {
     <>
       <RouteEditor />
       <RestoredDraftDialog onContinue={ignoreEvent} onDiscard={ignoreEvent} />
+    </>
+  ),
+  'outdated-draft': () => (
+    <>
+      <RouteEditor />
+      <OutdatedDraftDialog onClose={ignoreEvent} />
     </>
   ),
   leaving: () => (

@@ -18,4 +18,6 @@ export interface Leg {
   /** Index of the track point that is the leg's last control point. */
   toIdx: number;
   mode: LegMode;
+  /** The mode that the rider chose, when routing failed and the leg is `straight` instead. */
+  requestedMode?: LegMode;
 }

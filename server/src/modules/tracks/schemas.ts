@@ -14,7 +14,16 @@ export const trackPointSchema = z
   .object({ ...coordinateFields, ele: z.number().nullable(), t: z.number().nullable() })
   .meta({ id: 'TrackPoint' });
 
-const legSchema = z.object({ toIdx: z.int().min(1), mode: z.enum(LEG_MODES) }).meta({ id: 'Leg' });
+const legSchema = z
+  .object({
+    toIdx: z.int().min(1),
+    mode: z.enum(LEG_MODES),
+    requestedMode: z
+      .enum(LEG_MODES)
+      .optional()
+      .meta({ description: 'The chosen mode of a leg that is straight because routing failed.' }),
+  })
+  .meta({ id: 'Leg' });
 
 const trackContentFields = {
   points: z.array(trackPointSchema).min(2).max(MAX_TRACK_POINT_COUNT),

@@ -70,7 +70,6 @@ export const editor = {
   forms: {
     add: 'Add',
     outOfRange: 'Enter a number from {{min}} to {{max}}.',
-    discardTitle: 'Discard what you entered?',
   },
   gestureErrors: {
     tap_off_line: 'Tap closer to the route.',
@@ -90,6 +89,7 @@ export const editor = {
     no_path: '{{name}} is straight: no open road joins its points.',
     leg_too_long:
       '{{name}} is straight: it is too long to follow roads ({{maxLength}} at most). Insert a point.',
+    saved_straight: '{{name}} was saved as a straight line. Tap to look for roads again.',
     direction_unchecked: '{{name}} may go the wrong way on one-way roads. Tap to check again.',
   },
   restored: {
@@ -98,10 +98,15 @@ export const editor = {
     continue: 'Continue',
     discard: 'Discard draft',
   },
+  outdated: {
+    title: 'Your draft can’t be restored',
+    message:
+      'The track was changed after you left your unsaved changes here, perhaps on another phone.',
+    continue: 'Edit the latest version',
+  },
   leaving: {
     title: 'Leave without saving?',
     message: 'You can keep your changes as a draft on this phone and finish them later.',
-    stay: 'Keep editing',
     keepDraft: 'Leave and keep draft',
     discard: 'Discard changes',
   },

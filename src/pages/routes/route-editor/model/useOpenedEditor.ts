@@ -5,17 +5,21 @@ import { getServices } from '@/shared/platform';
 import { useSession, type ActiveSession } from '@/shared/session';
 import { getUserPath } from '@/shared/storage';
 import type { LocalStore } from '@/shared/sync';
+import type { Draft } from './draft/draft';
 import { createInitialDraft, type EditorSource } from './draft/initialDraft';
 import { createEditorState, type EditorStore } from './editorState';
 import { DraftFiles } from './storage/draftFiles';
 
 type EditorParams = ScreenParams['RouteEditor'];
 
+/** What happened to the stored draft. An outdated one refers to a track that has been replaced. */
+export type DraftNotice = 'restoredDraft' | 'outdatedDraft';
+
 export interface OpenedEditor {
   source: EditorSource;
   editorStore: EditorStore;
   draftFiles: DraftFiles;
-  hasRestoredDraft: boolean;
+  draftNotice: DraftNotice | null;
 }
 
 export async function readEditorSource(
@@ -25,6 +29,16 @@ export async function readEditorSource(
   const route = params.routeId ? await store.readRecord('route', params.routeId) : null;
   const trackId = route ? route.trackId : params.trackId;
   return { route, track: trackId ? await store.readRecord('track', trackId) : null };
+}
+
+async function restoreDraft(
+  draftFiles: DraftFiles
+): Promise<{ draft?: Draft; draftNotice: DraftNotice | null }> {
+  if (!(await draftFiles.hasManifest())) return { draftNotice: null };
+  const draft = await draftFiles.readDraft();
+  if (draft) return { draft, draftNotice: 'restoredDraft' };
+  await draftFiles.deleteDraft();
+  return { draftNotice: 'outdatedDraft' };
 }
 
 async function openEditor(
@@ -38,12 +52,12 @@ async function openEditor(
   const initialDraft = createInitialDraft(source);
   const directoryPath = getUserPath(userId, `route-drafts/${recordId ?? 'new'}`);
   const draftFiles = new DraftFiles(getServices().fileStore, directoryPath, initialDraft);
-  const draft = (await draftFiles.readDraft()) ?? initialDraft;
+  const { draft, draftNotice } = await restoreDraft(draftFiles);
   return {
     source,
     editorStore: createStore(() => createEditorState(initialDraft, draft)),
     draftFiles,
-    hasRestoredDraft: draft !== initialDraft,
+    draftNotice,
   };
 }
 

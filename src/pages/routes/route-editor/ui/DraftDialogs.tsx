@@ -28,6 +28,19 @@ export function RestoredDraftDialog({
   );
 }
 
+export function OutdatedDraftDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('editor.outdated.title')}
+      message={t('editor.outdated.message')}
+      onDismiss={onClose}
+    >
+      <Button label={t('editor.outdated.continue')} onPress={onClose} />
+    </Dialog>
+  );
+}
+
 interface LeaveDialogProps {
   onStay: () => void;
   onKeepDraft: () => void;
@@ -43,7 +56,7 @@ export function LeaveDialog({ onStay, onKeepDraft, onDiscard }: LeaveDialogProps
       onDismiss={onStay}
     >
       <View className="gap-sm">
-        <Button label={t('editor.leaving.stay')} onPress={onStay} />
+        <Button label={t('common.keepEditing')} onPress={onStay} />
         <Button variant="outlined" label={t('editor.leaving.keepDraft')} onPress={onKeepDraft} />
         <Button variant="plain" label={t('editor.leaving.discard')} onPress={onDiscard} />
       </View>

@@ -1,22 +1,19 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useTilePack } from '@/entities/offline-pack';
-import type { PageProps } from '@/shared/navigation';
+import { useDiscardGuard, type PageProps } from '@/shared/navigation';
 import { useSyncState } from '@/shared/session';
 import { ConfirmDialog, NameDialog, useToast } from '@/shared/ui';
 import { createEditorState } from '../model/editorState';
 import { useEditorCamera } from '../model/map/useEditorCamera';
 import { startLegRouting } from '../model/routing/legRouting';
 import { useSaveDraft } from '../model/saving/useSaveDraft';
-import type { OpenedEditor } from '../model/useOpenedEditor';
-import { LeaveDialog, RestoredDraftDialog } from './DraftDialogs';
+import type { DraftNotice, OpenedEditor } from '../model/useOpenedEditor';
+import { LeaveDialog, OutdatedDraftDialog, RestoredDraftDialog } from './DraftDialogs';
 import { RouteEditorScreen } from './RouteEditorScreen';
 
-type EditorDialog =
-  | { kind: 'restoredDraft' | 'routeName' | 'importedNotes' }
-  | { kind: 'leave'; action: NavigationAction };
+type EditorDialog = DraftNotice | 'routeName' | 'importedNotes';
 
 interface OpenedEditorPageProps extends Pick<PageProps<'RouteEditor'>, 'navigation'> {
   editor: OpenedEditor;
@@ -31,12 +28,11 @@ export function OpenedEditorPage({ editor, navigation }: OpenedEditorPageProps):
   const cameraControl = useEditorCamera(editorStore);
   const tilePack = useTilePack(route?.id ?? null);
   const isOffline = useSyncState().status === 'offline';
-  const { mutate: saveDraft, isPending: isSaving, data: savedRouteId } = useSaveDraft(editor);
-  const [dialog, setDialog] = useState<EditorDialog | null>(
-    editor.hasRestoredDraft ? { kind: 'restoredDraft' } : null
-  );
+  const { mutate: saveDraft, isPending: isSaving } = useSaveDraft(editor);
+  const [dialog, setDialog] = useState<EditorDialog | null>(editor.draftNotice);
   const closeDialog = (): void => setDialog(null);
   const hasChanges = state.draft !== state.initialDraft;
+  const blockedExit = useDiscardGuard(hasChanges);
 
   useEffect(() => startLegRouting(editorStore), [editorStore]);
 
@@ -48,22 +44,19 @@ export function OpenedEditorPage({ editor, navigation }: OpenedEditorPageProps):
     [editorStore, draftFiles, toast]
   );
 
-  usePreventRemove(hasChanges && !savedRouteId, ({ data: { action } }) =>
-    setDialog({ kind: 'leave', action })
-  );
+  function showSavedRoute(routeId: string): void {
+    if (route) navigation.popTo('RouteDetail', { routeId });
+    else navigation.replace('RouteDetail', { routeId });
+  }
 
-  // An effect, because the render before it has to release usePreventRemove.
-  useEffect(() => {
-    if (!savedRouteId) return;
-    if (route) navigation.popTo('RouteDetail', { routeId: savedRouteId });
-    else navigation.replace('RouteDetail', { routeId: savedRouteId });
-  }, [savedRouteId, route, navigation]);
+  function saveRoute(name: string): void {
+    if (!isSaving) saveDraft(name, { onSuccess: showSavedRoute });
+  }
 
   function requestSave(): void {
-    if (!route) setDialog({ kind: 'routeName' });
-    else if (hasChanges && route.notes.some((note) => note.imported))
-      setDialog({ kind: 'importedNotes' });
-    else saveDraft(route.name);
+    if (!route) setDialog('routeName');
+    else if (hasChanges && route.notes.some((note) => note.imported)) setDialog('importedNotes');
+    else saveRoute(route.name);
   }
 
   function discardRestoredDraft(): void {
@@ -84,41 +77,38 @@ export function OpenedEditorPage({ editor, navigation }: OpenedEditorPageProps):
         onBack={navigation.goBack}
         onSave={requestSave}
       />
-      {dialog?.kind === 'restoredDraft' && (
+      {dialog === 'restoredDraft' && (
         <RestoredDraftDialog onContinue={closeDialog} onDiscard={discardRestoredDraft} />
       )}
-      {dialog?.kind === 'leave' && (
+      {dialog === 'outdatedDraft' && <OutdatedDraftDialog onClose={closeDialog} />}
+      {blockedExit && (
         <LeaveDialog
-          onStay={closeDialog}
+          onStay={blockedExit.onStay}
           onKeepDraft={() =>
-            draftFiles
-              .writeDraft(state.draft)
-              .then(() => navigation.dispatch(dialog.action), toast.showError)
+            draftFiles.writeDraft(state.draft).then(blockedExit.onLeave, toast.showError)
           }
           onDiscard={() => {
             draftFiles.deleteDraft().catch(toast.showError);
-            navigation.dispatch(dialog.action);
+            blockedExit.onLeave();
           }}
         />
       )}
-      {dialog?.kind === 'routeName' && (
+      {dialog === 'routeName' && (
         <NameDialog
           title={t('editor.saving.nameTitle')}
           initialName={track?.name ?? ''}
           isBusy={isSaving}
-          onSubmit={(name) => {
-            if (!isSaving) saveDraft(name);
-          }}
+          onSubmit={saveRoute}
           onCancel={closeDialog}
         />
       )}
-      {dialog?.kind === 'importedNotes' && route && (
+      {dialog === 'importedNotes' && route && (
         <ConfirmDialog
           title={t('editor.saving.importedTitle')}
           message={t('editor.saving.importedMessage')}
           confirmLabel={t('editor.saving.importedConfirm')}
           isBusy={isSaving}
-          onConfirm={() => saveDraft(route.name)}
+          onConfirm={() => saveRoute(route.name)}
           onCancel={closeDialog}
         />
       )}

@@ -23,6 +23,7 @@ import { SpeedZonesPanel } from './plan/SpeedZonesPanel';
 import { WaypointForm } from './plan/WaypointForm';
 import { WaypointsPanel } from './plan/WaypointsPanel';
 import { PointsPanel } from './PointsPanel';
+import { SelectionToolbar } from './SelectionToolbar';
 
 /** The same for every tool, since a new height would move the camera. */
 const SHEET_HEIGHT = 204;
@@ -91,14 +92,18 @@ export function RouteEditorScreen(props: RouteEditorScreenProps): ReactElement {
           />
         }
       >
-        <SegmentedControl
-          label={t('editor.toolsLabel')}
-          options={EDITOR_TOOLS.map((value) => ({ value, label: t(`editor.tools.${value}`) }))}
-          selectedValue={tool}
-          onSelect={(newTool) =>
-            onUpdate((current) => ({ ...clearSelection(current), tool: newTool }))
-          }
-        />
+        {selection?.kind === 'point' || selection?.kind === 'linePosition' ? (
+          <SelectionToolbar {...editorProps} />
+        ) : (
+          <SegmentedControl
+            label={t('editor.toolsLabel')}
+            options={EDITOR_TOOLS.map((value) => ({ value, label: t(`editor.tools.${value}`) }))}
+            selectedValue={tool}
+            onSelect={(newTool) =>
+              onUpdate((current) => ({ ...clearSelection(current), tool: newTool }))
+            }
+          />
+        )}
         {tool === 'points' && <PointsPanel {...editorProps} />}
         {tool === 'waypoints' && <WaypointsPanel {...editorProps} />}
         {tool === 'speedZones' && <SpeedZonesPanel {...editorProps} />}

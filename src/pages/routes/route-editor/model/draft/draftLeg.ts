@@ -14,6 +14,7 @@ export const FALLBACK_REASONS = [
   'no_road_data',
   'no_path',
   'leg_too_long',
+  'saved_straight',
   'direction_unchecked',
 ] as const;
 export type FallbackReason = (typeof FALLBACK_REASONS)[number];

@@ -41,11 +41,12 @@ function divideIntoLegs(points: readonly TrackPoint[]): Leg[] {
 /** Line ids derive from `contentKey`, so that a stored draft can refer to these lines without a copy. */
 function createLegs(points: TrackPoint[], savedLegs: Leg[] | null, contentKey: string): DraftLeg[] {
   const legs = savedLegs ?? divideIntoLegs(points);
-  return legs.map(({ toIdx, mode }, index) => {
+  return legs.map(({ toIdx, mode, requestedMode }, index) => {
     const fromIdx = index === 0 ? 0 : legs[index - 1].toIdx;
     const lineId = `${contentKey}-${fromIdx}-${toIdx}`;
     const line = createLegLine(points.slice(fromIdx, toIdx + 1), lineId);
-    return { id: randomUUID(), mode, status: 'complete', line, isReversed: false };
+    const status = requestedMode ? 'saved_straight' : 'complete';
+    return { id: randomUUID(), mode: requestedMode ?? mode, status, line, isReversed: false };
   });
 }
 

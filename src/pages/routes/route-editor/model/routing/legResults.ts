@@ -15,6 +15,12 @@ import { MIN_LEG_LENGTH_M } from '../draft/lineEdits';
 
 /** The end of a straight leg that is farther than this from a road was meant to be off the road. */
 const MAX_STRAIGHT_END_SNAP_M = 100;
+const RETRYABLE_STATUSES: DraftLeg['status'][] = [
+  'offline',
+  'request_failed',
+  'saved_straight',
+  'direction_unchecked',
+];
 
 export interface LegResult {
   points: Position[];
@@ -82,7 +88,7 @@ export function applyLegResult(
 }
 
 export function isRetryable(status: DraftLeg['status']): boolean {
-  return status === 'offline' || status === 'request_failed' || status === 'direction_unchecked';
+  return RETRYABLE_STATUSES.includes(status);
 }
 
 export function retryFailedLegs(draft: Draft): Draft {

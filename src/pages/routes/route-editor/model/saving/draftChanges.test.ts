@@ -12,6 +12,7 @@ import type { Draft } from '../draft/draft';
 import { createInitialDraft } from '../draft/initialDraft';
 import { appendPoint, movePoint, reverseDraft } from '../draft/lineEdits';
 import { deletePlanItem } from '../draft/planEdits';
+import { applyLegResult } from '../routing/legResults';
 import { buildDraftChanges, type SaveRequest } from './draftChanges';
 import { findDraftError } from './draftError';
 
@@ -134,6 +135,26 @@ describe('the saved track', () => {
     const { legs } = createInitialDraft({ route: null, track: getSavedTrack(request) });
 
     expect(legs.map(({ mode }) => mode)).toEqual(['shortest', 'straight']);
+  });
+});
+
+describe('a leg whose routing failed', () => {
+  function appendFailedLeg(draft: Draft) {
+    const pendingDraft = appendPoint(draft, createPosition(990, 500), 'dirt');
+    const { id } = pendingDraft.legs[draft.legs.length];
+    return applyLegResult(pendingDraft, id, { points: [], fallbackReason: 'offline' });
+  }
+
+  it('is saved as straight', () => {
+    expect(getSavedTrack(createRequest(appendFailedLeg)).legs?.at(-1)?.mode).toBe('straight');
+  });
+
+  it('reopens with Follow roads on', () => {
+    const track = getSavedTrack(createRequest(appendFailedLeg));
+
+    const { legs } = createInitialDraft({ route: null, track });
+
+    expect(legs.at(-1)).toMatchObject({ mode: 'dirt', status: 'saved_straight' });
   });
 });
 

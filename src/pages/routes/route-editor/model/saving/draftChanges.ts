@@ -4,7 +4,7 @@ import { buildTrack } from '@/entities/track';
 import type { Route, RouteSummary, Track } from '@/shared/api';
 import { createPutChange, type Change } from '@/shared/sync';
 import type { Draft } from '../draft/draft';
-import { isStraightLeg, listLegPoints } from '../draft/draftLeg';
+import { isRoadMode, isStraightLeg, listLegPoints, type DraftLeg } from '../draft/draftLeg';
 import type { EditorSource } from '../draft/initialDraft';
 import { listPlanChanges } from './planChanges';
 
@@ -17,12 +17,18 @@ export interface SaveRequest extends EditorSource {
 }
 
 /** A fallback is saved as `straight`, so that the conversion does not treat it as a road. */
+function buildSavedLeg(leg: DraftLeg, toIdx: number): Leg {
+  if (isRoadMode(leg.mode) && isStraightLeg(leg))
+    return { toIdx, mode: 'straight', requestedMode: leg.mode };
+  return { toIdx, mode: leg.mode };
+}
+
 export function joinLegs(draft: Draft): { points: TrackPoint[]; legs: Leg[] } {
   const points: TrackPoint[] = [];
   const legs: Leg[] = [];
   for (const leg of draft.legs) {
     for (const point of listLegPoints(leg).slice(legs.length === 0 ? 0 : 1)) points.push(point);
-    legs.push({ toIdx: points.length - 1, mode: isStraightLeg(leg) ? 'straight' : leg.mode });
+    legs.push(buildSavedLeg(leg, points.length - 1));
   }
   return { points, legs };
 }

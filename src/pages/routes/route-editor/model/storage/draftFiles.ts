@@ -29,6 +29,10 @@ export class DraftFiles {
     this.initialLinesById = new Map(initialDraft.legs.map(({ line }) => [line.id, line]));
   }
 
+  async hasManifest(): Promise<boolean> {
+    return listRevisions(await this.fileStore.listNames(this.directoryPath)).length > 0;
+  }
+
   /** Returns null without a stored draft, or when the track that it refers to has since been replaced. */
   async readDraft(): Promise<Draft | null> {
     const fileNames = await this.fileStore.listNames(this.directoryPath);

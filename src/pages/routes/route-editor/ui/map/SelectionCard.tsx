@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shadows } from '@/shared/config';
@@ -8,56 +8,52 @@ import { AppText, IconButton } from '@/shared/ui';
 import { listControlDistancesM } from '../../model/draft/draft';
 import { clearSelection, type EditorProps, type Selection } from '../../model/editorState';
 import { getPointName } from '../../model/itemNames';
-import { LinePositionActions, PointActions } from './SelectionActions';
 
-/** Names the selection and offers its actions. A waypoint or a speed zone has a form instead. */
+/** Names the selection, or the next step. A waypoint or a speed zone has a form instead. */
 export function SelectionCard({
+  state: { draft },
   selection,
-  ...editorProps
+  onUpdate,
 }: EditorProps & { selection: Selection }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatter();
-  const { draft } = editorProps.state;
 
   const formatTitle = (name: string, distM: number): string =>
     t('editor.selection.title', { name, distance: formatDistance(distM).text });
 
-  function renderCard(title: string, actions?: ReactNode): ReactElement {
-    return (
-      <View className="rounded-card bg-surface" style={{ boxShadow: shadows.floating }}>
-        <View className="flex-row items-center pl-lg">
-          <AppText role="heading" aria-live="polite" variant="bodyStrong" className="flex-1 py-xs">
-            {title}
-          </AppText>
-          <IconButton
-            icon={X}
-            label={t('editor.selection.clear')}
-            onPress={() => editorProps.onUpdate(clearSelection)}
-          />
-        </View>
-        {actions && <View className="flex-row px-xs pb-md">{actions}</View>}
-      </View>
-    );
+  function getTitle(): string | null {
+    switch (selection.kind) {
+      case 'point':
+        return formatTitle(
+          getPointName(draft, selection.pointIndex),
+          listControlDistancesM(draft.legs)[selection.pointIndex]
+        );
+      case 'linePosition':
+        return formatTitle(t('editor.selection.linePosition'), selection.anchor.distM);
+      case 'movingPoint':
+        return t('editor.hints.movePoint');
+      case 'zoneStart':
+        return t('editor.hints.zoneEnd');
+      default:
+        return null;
+    }
   }
 
-  switch (selection.kind) {
-    case 'point': {
-      const { pointIndex } = selection;
-      return renderCard(
-        formatTitle(getPointName(draft, pointIndex), listControlDistancesM(draft.legs)[pointIndex]),
-        <PointActions {...editorProps} pointIndex={pointIndex} />
-      );
-    }
-    case 'linePosition':
-      return renderCard(
-        formatTitle(t('editor.selection.linePosition'), selection.anchor.distM),
-        <LinePositionActions {...editorProps} anchor={selection.anchor} />
-      );
-    case 'movingPoint':
-      return renderCard(t('editor.hints.movePoint'));
-    case 'zoneStart':
-      return renderCard(t('editor.hints.zoneEnd'));
-    default:
-      return null;
-  }
+  const title = getTitle();
+  if (title === null) return null;
+  return (
+    <View
+      className="max-w-full flex-row items-center self-center rounded-pill bg-surface pl-lg"
+      style={{ boxShadow: shadows.floating }}
+    >
+      <AppText role="heading" aria-live="polite" variant="bodyStrong" className="shrink py-xs">
+        {title}
+      </AppText>
+      <IconButton
+        icon={X}
+        label={t('editor.selection.clear')}
+        onPress={() => onUpdate(clearSelection)}
+      />
+    </View>
+  );
 }

@@ -14,26 +14,25 @@ import { PlanItemSheet } from './PlanItemSheet';
 const BOUNDARY_NAMES = ['start', 'end'] as const;
 
 export function SpeedZoneForm({
-  state: { draft },
+  state,
   zone,
   onUpdate,
 }: EditorProps & { zone: DraftSpeedZone }): ReactElement {
   const { t } = useTranslation();
   const formatter = useUnitFormatter();
-  const { defaultValues, schema } = defineSpeedZoneForm(zone, draft, formatter);
+  const { defaultValues, schema } = defineSpeedZoneForm(zone, state.draft, formatter);
   const { control, handleSubmit, formState } = useForm({
     defaultValues,
     resolver: zodResolver(schema),
   });
-  const isNew = !draft.speedZones.some(({ id }) => id === zone.id);
   const submitForm = handleSubmit((editedZone) =>
-    onUpdate((state) => commitEdit(state, (current) => putSpeedZone(current, editedZone)))
+    onUpdate((current) => commitEdit(current, (draft) => putSpeedZone(draft, editedZone)))
   );
   return (
     <PlanItemSheet
-      title={t(isNew ? 'editor.speedZones.newTitle' : 'editor.speedZones.title')}
+      state={state}
+      listName="speedZones"
       itemId={zone.id}
-      isNew={isNew}
       isDirty={formState.isDirty}
       onSubmit={submitForm}
       onUpdate={onUpdate}

@@ -12,27 +12,26 @@ import { defineWaypointForm } from '../../model/planForms';
 import { PlanItemSheet } from './PlanItemSheet';
 
 export function WaypointForm({
-  state: { draft },
+  state,
   waypoint,
   onUpdate,
 }: EditorProps & { waypoint: DraftWaypoint }): ReactElement {
   const { t } = useTranslation();
   const formatter = useUnitFormatter();
-  const { defaultValues, schema } = defineWaypointForm(waypoint, draft, formatter);
+  const { defaultValues, schema } = defineWaypointForm(waypoint, state.draft, formatter);
   const { control, handleSubmit, formState } = useForm({
     defaultValues,
     resolver: zodResolver(schema),
   });
   const { field: mandatoryField } = useController({ control, name: 'mandatory' });
-  const isNew = !draft.waypoints.some(({ id }) => id === waypoint.id);
   const submitForm = handleSubmit((editedWaypoint) =>
-    onUpdate((state) => commitEdit(state, (current) => putWaypoint(current, editedWaypoint)))
+    onUpdate((current) => commitEdit(current, (draft) => putWaypoint(draft, editedWaypoint)))
   );
   return (
     <PlanItemSheet
-      title={t(isNew ? 'editor.waypoints.newTitle' : 'editor.waypoints.title')}
+      state={state}
+      listName="waypoints"
       itemId={waypoint.id}
-      isNew={isNew}
       isDirty={formState.isDirty}
       onSubmit={submitForm}
       onUpdate={onUpdate}

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
@@ -6,8 +7,9 @@ import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionTile } from '@/shared/ui';
-import { listControlDistancesM, type Anchor } from '../../model/draft/draft';
+import { Pressable, View } from 'react-native';
+import { AppText, Icon } from '@/shared/ui';
+import { listControlDistancesM, type Anchor } from '../model/draft/draft';
 import {
   appendPoint,
   deletePoint,
@@ -15,20 +17,42 @@ import {
   insertPoint,
   trimEnd,
   trimStart,
-} from '../../model/draft/lineEdits';
+} from '../model/draft/lineEdits';
 import {
   commitEdit,
   getSelectedLegIndex,
   setSelection,
   type EditorProps,
   type EditorState,
-} from '../../model/editorState';
+} from '../model/editorState';
+
+interface ToolbarButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+function ToolbarButton({ icon, label, onPress }: ToolbarButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="min-h-touch min-w-touch shrink grow items-center justify-center gap-2xs py-xs active:opacity-60"
+    >
+      <Icon icon={icon} color="background" />
+      <AppText variant="badge" color="background" className="text-center">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
 
 interface DistanceActionProps extends Pick<EditorProps, 'onUpdate'> {
   distM: number;
 }
 
-function InsertTile({ distM, onUpdate }: DistanceActionProps): ReactElement {
+function InsertButton({ distM, onUpdate }: DistanceActionProps): ReactElement {
   const { t } = useTranslation();
 
   function insertAndSelectPoint(state: EditorState): EditorState {
@@ -38,7 +62,7 @@ function InsertTile({ distM, onUpdate }: DistanceActionProps): ReactElement {
   }
 
   return (
-    <ActionTile
+    <ToolbarButton
       icon={CirclePlus}
       label={t('editor.selection.insert')}
       onPress={() => onUpdate(insertAndSelectPoint)}
@@ -46,16 +70,16 @@ function InsertTile({ distM, onUpdate }: DistanceActionProps): ReactElement {
   );
 }
 
-function TrimTiles({ distM, onUpdate }: DistanceActionProps): ReactElement {
+function TrimButtons({ distM, onUpdate }: DistanceActionProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <ActionTile
+      <ToolbarButton
         icon={ArrowRightFromLine}
         label={t('editor.selection.trimStart')}
         onPress={() => onUpdate((state) => commitEdit(state, (draft) => trimStart(draft, distM)))}
       />
-      <ActionTile
+      <ToolbarButton
         icon={ArrowRightToLine}
         label={t('editor.selection.trimEnd')}
         onPress={() => onUpdate((state) => commitEdit(state, (draft) => trimEnd(draft, distM)))}
@@ -65,7 +89,7 @@ function TrimTiles({ distM, onUpdate }: DistanceActionProps): ReactElement {
 }
 
 /** Insert adds a point in the middle of the selected leg. */
-export function PointActions({
+function PointActions({
   state,
   pointIndex,
   onUpdate,
@@ -76,7 +100,7 @@ export function PointActions({
   const isInnerPoint = pointIndex > 0 && pointIndex < state.draft.legs.length;
   return (
     <>
-      <ActionTile
+      <ToolbarButton
         icon={Move}
         label={t('editor.selection.move')}
         onPress={() =>
@@ -84,13 +108,13 @@ export function PointActions({
         }
       />
       {legIndex !== null && (
-        <InsertTile
+        <InsertButton
           distM={(distancesM[legIndex] + distancesM[legIndex + 1]) / 2}
           onUpdate={onUpdate}
         />
       )}
-      {isInnerPoint && <TrimTiles distM={distancesM[pointIndex]} onUpdate={onUpdate} />}
-      <ActionTile
+      {isInnerPoint && <TrimButtons distM={distancesM[pointIndex]} onUpdate={onUpdate} />}
+      <ToolbarButton
         icon={Trash}
         label={t('common.delete')}
         onPress={() =>
@@ -104,15 +128,15 @@ export function PointActions({
 }
 
 /** Extend draws a leg to a position that the route has already passed. */
-export function LinePositionActions({
+function LinePositionActions({
   anchor: { distM, position },
   onUpdate,
 }: EditorProps & { anchor: Anchor }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <InsertTile distM={distM} onUpdate={onUpdate} />
-      <ActionTile
+      <InsertButton distM={distM} onUpdate={onUpdate} />
+      <ToolbarButton
         icon={Route}
         label={t('editor.selection.extend')}
         onPress={() =>
@@ -121,7 +145,20 @@ export function LinePositionActions({
           )
         }
       />
-      <TrimTiles distM={distM} onUpdate={onUpdate} />
+      <TrimButtons distM={distM} onUpdate={onUpdate} />
     </>
+  );
+}
+
+/** The actions for a selected point or position. They are in the sheet, so they never cover it. */
+export function SelectionToolbar(props: EditorProps): ReactElement {
+  const { selection } = props.state;
+  return (
+    <View role="toolbar" className="flex-row rounded-control bg-text px-xs">
+      {selection?.kind === 'point' && <PointActions {...props} pointIndex={selection.pointIndex} />}
+      {selection?.kind === 'linePosition' && (
+        <LinePositionActions {...props} anchor={selection.anchor} />
+      )}
+    </View>
   );
 }
