@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
 import { ConversionScreen } from '@/pages/routes/conversion/ui/ConversionScreen';
 import type { RouteSummary } from '@/shared/api';
+import type { SyncStatus } from '@/shared/sync';
 import { sampleDraftRoute, sampleRoute } from '../../fixtures/sampleRecords';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 
-function Conversion(props: { route: RouteSummary; isSyncInterrupted?: boolean }): ReactElement {
+function Conversion({
+  route,
+  syncStatus = 'synced',
+}: {
+  route: RouteSummary;
+  syncStatus?: SyncStatus;
+}): ReactElement {
   return (
     <ConversionScreen
-      isSyncInterrupted={false}
+      route={route}
+      sync={{ status: syncStatus, waitingCount: 1, refusedCount: 0, onPress: ignoreEvent }}
       onBack={ignoreEvent}
       onRetry={ignoreEvent}
       onOpenRoadbook={ignoreEvent}
-      {...props}
     />
   );
 }
@@ -21,7 +28,10 @@ export default {
     <Conversion route={{ ...sampleDraftRoute, status: 'converting', conversionStep: 'matching' }} />
   ),
   offline: () => (
-    <Conversion route={{ ...sampleDraftRoute, status: 'converting' }} isSyncInterrupted />
+    <Conversion route={{ ...sampleDraftRoute, status: 'converting' }} syncStatus="offline" />
+  ),
+  'signed-out': () => (
+    <Conversion route={{ ...sampleDraftRoute, status: 'converting' }} syncStatus="signedOut" />
   ),
   ready: () => <Conversion route={sampleRoute} />,
   failed: () => <Conversion route={{ ...sampleRoute, hasConversionFailed: true }} />,

@@ -52,6 +52,9 @@ export default {
   offline: () => <RouteDetail route={{ ...sampleDraftRoute, status: 'converting' }} isOffline />,
   notices: () => <RouteDetail route={routeWithNotices} />,
   'roadbook-only': () => <RouteDetail route={sampleRoadbookOnlyRoute} />,
+  'roadbook-only-empty': () => (
+    <RouteDetail route={{ ...sampleRoadbookOnlyRoute, notes: [], noteCount: 0, distanceM: 0 }} />
+  ),
   loading: () => <PendingScreen title="Route" state={{ status: 'loading' }} onBack={ignoreEvent} />,
   deleted: () => (
     <PendingScreen title="Route" state={{ status: 'ready', data: null }} onBack={ignoreEvent} />

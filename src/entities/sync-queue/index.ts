@@ -1,1 +1,2 @@
+export { useSyncBannerProps } from './model/useSyncBannerProps';
 export { SyncBanner, type SyncBannerProps } from './ui/SyncBanner';

@@ -3,7 +3,8 @@ import type { RouteSummary } from '@/shared/api';
 import { useUnitFormatter } from '@/shared/i18n';
 
 /** Returns a line such as "18.4 km · 74% off-road · 41 notes". */
-export function useRouteFacts({ distanceM, offroadPct, version, noteCount }: RouteSummary): string {
+export function useRouteFacts(route: RouteSummary): string {
+  const { distanceM, offroadPct, version, noteCount, roadbookOnly } = route;
   const { t } = useTranslation();
   const facts = [useUnitFormatter().formatDistance(distanceM).text];
   if (offroadPct !== null)
@@ -11,5 +12,6 @@ export function useRouteFacts({ distanceM, offroadPct, version, noteCount }: Rou
   facts.push(
     version === 0 ? t('routes.notConverted') : t('routes.noteCount', { count: noteCount })
   );
+  if (roadbookOnly) facts.push(t('routes.roadbookOnly'));
   return facts.join(' · ');
 }

@@ -24,7 +24,7 @@ export const files = {
     points: 'Points',
     waypoints: 'Waypoints',
     notes: 'Notes',
-    speedZones: 'Speed zones',
+    speedZones: 'Zones',
     count: '{{count, number}}',
     pointCount: '{{count, number}} points',
     trackCount_one: '1 track',
@@ -72,6 +72,11 @@ export const files = {
       imageCount_other: '{{count, number}} pictures that can’t be shown',
       speedZoneCount_one: '1 incomplete speed zone',
       speedZoneCount_other: '{{count, number}} incomplete speed zones',
+    },
+    limits: {
+      too_many_points: `Pick fewer tracks. One import can have up to ${maxPointCount} points.`,
+      too_many_places: `One import can add up to ${MAX_IMPORTED_PLACE_COUNT} places.`,
+      route_too_long: 'A route can be at most {{maxLength}} long.',
     },
     failures: {
       inaccessible: {
@@ -166,8 +171,6 @@ export const files = {
     description: `Files that you imported and PDFs that you exported, up to ${maxStoredSize}. Tap one to save or send it.`,
     emptyTitle: 'No files yet',
     emptyMessage: 'Files that you import and PDFs that you export are kept here.',
-    kilobytes: '{{size}} KB',
-    megabytes: '{{size}} MB',
     deleteLabel: 'Delete {{name}}',
     deleteMessage: 'Your tracks and routes stay.',
     deleted: 'File deleted',
@@ -177,7 +180,5 @@ export const files = {
 export const filesErrors = {
   no_roadbook: 'This route has no roadbook yet. Convert it first.',
   edits_not_synced: 'Your latest changes have not reached the server yet. Try again in a moment.',
-  too_many_points: `Pick fewer tracks. One import can have up to ${maxPointCount} points.`,
-  too_many_places: `One import can add up to ${MAX_IMPORTED_PLACE_COUNT} places.`,
   storage_quota_exceeded: `Your ${maxStoredSize} of file storage is full. Delete stored files in Profile.`,
 };

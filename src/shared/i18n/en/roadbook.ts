@@ -40,8 +40,8 @@ const symbols: Record<SymbolName, string> = {
 export const roadbook = {
   symbols,
   title: 'Roadbook',
-  titleWithCount_one: 'Roadbook · {{count}} note',
-  titleWithCount_other: 'Roadbook · {{count}} notes',
+  caption_one: '{{distance}} · 1 note',
+  caption_other: '{{distance}} · {{count, number}} notes',
   showMap: 'Show map',
   hideMap: 'Hide map',
   export: 'Export',
@@ -91,9 +91,7 @@ export const roadbook = {
     noDanger: 'No danger',
     symbols: 'Symbols',
     symbolLimit: 'A note holds up to {{maxCount}} symbols.',
-    discardTitle: 'Discard your changes?',
     discardMessage: 'What you changed in this note is not saved yet.',
-    keepEditing: 'Keep editing',
   },
   row: {
     note: 'Note {{noteNumber}}',

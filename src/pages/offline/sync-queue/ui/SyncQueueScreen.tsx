@@ -3,11 +3,19 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { spacing } from '@/shared/config';
 import { getErrorMessage } from '@/shared/i18n';
 import type { QueueEntry } from '@/shared/sync';
-import { ActionBar, AppText, Banner, ConfirmDialog, EmptyState, StackLayout } from '@/shared/ui';
+import {
+  ActionBar,
+  AppText,
+  Banner,
+  ConfirmDialog,
+  EmptyState,
+  RecyclingList,
+  StackLayout,
+} from '@/shared/ui';
 import { QueueEntryCard } from './QueueEntryCard';
 import { SyncStatusCard, type SyncStatusCardProps } from './SyncStatusCard';
 
@@ -92,14 +100,15 @@ export function SyncQueueScreen(props: SyncQueueScreenProps): ReactElement {
       onBack={props.onBack}
       footer={<SyncActionBar {...props} />}
     >
-      {/* FlashList 2.0 throws when a row reports its layout after the list has shrunk. */}
-      <FlatList
+      <RecyclingList
         data={[
           ...createSection(refusedHeading, refusedEntries),
           ...createSection(waitingHeading, waitingEntries),
         ]}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.editId)}
+        getItemType={(item) => typeof item}
         renderItem={renderItem}
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-sm pb-sm pt-xs">
             <SyncStatusCard {...props} />

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSyncBannerProps } from '@/entities/sync-queue';
 import type { PageProps } from '@/shared/navigation';
-import { useSaveChanges, useSummaries, useSyncState } from '@/shared/session';
+import { useSaveChanges, useSummaries } from '@/shared/session';
 import { PendingScreen } from '@/shared/ui';
 import { ConversionScreen } from './ConversionScreen';
 
@@ -13,7 +14,7 @@ export function ConversionPage({
   const { t } = useTranslation();
   const { routeId } = params;
   const route = useSummaries('route').find(({ id }) => id === routeId);
-  const { status } = useSyncState();
+  const sync = useSyncBannerProps();
   const { mutate: saveChanges } = useMutation({ mutationFn: useSaveChanges() });
 
   if (!route)
@@ -27,7 +28,7 @@ export function ConversionPage({
   return (
     <ConversionScreen
       route={route}
-      isSyncInterrupted={status !== 'starting' && status !== 'synced'}
+      sync={sync}
       onBack={navigation.goBack}
       onRetry={() =>
         saveChanges([

@@ -3,34 +3,37 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouteCard } from '@/entities/route';
+import { SyncBanner, type SyncBannerProps } from '@/entities/sync-queue';
 import type { RouteSummary } from '@/shared/api';
-import { ActionBar, AppText, EmptyState, StackLayout } from '@/shared/ui';
+import { ActionBar, AppText, Banner, StackLayout } from '@/shared/ui';
+import { getConversionState, type ConversionState } from '../model/conversionState';
 import { ConversionSteps } from './ConversionSteps';
 
 interface ConversionScreenProps {
   route: RouteSummary;
-  isSyncInterrupted: boolean;
+  sync: SyncBannerProps;
   onBack: () => void;
   onRetry: () => void;
   onOpenRoadbook: () => void;
 }
 
 function ConversionActions({
-  route,
+  state,
   onBack,
   onRetry,
   onOpenRoadbook,
-}: ConversionScreenProps): ReactElement {
+}: ConversionScreenProps & { state: ConversionState }): ReactElement {
   const { t } = useTranslation();
-  if (route.status === 'converting')
+  if (state === 'waiting' || state === 'working')
     return (
       <ActionBar
         primary={{ variant: 'outlined', label: t('routes.conversion.leave'), onPress: onBack }}
       />
     );
-  const primary = route.hasConversionFailed
-    ? { label: t('common.retry'), onPress: onRetry }
-    : { label: t('routes.conversion.openRoadbook'), onPress: onOpenRoadbook };
+  const primary =
+    state === 'failed'
+      ? { label: t('common.retry'), onPress: onRetry }
+      : { label: t('routes.conversion.openRoadbook'), onPress: onOpenRoadbook };
   return (
     <ActionBar
       secondary={{ label: t('routes.conversion.viewRoute'), onPress: onBack }}
@@ -39,54 +42,30 @@ function ConversionActions({
   );
 }
 
-function ConversionStatus({ route, isSyncInterrupted }: ConversionScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const isConverting = route.status === 'converting';
-  if (route.hasConversionFailed) {
-    const message = t(
-      route.version === 0
-        ? 'routes.conversion.firstFailureMessage'
-        : 'routes.conversion.laterFailureMessage'
-    );
-    return (
-      <EmptyState
-        icon={CircleAlert}
-        tone="danger"
-        title={t('routes.conversion.failedTitle')}
-        message={message}
-      />
-    );
-  }
-  if (isConverting && isSyncInterrupted) {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        tone="neutral"
-        title={t('routes.conversion.waitingTitle')}
-        message={t('routes.conversion.waitingMessage')}
-      />
-    );
-  }
-  return (
-    <>
-      <AppText role="heading" variant="tabTitle" aria-live="polite">
-        {t(isConverting ? 'routes.conversion.workingTitle' : 'routes.conversion.readyTitle')}
-      </AppText>
-      <RouteCard hasLegend route={route} />
-      <ConversionSteps currentStep={isConverting ? (route.conversionStep ?? 'sending') : null} />
-    </>
-  );
-}
-
 export function ConversionScreen(props: ConversionScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { route, sync } = props;
+  const state = getConversionState(route, sync.status);
+  const failureKey = route.version === 0 ? 'firstFailureMessage' : 'laterFailureMessage';
   return (
     <StackLayout
       title={t('routes.conversion.title')}
       onBack={props.onBack}
-      footer={<ConversionActions {...props} />}
+      footer={<ConversionActions {...props} state={state} />}
     >
-      <ConversionStatus {...props} />
+      <AppText role="heading" variant="tabTitle" aria-live="polite">
+        {t(`routes.conversion.titles.${state}`)}
+      </AppText>
+      {state === 'failed' && (
+        <Banner tone="danger" icon={CircleAlert} message={t(`routes.conversion.${failureKey}`)} />
+      )}
+      {state === 'waiting' && (
+        <Banner icon={CloudOff} message={t('routes.conversion.waitingMessage')} />
+      )}
+      {(state === 'working' || state === 'failed') && <SyncBanner {...sync} />}
+      <RouteCard hasLegend route={route} />
+      {state === 'working' && <ConversionSteps currentStep={route.conversionStep ?? 'sending'} />}
+      {state === 'ready' && <ConversionSteps currentStep={null} />}
     </StackLayout>
   );
 }

@@ -1,8 +1,8 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameForm } from '@/shared/lib/forms';
-import { ConfirmDialog } from '@/shared/ui';
+import { useDiscardGuard } from '@/shared/navigation';
+import { DiscardDialog } from '@/shared/ui';
 import {
   createInitialSelection,
   isSingleRoute,
@@ -23,7 +23,6 @@ interface ImportFormProps {
 export function ImportForm({ file, onBack, onSaved }: ImportFormProps): ReactElement {
   const { t } = useTranslation();
   const { content } = file;
-  const navigation = useNavigation();
   const saving = useSaveImport();
   const {
     control,
@@ -32,14 +31,8 @@ export function ImportForm({ file, onBack, onSaved }: ImportFormProps): ReactEle
     reset,
   } = useNameForm(content.name);
   const [selection, setSelection] = useState(() => createInitialSelection(content));
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const plan = useMemo(() => planImport(content, selection), [content, selection]);
-
-  usePreventRemove(isNameEdited, ({ data: { action } }) => {
-    // Saving leaves this page through another type of action.
-    if (action.type === 'GO_BACK' || action.type === 'POP') setBlockedAction(action);
-    else navigation.dispatch(action);
-  });
+  const blockedExit = useDiscardGuard(isNameEdited);
 
   function changeSelection(changes: Partial<ImportSelection>): void {
     const nextSelection = { ...selection, ...changes };
@@ -64,14 +57,11 @@ export function ImportForm({ file, onBack, onSaved }: ImportFormProps): ReactEle
         onSave={isSingleRoute(content, plan) ? handleSubmit(saveImport) : () => saveImport(content)}
         onBack={onBack}
       />
-      {blockedAction && (
-        <ConfirmDialog
-          isDestructive
+      {blockedExit && (
+        <DiscardDialog
+          {...blockedExit}
           title={t('files.import.discardTitle')}
           message={t('files.import.discardMessage')}
-          confirmLabel={t('common.discard')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { MAX_ROUTE_LENGTH_M } from '@dustbook/core/limits';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,7 @@ export function PreviewFooter({
   onSave,
 }: PreviewFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { formatShortDistance } = useUnitFormatter();
+  const { formatDistance, formatShortDistance } = useUnitFormatter();
   const isEmpty = content.roadbook === null && selection.indexes.length === 0;
 
   function getJoinDescription(): string {
@@ -49,7 +50,13 @@ export function PreviewFooter({
     <>
       {plan.exceededLimit && (
         <View className="px-lg py-sm">
-          <Banner icon={TriangleAlert} tone="danger" message={t(`errors.${plan.exceededLimit}`)} />
+          <Banner
+            icon={TriangleAlert}
+            tone="danger"
+            message={t(`files.import.limits.${plan.exceededLimit}`, {
+              maxLength: formatDistance(MAX_ROUTE_LENGTH_M, 0).text,
+            })}
+          />
         </View>
       )}
       {content.tracks.length > 1 && selection.indexes.length > 1 && (

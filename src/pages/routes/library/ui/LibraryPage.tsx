@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useSyncBannerProps } from '@/entities/sync-queue';
 import type { TabParams } from '@/shared/navigation';
 import { useSession, useSyncState } from '@/shared/session';
 import { useLibraryItems, type LibraryItem } from '../model/libraryItems';
@@ -15,6 +16,7 @@ export function LibraryPage({
   const filter = route.params?.filter ?? 'route';
   const items = useLibraryItems(filter);
   const sync = useSyncState();
+  const syncBannerProps = useSyncBannerProps();
   const refresh = useMutation({ mutationFn: useSession().requestSync });
 
   function getListState(): LibraryScreenProps['listState'] {
@@ -35,12 +37,7 @@ export function LibraryPage({
     <LibraryScreen
       filter={filter}
       listState={getListState()}
-      sync={{
-        status: sync.status,
-        waitingCount: sync.waitingEntries.length,
-        refusedCount: sync.refusedEntries.length,
-        onPress: () => navigation.navigate('SyncQueue'),
-      }}
+      sync={syncBannerProps}
       isRefreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
       onSelectFilter={(newFilter) => tabNavigation.setParams({ filter: newFilter })}

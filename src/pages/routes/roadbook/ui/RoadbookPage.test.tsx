@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sampleRoadbookOnlyRoute, sampleRoute } from '@dev/fixtures/sampleRecords';
 import { createMemoryServer } from '@dev/memory-server';
 import { renderApp } from '@test/renderApp';
@@ -14,7 +14,7 @@ async function openRoadbook(route: Route = shortRoute) {
 }
 
 const pressControl = async (label: string | RegExp) =>
-  userEvent.press(await screen.findByLabelText(label));
+  fireEvent.press(await screen.findByLabelText(label));
 
 it('announces the distance, the wording and the signs of a row', async () => {
   await openRoadbook();
@@ -63,7 +63,7 @@ it('writes the first note of a roadbook-only route', async () => {
 it('turns the dial by the swipe of a screen reader', async () => {
   await openRoadbook();
   await pressControl(/^Note 2,/);
-  await userEvent.press(await screen.findByText('Turn'));
+  fireEvent.press(await screen.findByText('Turn'));
 
   fireEvent(await screen.findByLabelText('Turn angle'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },

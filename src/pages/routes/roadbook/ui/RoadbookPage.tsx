@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTilePack } from '@/entities/offline-pack';
+import { useSyncBannerProps } from '@/entities/sync-queue';
 import { usePremiumGate } from '@/features/require-premium';
 import { getLoadState } from '@/shared/lib/load-state';
 import type { PageProps } from '@/shared/navigation';
-import { useRecord, useSyncState } from '@/shared/session';
+import { useRecord } from '@/shared/session';
 import { PendingScreen } from '@/shared/ui';
 import { createEditTarget, createInsertionTarget, type EditTarget } from '../model/editTarget';
 import { useEditHistory } from '../model/useEditHistory';
@@ -20,7 +21,7 @@ export function RoadbookPage({
   const { routeId } = params;
   const routeState = getLoadState(useRecord('route', routeId));
   const tilePack = useTilePack(routeId);
-  const sync = useSyncState();
+  const sync = useSyncBannerProps();
   const { isLocked, runWithPremium } = usePremiumGate();
   const history = useEditHistory();
   const [mapNoteIndex, setMapNoteIndex] = useState<number | null>(null);
@@ -43,12 +44,7 @@ export function RoadbookPage({
       <RoadbookScreen
         route={route}
         tilePack={tilePack}
-        sync={{
-          status: sync.status,
-          waitingCount: sync.waitingEntries.length,
-          refusedCount: sync.refusedEntries.length,
-          onPress: () => navigation.navigate('SyncQueue'),
-        }}
+        sync={sync}
         isPremiumLocked={isLocked}
         lastEdit={history.lastEdit}
         changedNoteId={history.changedNoteId}

@@ -15,6 +15,7 @@ import type { NoteEdit } from '../model/noteEdit';
 import { useRowViewport } from '../model/useRowViewport';
 import { EmptyRoadbook } from './EmptyRoadbook';
 import { NoteMap } from './NoteMap';
+import { RoadbookCaption } from './RoadbookCaption';
 import { RoadbookNotices } from './RoadbookNotices';
 import { UndoBar } from './UndoBar';
 
@@ -102,7 +103,7 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
 
   return (
     <StackLayout
-      title={t('roadbook.titleWithCount', { count: rows.length })}
+      title={t('roadbook.title')}
       onBack={props.onBack}
       isScrollable={false}
       actions={
@@ -135,6 +136,7 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
         />
       }
     >
+      <RoadbookCaption route={route} />
       {notices}
       {mapRow && (
         <NoteMap

@@ -23,16 +23,15 @@ export function RouteActionBar({
   onNavigate,
 }: RouteActionBarProps): ReactElement {
   const { t } = useTranslation();
+  if (route.roadbookOnly && route.noteCount === 0)
+    return (
+      <ActionBar primary={{ label: t('routes.detail.writeNotes'), onPress: onOpenRoadbook }} />
+    );
   if (route.version > 0) {
     return (
       <ActionBar
         secondary={{ label: t('routes.detail.roadbook'), onPress: onOpenRoadbook }}
-        primary={{
-          label: t('routes.detail.navigate'),
-          icon: Navigation,
-          isDisabled: route.roadbookOnly && route.noteCount === 0,
-          onPress: onNavigate,
-        }}
+        primary={{ label: t('routes.detail.navigate'), icon: Navigation, onPress: onNavigate }}
       />
     );
   }
@@ -44,7 +43,7 @@ export function RouteActionBar({
         primary={{ label: t('routes.detail.showProgress'), onPress: onShowConversion }}
       />
     );
-  const label = t(route.status === 'failed' ? 'routes.detail.retry' : 'routes.detail.convert');
+  const label = t(route.status === 'failed' ? 'common.retry' : 'routes.detail.convert');
   return (
     <ActionBar secondary={editButton} primary={{ label, icon: RefreshCw, onPress: onConvert }} />
   );

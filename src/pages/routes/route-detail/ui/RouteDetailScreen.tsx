@@ -1,9 +1,9 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Rows3 from 'lucide-react-native/icons/rows-3';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -12,9 +12,10 @@ import { View } from 'react-native';
 import { AccessNotices, RoadbookWarning, RouteMap } from '@/entities/route';
 import type { Route } from '@/shared/api';
 import type { MapInsets, TilePack } from '@/shared/map';
-import { ActionTile, ElevationProfile, EmptyState, IconButton, MapLayout } from '@/shared/ui';
+import { ActionTile, ElevationProfile, IconButton, MapLayout } from '@/shared/ui';
 import { ConversionNotices } from './ConversionNotices';
 import { JunctionsOnlySwitch } from './JunctionsOnlySwitch';
+import { RoadbookCover } from './RoadbookCover';
 import { RouteActionBar } from './RouteActionBar';
 import { RouteDialog, type RouteDialogActions, type RouteDialogName } from './RouteDialog';
 import { RouteOverview } from './RouteOverview';
@@ -44,16 +45,8 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
   const isConverted = route.version > 0 && !route.roadbookOnly;
 
   function renderMap(coveredInsets: MapInsets): ReactElement {
-    if (!route.roadbookOnly)
-      return <RouteMap route={route} tilePack={tilePack} coveredInsets={coveredInsets} />;
-    return (
-      <View
-        className="flex-1"
-        style={{ paddingTop: coveredInsets.top / 2, paddingBottom: coveredInsets.bottom }}
-      >
-        <EmptyState icon={Rows3} tone="strong" title={t('routes.roadbookOnly')} />
-      </View>
-    );
+    if (route.roadbookOnly) return <RoadbookCover route={route} coveredInsets={coveredInsets} />;
+    return <RouteMap route={route} tilePack={tilePack} coveredInsets={coveredInsets} />;
   }
 
   return (
@@ -83,11 +76,11 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
         footer={<RouteActionBar {...props} onConvert={() => props.onConvert(isJunctionsOnly)} />}
       >
         <RouteOverview route={route} />
+        <RoadbookWarning />
         <ConversionNotices {...props} />
         {route.status === 'draft' && (
           <JunctionsOnlySwitch isOn={isJunctionsOnly} onChange={setIsJunctionsOnly} />
         )}
-        <RoadbookWarning />
         <View className="flex-row">
           {isConverted && (
             <ActionTile
@@ -101,9 +94,9 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
           )}
           {!route.roadbookOnly && (
             <ActionTile
-              icon={Download}
+              icon={tilePack ? CircleCheck : Download}
               label={t('routes.detail.offline')}
-              isLocked={isPremiumLocked}
+              isLocked={isPremiumLocked && !tilePack}
               onPress={props.onOpenOfflinePack}
             />
           )}
@@ -116,7 +109,9 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
           <ActionTile icon={Trash} label={t('common.delete')} onPress={() => setDialog('delete')} />
         </View>
         <AccessNotices warnings={route.accessWarnings} />
-        <ElevationProfile points={route.geometry} />
+        <View className="pt-lg">
+          <ElevationProfile points={route.geometry} />
+        </View>
       </MapLayout>
       {dialog && <RouteDialog {...props} name={dialog} onChangeDialog={setDialog} />}
     </>

@@ -1,4 +1,5 @@
 import type { FileKind } from '@dustbook/core/file-name';
+import Ban from 'lucide-react-native/icons/ban';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Printer from 'lucide-react-native/icons/printer';
@@ -28,6 +29,9 @@ export function FormatOption({
 }: FormatOptionProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`files.kinds.${kind}`);
+  // The description of a disabled option gives the reason, so it keeps its contrast.
+  const unselectedClasses = isDisabled ? 'border-muted bg-muted' : 'border-border bg-surface';
+  const unselectedIcon = isDisabled ? Ban : Circle;
   return (
     <Pressable
       role="radio"
@@ -35,7 +39,7 @@ export function FormatOption({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onSelect}
-      className={`rounded-card border active:opacity-70 ${isSelected ? 'border-accent bg-accentTint' : 'border-border bg-surface'} ${isDisabled && !isSelected ? 'opacity-50' : ''}`}
+      className={`rounded-card border active:opacity-70 ${isSelected ? 'border-accent bg-accentTint' : unselectedClasses}`}
     >
       <ListRow
         leading={<Icon icon={ICONS[kind]} size="lg" color={isSelected ? 'onAccentTint' : 'text'} />}
@@ -43,7 +47,7 @@ export function FormatOption({
         description={description}
         trailing={
           <Icon
-            icon={isSelected ? CircleCheck : Circle}
+            icon={isSelected ? CircleCheck : unselectedIcon}
             size="lg"
             color={isSelected ? 'accent' : 'border'}
           />

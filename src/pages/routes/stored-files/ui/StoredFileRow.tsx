@@ -5,13 +5,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatByteSize } from '@/entities/offline-pack';
 import type { StoredFile } from '@/shared/api';
 import { formatDate } from '@/shared/i18n';
 import { Icon, IconButton, ListRow, Spinner } from '@/shared/ui';
 
 const ICONS = { gpx: Route, openrally: Rows3, pdf: FileText };
-const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
 
 interface StoredFileRowProps {
   file: StoredFile;
@@ -27,10 +26,6 @@ export function StoredFileRow({
   onDelete,
 }: StoredFileRowProps): ReactElement {
   const { t } = useTranslation();
-  const size =
-    sizeBytes < MEGABYTE
-      ? t('files.stored.kilobytes', { size: Math.ceil(sizeBytes / KILOBYTE) })
-      : t('files.stored.megabytes', { size: (sizeBytes / MEGABYTE).toFixed(1) });
   return (
     <View className="flex-row items-center pr-xs">
       <View className="flex-1">
@@ -41,7 +36,7 @@ export function StoredFileRow({
             </View>
           }
           title={name}
-          description={`${size} · ${formatDate(createdAt)}`}
+          description={`${formatByteSize(sizeBytes)} · ${formatDate(createdAt)}`}
           trailing={null}
           onPress={onShare}
         />

@@ -22,7 +22,7 @@ import {
   Statistic,
 } from '@/shared/ui';
 
-const SHEET_HEIGHT = 228;
+const SHEET_HEIGHT = 216;
 
 interface TrackDetailScreenProps extends RecordActions {
   track: Track;

@@ -8,6 +8,10 @@ export const DIAL_RADIUS = 88;
 const HANDLE_RADIUS = 21;
 const NEEDLE_LENGTH = DIAL_RADIUS - HANDLE_RADIUS;
 const NEEDLE_WIDTH = 6;
+const HANDLE_ARROW_WIDTH = 3;
+const TICK_WIDTH = 1.5;
+const MINOR_TICK_LENGTH = 4;
+const MAJOR_TICK_LENGTH = 10;
 const MAJOR_TICK_STEP_DEG = 45;
 /** An arrow that points up, centred on the origin. */
 const HANDLE_ARROW_PATH = 'M0 9V-9M-8 -1L0 -9L8 -1';
@@ -25,7 +29,9 @@ function formatTickPath(stepDeg: number, tickLength: number): string {
   }).join('');
 }
 
-const TICK_PATH = formatTickPath(DRAG_STEP_DEG, 4) + formatTickPath(MAJOR_TICK_STEP_DEG, 10);
+const TICK_PATH =
+  formatTickPath(DRAG_STEP_DEG, MINOR_TICK_LENGTH) +
+  formatTickPath(MAJOR_TICK_STEP_DEG, MAJOR_TICK_LENGTH);
 
 export function DialFace({ angleDeg }: { angleDeg: number }): ReactElement {
   const colors = useColors();
@@ -41,7 +47,7 @@ export function DialFace({ angleDeg }: { angleDeg: number }): ReactElement {
       strokeLinejoin="round"
     >
       <Circle cx={DIAL_RADIUS} cy={DIAL_RADIUS} r={DIAL_RADIUS} fill={colors.muted} />
-      <Path d={TICK_PATH} stroke={colors.secondary} strokeWidth={1.5} />
+      <Path d={TICK_PATH} stroke={colors.secondary} strokeWidth={TICK_WIDTH} />
       <Line {...needleProps} x2={entry.x} y2={entry.y} stroke={colors.border} />
       <Line {...needleProps} x2={handle.x} y2={handle.y} stroke={colors.tulipRoute} />
       <Circle cx={handle.x} cy={handle.y} r={HANDLE_RADIUS} fill={colors.tulipRoute} />
@@ -49,7 +55,7 @@ export function DialFace({ angleDeg }: { angleDeg: number }): ReactElement {
         d={HANDLE_ARROW_PATH}
         transform={`translate(${handle.x} ${handle.y}) rotate(${angleDeg})`}
         stroke={colors.background}
-        strokeWidth={3}
+        strokeWidth={HANDLE_ARROW_WIDTH}
       />
     </Svg>
   );

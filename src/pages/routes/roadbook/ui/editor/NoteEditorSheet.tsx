@@ -1,7 +1,6 @@
 import { normalizeBearingDeg } from '@dustbook/core/geometry';
 import { formatNoteText } from '@dustbook/core/wording';
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { View } from 'react-native';
 import { RoadbookRowView, translateWording } from '@/entities/roadbook';
 import type { RoadbookNote } from '@/shared/api';
 import { useUnitFormatter } from '@/shared/i18n';
-import { Button, ConfirmDialog, SegmentedControl, Sheet } from '@/shared/ui';
+import { ActionBar, DiscardDialog, SegmentedControl, Sheet } from '@/shared/ui';
 import type { EditTarget } from '../../model/editTarget';
 import type { NoteEdit } from '../../model/noteEdit';
 import {
@@ -36,7 +35,7 @@ export interface NoteEditorSheetProps {
   onClose: () => void;
 }
 
-/** Shows one section of the form at a time, so that the preview and Save stay on a small screen. */
+/** Shows one section of the form at a time, so that the preview stays on a small screen. */
 export function NoteEditorSheet({
   target,
   initialSection = 'text',
@@ -78,6 +77,11 @@ export function NoteEditorSheet({
     setValue('turnAngleDeg', angleDeg, { shouldDirty: true });
   }
 
+  const deleteButton = {
+    label: t('common.delete'),
+    isDisabled: isSaving,
+    onPress: () => submitEdit(null, note.index + 1),
+  };
   return (
     <Sheet
       title={
@@ -87,6 +91,12 @@ export function NoteEditorSheet({
       }
       isSwipeEnabled={false}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      footer={
+        <ActionBar
+          secondary={isNew ? undefined : deleteButton}
+          primary={{ label: t('common.save'), isBusy: isSaving, onPress: saveNote }}
+        />
+      }
     >
       <View className="-mx-lg border-t-2 border-rule">
         <RoadbookRowView
@@ -117,34 +127,12 @@ export function NoteEditorSheet({
           )}
           {section === 'symbols' && <SymbolFields control={control} />}
         </View>
-        <View className="flex-row gap-md">
-          {!isNew && (
-            <Button
-              variant="outlined"
-              icon={Trash}
-              label={t('common.delete')}
-              isDisabled={isSaving}
-              onPress={() => submitEdit(null, note.index + 1)}
-              className="w-secondaryAction"
-            />
-          )}
-          <Button
-            label={t('common.save')}
-            isBusy={isSaving}
-            onPress={saveNote}
-            className="flex-1"
-          />
-        </View>
       </View>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('roadbook.editor.discardTitle')}
+        <DiscardDialog
           message={t('roadbook.editor.discardMessage')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('roadbook.editor.keepEditing')}
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
+          onLeave={onClose}
+          onStay={() => setIsConfirmingDiscard(false)}
         />
       )}
     </Sheet>
