@@ -1,12 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sampleRoute } from '@dev/fixtures/sampleRecords';
 import { createMemoryServer } from '@dev/memory-server';
+import { createMemoryFileStore } from '@dev/storage/flatFileStore';
 import { convertToMeters, createPosition, createTrack } from '@test/draftFactory';
 import { renderApp } from '@test/renderApp';
 import { convertToLatLng } from '@/app/phone/map/coordinates';
 import { GoogleMap } from '@/app/phone/map/GoogleMap';
 import { buildRoute } from '@/entities/route';
 import { LegRouteInput, type LegRoute, type Route } from '@/shared/api';
+import { getUserPath } from '@/shared/storage';
+import { createInitialDraft } from '../model/draft/initialDraft';
+import { reverseDraft } from '../model/draft/lineEdits';
+import { DraftFiles } from '../model/storage/draftFiles';
 
 jest.mock('react-native-maps', () => jest.requireActual('@test/reactNativeMapsMock'));
 
@@ -18,8 +23,8 @@ const track = createTrack(301, {
 const draftRoute = buildRoute({ ownerId: track.ownerId, name: 'Palm grove', track });
 
 /** Opens the editor on the production map. The server routes every leg along the direct line. */
-async function openEditor(route?: Route) {
-  const server = createMemoryServer();
+async function openEditor(route?: Route, fileStore = createMemoryFileStore()) {
+  const server = createMemoryServer({ id: track.ownerId });
   const legRequests: LegRouteInput[] = [];
   server.handlers['POST /legs/route'] = ({ body }): LegRoute => {
     const request = LegRouteInput.parse(body);
@@ -33,7 +38,7 @@ async function openEditor(route?: Route) {
   await renderApp({
     server,
     page: { name: 'RouteEditor', params: { routeId: route?.id } },
-    services: { MapComponent: GoogleMap },
+    services: { MapComponent: GoogleMap, fileStore },
   });
   fireEvent(await screen.findByTestId('google-map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 760 } },
@@ -164,6 +169,17 @@ it('leaves an edited route only after a confirmation', async () => {
   await pressLabel('Discard changes');
 
   await waitFor(() => expect(screen.queryByLabelText('Save route')).not.toBeOnTheScreen());
+});
+
+it('says that the draft of a replaced track cannot be restored', async () => {
+  const fileStore = createMemoryFileStore();
+  const directoryPath = getUserPath(track.ownerId, `route-drafts/${draftRoute.id}`);
+  const oldDraft = createInitialDraft({ route: null, track: createTrack(100) });
+  await new DraftFiles(fileStore, directoryPath, oldDraft).writeDraft(reverseDraft(oldDraft));
+
+  await openEditor(draftRoute, fileStore);
+
+  expect(await screen.findByText('Your draft can’t be restored')).toBeOnTheScreen();
 });
 
 it('asks before imported notes are replaced', async () => {
