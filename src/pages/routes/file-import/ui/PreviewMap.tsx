@@ -43,6 +43,17 @@ function createSelectedLines(positions: Position[], index: number): MapLine[] {
   ];
 }
 
+/** Returns the straight lines that connect joined tracks. */
+function createGapLines(tracks: Position[][]): MapLine[] {
+  return tracks.slice(1).map(([start], index) => ({
+    id: `gap-${index}`,
+    positions: [...tracks[index].slice(-1), start],
+    color: mapColors.accent,
+    width: LINE_WIDTH / 2,
+    isDashed: true,
+  }));
+}
+
 function createPlaceMarker({ lat, lon, name }: FileWaypoint, index: number): MapMarker {
   return { id: `place-${index}`, kind: 'place', position: { lat, lon }, accessibilityLabel: name };
 }
@@ -51,12 +62,14 @@ interface PreviewMapProps {
   /** It has a track or a waypoint. */
   content: FileContent;
   selectedIndexes: number[];
+  isJoined: boolean;
 }
 
 /** Shows the whole file, with the selected tracks in the accent colour. */
 export const PreviewMap = memo(function PreviewMap({
   content,
   selectedIndexes,
+  isJoined,
 }: PreviewMapProps): ReactElement {
   const { tracks, waypoints } = content;
   const sampledTracks = useMemo(() => sampleTracks(tracks), [tracks]);
@@ -68,6 +81,7 @@ export const PreviewMap = memo(function PreviewMap({
       camera={{ bounds: computeBounds(hasTracks ? sampledTracks.flat() : waypoints) }}
       lines={[
         ...sampledTracks.slice(0, MAX_LINE_COUNT).map(createBackgroundLine),
+        ...(isJoined ? createGapLines(selectedTracks.slice(0, MAX_LINE_COUNT)) : []),
         ...selectedTracks.slice(0, MAX_LINE_COUNT).flatMap(createSelectedLines),
       ]}
       markers={[

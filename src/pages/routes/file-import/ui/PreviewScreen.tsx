@@ -107,7 +107,7 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
         <View
           className={`mx-lg mb-xs overflow-hidden rounded-card bg-sand ${getMapHeightClass(content)}`}
         >
-          <PreviewMap content={content} selectedIndexes={indexes} />
+          <PreviewMap content={content} selectedIndexes={indexes} isJoined={selection.isJoined} />
         </View>
       )}
       <RecyclingList

@@ -23,10 +23,10 @@ export function SelectableRow({
   onToggle,
 }: SelectableRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useUnitFormatter();
+  const { formatShortDistance } = useUnitFormatter();
   const description =
     'points' in item
-      ? `${formatDistance(item.distanceM).text} · ${t('files.import.pointCount', { count: item.points.length })}`
+      ? `${formatShortDistance(item.distanceM).text} · ${t('files.import.pointCount', { count: item.points.length })}`
       : item.note ||
         [item.lat, item.lon].map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT)).join(', ');
   const selectionMark =

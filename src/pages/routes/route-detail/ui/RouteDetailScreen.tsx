@@ -20,7 +20,7 @@ import { RouteActionBar } from './RouteActionBar';
 import { RouteDialog, type RouteDialogActions, type RouteDialogName } from './RouteDialog';
 import { RouteOverview } from './RouteOverview';
 
-const SHEET_HEIGHT = 348;
+const SHEET_HEIGHT = 368;
 
 interface RouteDetailScreenProps extends RouteDialogActions {
   route: Route;
@@ -109,9 +109,7 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
           <ActionTile icon={Trash} label={t('common.delete')} onPress={() => setDialog('delete')} />
         </View>
         <AccessNotices warnings={route.accessWarnings} />
-        <View className="pt-lg">
-          <ElevationProfile points={route.geometry} />
-        </View>
+        <ElevationProfile points={route.geometry} />
       </MapLayout>
       {dialog && <RouteDialog {...props} name={dialog} onChangeDialog={setDialog} />}
     </>

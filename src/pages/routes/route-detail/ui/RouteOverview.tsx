@@ -29,7 +29,7 @@ export function RouteOverview({ route }: { route: Route }): ReactElement {
         {route.climbM !== null && (
           <Statistic label={t('common.climb')} {...formatElevation(route.climbM)} />
         )}
-        {route.roadbookOnly && (
+        {route.offroadPct === null && route.version > 0 && (
           <Statistic label={t('routes.detail.notes')} value={String(route.noteCount)} />
         )}
         <Statistic label={t('routes.detail.waypoints')} value={String(route.waypoints.length)} />
