@@ -36,3 +36,14 @@ it('styles each segment by its surface', () => {
     { color: '#D43F0D', isDashed: true },
   ]);
 });
+
+it('draws a zigzag line of 50,000 points up to its end dot', () => {
+  const geometry = Array.from({ length: 50_000 }, (_, index) => ({
+    lat: (index % 2) / 2000,
+    lon: index / 1e6,
+  }));
+
+  const { lines, dots } = layOutThumbnail({ geometry }).overlay;
+
+  expect(lines[0].points.at(-1)).toEqual({ x: dots[0].x, y: dots[0].y });
+});

@@ -1,6 +1,11 @@
-import { computeBounds, normalizeSignedDeg, type Position } from '@dustbook/core/geometry';
+import {
+  computeBounds,
+  normalizeSignedDeg,
+  toRadians,
+  type Position,
+} from '@dustbook/core/geometry';
 import type { RouteSegment, Surface } from '@dustbook/core/route';
-import { simplifyPlaneLine } from '../../common/lineSimplification';
+import { simplifyLine } from '../../common/lineSimplification';
 import { getMetersPerPixel, projectPosition } from '../map-data/webMercator';
 import type { MapOverlay, Pixel, Viewport } from '../tiles/mapScene';
 
@@ -48,34 +53,39 @@ function fitViewport(geometry: readonly Position[]): Viewport {
   };
 }
 
-/** Longitudes are unwrapped around the first one, as in `computeBounds`. */
-function projectToPixels(geometry: readonly Position[], viewport: Viewport): Pixel[] {
-  const firstLon = geometry[0].lon;
+/** Longitudes are unwrapped around `firstLon`, as in `computeBounds`. */
+function projectToPixel({ lat, lon }: Position, firstLon: number, viewport: Viewport): Pixel {
   const metersPerPixel = getMetersPerPixel(viewport.zoom);
-  return geometry.map(({ lat, lon }) => {
-    const { x, y } = projectPosition({ lat, lon: firstLon + normalizeSignedDeg(lon - firstLon) });
-    return { x: (x - viewport.westM) / metersPerPixel, y: (viewport.northM - y) / metersPerPixel };
-  });
+  const { x, y } = projectPosition({ lat, lon: firstLon + normalizeSignedDeg(lon - firstLon) });
+  return { x: (x - viewport.westM) / metersPerPixel, y: (viewport.northM - y) / metersPerPixel };
 }
 
-function buildOverlay(pixels: Pixel[], segments: readonly RouteSegment[]): MapOverlay {
-  const lastIndex = pixels.length - 1;
+function buildOverlay(
+  geometry: readonly Position[],
+  segments: readonly RouteSegment[],
+  viewport: Viewport
+): MapOverlay {
+  const start = geometry[0];
+  const getPixel = (position: Position): Pixel => projectToPixel(position, start.lon, viewport);
+  const lastIndex = geometry.length - 1;
   if (lastIndex === 0) {
     return {
       lines: [],
-      dots: [{ ...pixels[0], color: ACCENT_COLOR, radiusPx: PLACE_DOT_RADIUS_PX }],
+      dots: [{ ...getPixel(start), color: ACCENT_COLOR, radiusPx: PLACE_DOT_RADIUS_PX }],
     };
   }
+  const groundMetersPerPixel = getMetersPerPixel(viewport.zoom) * Math.cos(toRadians(start.lat));
+  const toleranceM = SIMPLIFICATION_TOLERANCE_PX * groundMetersPerPixel;
   const plainLine = { fromIdx: 0, toIdx: lastIndex, surface: 'unknown' as const };
   return {
     lines: (segments.length > 0 ? segments : [plainLine]).map(({ fromIdx, toIdx, surface }) => ({
-      points: simplifyPlaneLine(pixels.slice(fromIdx, toIdx + 1), SIMPLIFICATION_TOLERANCE_PX),
+      points: simplifyLine(geometry.slice(fromIdx, toIdx + 1), toleranceM).map(getPixel),
       color: SURFACE_COLORS[surface],
       isDashed: surface === 'off_piste',
     })),
     dots: [
-      { ...pixels[lastIndex], color: DARK_COLOR, radiusPx: END_DOT_RADIUS_PX },
-      { ...pixels[0], color: START_COLOR, radiusPx: END_DOT_RADIUS_PX },
+      { ...getPixel(geometry[lastIndex]), color: DARK_COLOR, radiusPx: END_DOT_RADIUS_PX },
+      { ...getPixel(start), color: START_COLOR, radiusPx: END_DOT_RADIUS_PX },
     ],
   };
 }
@@ -89,5 +99,5 @@ export function layOutThumbnail({ geometry, segments = [] }: ThumbnailContent): 
     return { viewport: fitViewport([openSea]), overlay: { lines: [], dots: [] } };
   }
   const viewport = fitViewport(geometry);
-  return { viewport, overlay: buildOverlay(projectToPixels(geometry, viewport), segments) };
+  return { viewport, overlay: buildOverlay(geometry, segments, viewport) };
 }
