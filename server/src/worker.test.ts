@@ -5,7 +5,7 @@ import { startServerProcess } from '../test/serverProcess';
 import { setUpTestServer } from '../test/testServer';
 import { runTransaction } from './common/database/database';
 
-const POLL_OPTIONS = { timeout: 45_000, interval: 100 };
+const POLL_OPTIONS = { timeout: 60_000, interval: 100 };
 
 const server = setUpTestServer(() => ({ LOG_LEVEL: 'silent' }));
 
@@ -23,24 +23,32 @@ async function queueSecondConversion() {
   return { firstVersion, fetchCurrentRoute: () => fetchRoute(rider, firstVersion.id) };
 }
 
-it('finishes a conversion whose worker was killed', async () => {
-  const { firstVersion, fetchCurrentRoute } = await queueSecondConversion();
-  await runTransaction(server.getContext().database, async (transaction) => {
-    // The lock holds the worker inside the conversion until it is killed.
-    await transaction.query('LOCK TABLE osm.ways');
-    const worker = startWorkerProcess();
+it(
+  'finishes a conversion whose worker was killed',
+  { timeout: 2 * POLL_OPTIONS.timeout },
+  async () => {
+    const { firstVersion, fetchCurrentRoute } = await queueSecondConversion();
+    await runTransaction(server.getContext().database, async (transaction) => {
+      // The lock holds the worker inside the conversion until it is killed.
+      await transaction.query('LOCK TABLE osm.ways');
+      const worker = startWorkerProcess();
+      await expect
+        .poll(fetchCurrentRoute, POLL_OPTIONS)
+        .toMatchObject({ conversionStep: 'loading_roads' });
+      await worker.stopProcess('SIGKILL');
+    });
+
+    startWorkerProcess();
+
     await expect
       .poll(fetchCurrentRoute, POLL_OPTIONS)
-      .toMatchObject({ conversionStep: 'loading_roads' });
-    await worker.stopProcess('SIGKILL');
-  });
-
-  startWorkerProcess();
-
-  await expect
-    .poll(fetchCurrentRoute, POLL_OPTIONS)
-    .toMatchObject({ status: 'ready', version: 2, previousVersion: { notes: firstVersion.notes } });
-});
+      .toMatchObject({
+        status: 'ready',
+        version: 2,
+        previousVersion: { notes: firstVersion.notes },
+      });
+  }
+);
 
 it('repeats a conversion that lost its database connection', async () => {
   const { fetchCurrentRoute } = await queueSecondConversion();

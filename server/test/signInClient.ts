@@ -49,11 +49,13 @@ export function createSignInClient(
     code_challenge_method: 'S256',
     ...queryOverrides,
   };
-  const api = server.createAnonymousApi().set('X-Forwarded-For', `10.${randomBytes(3).join('.')}`);
+  const clientAddress = `10.${randomBytes(3).join('.')}`;
+  const api = server.createAnonymousApi().set('X-Forwarded-For', clientAddress);
   const submitForm = (path: string, values: object) =>
     api.post(path).query(query).type('form').send(values);
 
   return {
+    clientAddress,
     submitForm,
     openPage: (path: string) => api.get(path).query(query),
     submitCredentials: (userName: string, password = PASSWORD) =>

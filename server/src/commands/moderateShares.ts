@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parseConfig } from '../common/config';
-import { createContext } from '../common/context';
-import type { Database } from '../common/database/database';
+import { createDatabase, type Database } from '../common/database/database';
+import { createLogger } from '../common/logger';
 import { idSchema } from '../common/schemas';
 import {
   deleteReports,
@@ -40,6 +40,7 @@ if (!commandArguments) {
   console.error(USAGE);
   process.exit(2);
 }
-const { database } = createContext(parseConfig(process.env));
+const config = parseConfig(process.env);
+const database = createDatabase(config, createLogger(config.LOG_LEVEL));
 await runCommand(database, commandArguments);
 await database.end();

@@ -90,7 +90,10 @@ it('limits the sign-ups of one address', async () => {
   const submitSignUp = () =>
     client.submitForm('/auth/sign-up', { userName: generateUserName(), password: PASSWORD });
 
-  await repeatRequest(SIGN_UP_LIMIT.maxAttemptCount, () => submitSignUp().expect(200));
+  await repeatRequest(SIGN_UP_LIMIT.maxAttemptCount - 1, () =>
+    consumeAttempt(server.getContext().database, SIGN_UP_LIMIT, client.clientAddress)
+  );
+  await submitSignUp().expect(200);
 
   expect((await submitSignUp()).status).toBe(429);
 });
