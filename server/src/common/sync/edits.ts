@@ -1,10 +1,10 @@
-import { runTransaction, type Database, type Transaction } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 import type { EditQuery } from './editSchemas';
+import { runWithOwnerLock } from './ownerLock';
 import {
   getServerTime,
   hasLaterEdit,
   insertReceivedEdit,
-  lockOwnerRecords,
   markRecordChanged,
   type RecordKey,
 } from './repository';
@@ -20,8 +20,7 @@ export function applyOnce(
   { ownerId, editId }: { ownerId: string; editId?: string },
   writeChanges: (transaction: Transaction) => Promise<void>
 ): Promise<void> {
-  return runTransaction(database, async (transaction) => {
-    await lockOwnerRecords(transaction, ownerId);
+  return runWithOwnerLock(database, ownerId, async (transaction) => {
     const isFirstDelivery = !editId || (await insertReceivedEdit(transaction, ownerId, editId));
     if (isFirstDelivery) await writeChanges(transaction);
   });

@@ -1,9 +1,9 @@
 import type { Position } from '@dustbook/core/geometry';
 import { PACK_BUFFER_M } from '@dustbook/core/offline-pack';
-import { runTransaction, type Database, type Queryable } from '../../common/database/database';
+import type { Database, Queryable } from '../../common/database/database';
 import { ConflictError, NotFoundError } from '../../common/errors';
 import { createPage, type Page } from '../../common/pagination';
-import { lockOwnerRecords } from '../../common/sync/repository';
+import { runWithOwnerLock } from '../../common/sync/ownerLock';
 import { findRouteVersionWithoutNotes } from '../route-versions/repository';
 import type { RouteSummary } from '../routes/schemas';
 import { getRouteSummary } from '../routes/service';
@@ -76,8 +76,7 @@ export function createPack(
   ownerId: string,
   routeId: string
 ): Promise<OfflinePack> {
-  return runTransaction(database, async (transaction) => {
-    await lockOwnerRecords(transaction, ownerId);
+  return runWithOwnerLock(database, ownerId, async (transaction) => {
     const route = await getRouteSummary(transaction, ownerId, routeId);
     const source: PackSource = {
       routeId,

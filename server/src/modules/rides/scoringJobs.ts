@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
-import { runTransaction, type Database, type Transaction } from '../../common/database/database';
+import type { Database, Transaction } from '../../common/database/database';
 import { defineJob, type Job } from '../../common/jobs/job';
 import { enqueueJob } from '../../common/jobs/repository';
-import { lockOwnerRecords, markRecordChanged } from '../../common/sync/repository';
+import { runWithOwnerLock } from '../../common/sync/ownerLock';
+import { markRecordChanged } from '../../common/sync/repository';
 import { createThreadPool } from '../../common/threads/threadPool';
 import { insertTripResult } from '../trips/resultRepository';
 import { findRiddenRoute } from './riddenRoute';
@@ -35,8 +36,7 @@ async function scoreRide(database: Database, scoringId: string): Promise<void> {
     { signal: AbortSignal.timeout(EVALUATION_TIMEOUT_MS) }
   );
 
-  await runTransaction(database, async (transaction) => {
-    await lockOwnerRecords(transaction, userId);
+  await runWithOwnerLock(database, userId, async (transaction) => {
     const isLatestScoring = await completeScoring(transaction, scoringId, outline);
     if (!isLatestScoring) return;
     if (figures) await updateRideFigures(transaction, id, figures);

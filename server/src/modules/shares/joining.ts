@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { buildFirstRouteVersion } from '@dustbook/core/route-version';
 import { enforceCountLimit } from '../../common/count-limits/countLimits';
-import { runTransaction, type Database, type Transaction } from '../../common/database/database';
+import type { Database, Transaction } from '../../common/database/database';
 import { ConflictError } from '../../common/errors';
-import { getServerTime, lockOwnerRecords, markRecordChanged } from '../../common/sync/repository';
+import { runWithOwnerLock } from '../../common/sync/ownerLock';
+import { getServerTime, markRecordChanged } from '../../common/sync/repository';
 import type { RouteVersion } from '../route-versions/schemas';
 import { markRouteDeleted, type NewRoute } from '../routes/repository';
 import { createRoute } from '../routes/service';
@@ -87,8 +88,7 @@ async function takeSlot(transaction: Transaction, share: Share, userId: string):
 }
 
 export function joinShare(database: Database, userId: string, id: string): Promise<ShareCopy> {
-  return runTransaction(database, async (transaction) => {
-    await lockOwnerRecords(transaction, userId);
+  return runWithOwnerLock(database, userId, async (transaction) => {
     await lockShare(transaction, id);
     const share = await getVisibleShare(transaction, userId, id);
     if (!share.hasJoined) await takeSlot(transaction, share, userId);
@@ -98,8 +98,7 @@ export function joinShare(database: Database, userId: string, id: string): Promi
 
 /** Without a slot nothing changes, so the copy of a share that has ended is never deleted. */
 export function leaveShare(database: Database, userId: string, id: string): Promise<void> {
-  return runTransaction(database, async (transaction) => {
-    await lockOwnerRecords(transaction, userId);
+  return runWithOwnerLock(database, userId, async (transaction) => {
     const hadSlot = await deleteRider(transaction, id, userId);
     if (!hadSlot) {
       // Throws NotFoundError for a share that the caller cannot see.

@@ -1,11 +1,6 @@
-import {
-  runTransaction,
-  type Database,
-  type Queryable,
-  type Transaction,
-} from '../../common/database/database';
+import type { Database, Queryable, Transaction } from '../../common/database/database';
 import { ConflictError, InvalidRequestError, NotFoundError } from '../../common/errors';
-import { lockOwnerRecords } from '../../common/sync/repository';
+import { runWithOwnerLock } from '../../common/sync/ownerLock';
 import { getPlace } from '../places/service';
 import {
   countOtherOwnTracks,
@@ -151,8 +146,7 @@ export function createShare(
   ownerId: string,
   input: ShareInput
 ): Promise<OwnShare> {
-  return runTransaction(database, async (transaction) => {
-    await lockOwnerRecords(transaction, ownerId);
+  return runWithOwnerLock(database, ownerId, async (transaction) => {
     const shareTarget = input.kind === 'track' ? shareTrack : sharePlace;
     return getOwnShare(transaction, ownerId, await shareTarget(transaction, ownerId, input));
   });
@@ -174,8 +168,7 @@ export function updateShare(
   id: string,
   changes: ShareChanges
 ): Promise<OwnShare> {
-  return runTransaction(database, async (transaction) => {
-    await lockOwnerRecords(transaction, ownerId);
+  return runWithOwnerLock(database, ownerId, async (transaction) => {
     const share = await getOwnShare(transaction, ownerId, id);
     const settings = mergeSettings(share, changes);
     if (settings.visibility !== share.visibility || settings.groupId !== share.groupId) {
