@@ -10,6 +10,7 @@ import {
   registerSignedInUser,
 } from '../../../test/signInClient';
 import { setUpTestServer } from '../../../test/testServer';
+import { consumeAttempt } from '../../common/rateLimiting';
 import { MAX_FAILURES_PER_ACCOUNT, MAX_FAILURES_PER_ADDRESS } from './credentialChecks';
 import { SIGN_UP_LIMIT } from './service';
 
