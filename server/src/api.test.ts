@@ -21,6 +21,14 @@ it('has no test login', async () => {
   expect(response.status).toBe(404);
 });
 
+it('keeps an idle connection open for 75 s', async () => {
+  const { headers } = await supertest(apiProcess.url)
+    .get('/health')
+    .set('Connection', 'keep-alive');
+
+  expect(headers['keep-alive']).toBe('timeout=75');
+});
+
 it('logs no token, password or position', async () => {
   const { token } = await server.createUser();
   const api = supertest.agent(apiProcess.url).auth(token, { type: 'bearer' });

@@ -10,6 +10,9 @@ import type { StopService } from '../shutdown';
 import { createErrorHandler } from './errorHandler';
 import { createRequestLogger } from './requestLogger';
 
+/** Exceeds the usual 60 s of a proxy, which would otherwise reuse a connection while it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
 function convertToExpressPath(openApiPath: string): string {
   return openApiPath.replaceAll(/\{(\w+)\}/g, ':$1');
 }
@@ -45,6 +48,7 @@ export async function startHttpServer(
   modules: ServerModule[]
 ): Promise<StopService> {
   const server = createApp(context, modules).listen(context.config.PORT, context.config.HOST);
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
   context.logger.info({ address: server.address() }, 'Listening');
   return promisify(server.close.bind(server));
