@@ -25,6 +25,12 @@ it('measures one degree of latitude on the mean earth radius', () => {
   expect(measureDistanceM({ lat: 0, lon: 0 }, { lat: 1, lon: 0 })).toBeCloseTo(111_195.08, 1);
 });
 
+it.each([0, 42.5, 78])('measures a short step to a micrometre at latitude %d', (lat) => {
+  const origin = { lat, lon: 1.5 };
+
+  expect(measureDistanceM(origin, movePosition(origin, 30, 50))).toBeCloseTo(50, 6);
+});
+
 it('measures the short way across the antimeridian', () => {
   expect(measurePathLengthM(antimeridianLine)).toBeCloseTo(222.39, 1);
 });

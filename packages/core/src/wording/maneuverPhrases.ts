@@ -57,7 +57,8 @@ function describeTurn(
 ): string {
   const keys = TURN_KEYS[type];
   const side = angleDeg < 0 ? 'left' : 'right';
-  const turn = translate(typeof keys === 'string' ? keys : keys[side], { exitNumber });
+  const values = type === 'roundabout' ? { exitNumber } : undefined;
+  const turn = translate(typeof keys === 'string' ? keys : keys[side], values);
   if (!surface) return turn;
   const key = type === 'straight' ? 'straightOntoSurface' : 'turnOntoSurface';
   return translate(key, { turn, surface: translate(SURFACE_KEYS[surface]) });

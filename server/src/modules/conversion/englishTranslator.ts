@@ -4,6 +4,10 @@ import { createInstance } from 'i18next';
 const translate = await createInstance().init({
   lng: 'en',
   resources: { en: { translation: ENGLISH_WORDING } },
+  // The keys are flat, so i18next need not parse them.
+  keySeparator: false,
+  nsSeparator: false,
+  fallbackLng: false,
   // Notes are plain text. Whatever writes them into HTML or XML escapes them.
   interpolation: { escapeValue: false },
 });
