@@ -30,6 +30,16 @@ describe('junctions', () => {
     });
   });
 
+  it('marks a crossroads whose arms are staggered by a few metres', async () => {
+    const ways = ['0,0 0,500', '-500,500 0,500 6,500 500,500', '6,500 6,1000'].map((line) =>
+      buildWay(parseLine(line))
+    );
+
+    const result = await convertRide(parseLine('0,0 0,500 6,500 6,1000'), { ways });
+
+    expect(listInnerTexts(result)).toEqual(['Straight on']);
+  });
+
   it('makes no note for a side road that the route passes', async () => {
     const result = await convertRide(northLine, { ways: [mainRoad, sideTrack] });
 

@@ -6,7 +6,7 @@ import type { RouteJunction } from './routeJunctions';
 
 /** An equal way that turns less than this much more than the route could be taken for it. */
 const AMBIGUITY_MARGIN_DEG = 35;
-/** The same, for a way with the same surface that is one rank lower. */
+/** The same, for a way one rank lower, if it has the same surface or the route changes road. */
 const LOWER_RANK_MARGIN_DEG = 15;
 const MIN_ROAD_CHANGE_TURN_DEG = 45;
 const MAX_FORK_TURN_DEG = 55;
@@ -46,10 +46,11 @@ function isDecision(junction: RouteJunction): boolean {
   const { entryHeadingDeg, exitHeadingDeg, branches } = junction;
   const entryWay = junction.entry.way;
   const exitWay = junction.exit.way;
-  if (!entryWay || !exitWay) return true;
+  if (!entryWay || !exitWay || junction.isStaggered) return true;
 
   const routeTurnDeg = Math.abs(measureTurnDeg(entryHeadingDeg, exitHeadingDeg));
-  if (!isSameRoad(entryWay, exitWay)) {
+  const isRoadChange = !isSameRoad(entryWay, exitWay);
+  if (isRoadChange) {
     const isRoadLeft = branches.some(
       ({ way, isOutbound }) => isOutbound && isSameRoad(entryWay, way)
     );
@@ -62,7 +63,7 @@ function isDecision(junction: RouteJunction): boolean {
     const branchTurnDeg = Math.abs(measureTurnDeg(entryHeadingDeg, bearingDeg));
     if (rank > getRank(entryWay)) return true;
     if (rank >= routeRank) return branchTurnDeg < routeTurnDeg + AMBIGUITY_MARGIN_DEG;
-    const isSimilar = rank === routeRank - 1 && way.surface === exitWay.surface;
+    const isSimilar = rank === routeRank - 1 && (isRoadChange || way.surface === exitWay.surface);
     return isSimilar && branchTurnDeg < routeTurnDeg + LOWER_RANK_MARGIN_DEG;
   });
 }
