@@ -1,12 +1,13 @@
-import type { Position } from '@dustbook/core/geometry';
+import { measureDistanceM, type Position } from '@dustbook/core/geometry';
 import {
   listTraversalPositions,
   removeRepeatedPositions,
   roundPosition,
   type EdgeTraversal,
 } from '../road-graph/edgeGeometry';
-import { buildEdgeIndex, projectOntoRoads, type EdgeIndex } from '../road-graph/edgeIndex';
+import { buildEdgeIndex, projectOntoRoads } from '../road-graph/edgeIndex';
 import {
+  getVertexPosition,
   isAgainstOneway,
   reverseLocation,
   type RoadEdge,
@@ -47,8 +48,12 @@ export interface LegPath {
   connectsNearestRoads: boolean;
 }
 
-function snapControlPoint(edgeIndex: EdgeIndex, position: Position): LegEnd[] {
-  const projections = projectOntoRoads(edgeIndex, position, SNAP_RADIUS_M);
+function snapControlPoint(graph: RoadGraph, position: Position): LegEnd[] {
+  const nearbyEdges = graph.forwardEdges.filter(
+    ({ from, lengthM }) =>
+      measureDistanceM(position, getVertexPosition(graph, from.vertex)) <= SNAP_RADIUS_M + lengthM
+  );
+  const projections = projectOntoRoads(buildEdgeIndex(graph, nearbyEdges), position, SNAP_RADIUS_M);
   return projections
     .flatMap(({ edge, distM, offsetM }) => {
       const extraSnapM = Math.floor(offsetM - projections[0].offsetM);
@@ -60,9 +65,8 @@ function snapControlPoint(edgeIndex: EdgeIndex, position: Position): LegEnd[] {
 
 /** Returns null when a control point has no road near it. */
 export function findLegEnds(graph: RoadGraph, { from, to }: LegRouteInput): LegEnds | null {
-  const edgeIndex = buildEdgeIndex(graph);
-  const starts = snapControlPoint(edgeIndex, from);
-  const finishes = snapControlPoint(edgeIndex, to);
+  const starts = snapControlPoint(graph, from);
+  const finishes = snapControlPoint(graph, to);
   return starts.length > 0 && finishes.length > 0 ? { starts, finishes } : null;
 }
 

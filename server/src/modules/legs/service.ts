@@ -6,7 +6,7 @@ import { expandBounds } from '../road-graph/corridor';
 import { loadCoverageTest } from '../road-graph/coverage';
 import { listWays } from '../road-graph/repository';
 import { buildRoadGraph } from '../road-graph/roadGraph';
-import { decodeWays } from '../road-graph/roadWays';
+import { decodeWays, type EncodedWay } from '../road-graph/roadWays';
 import { findLegEnds, findLegPath, type LegPath } from './legPath';
 import type { LegRoute, LegRouteInput } from './schemas';
 
@@ -22,12 +22,15 @@ function createLegTooLongError(message: string): InvalidRequestError {
 /** Widens the search area until a path connects the roads nearest to both control points. */
 async function searchLegPath(database: Queryable, leg: LegRouteInput): Promise<LegPath | null> {
   let path: LegPath | null = null;
+  let ways: EncodedWay[] = [];
   for (const marginM of SEARCH_MARGINS_M) {
     const area = expandBounds(computeBounds([leg.from, leg.to]), marginM);
-    const ways = await listWays(database, area, {
+    const additionalWays = await listWays(database, area, {
       requiresMotorAccess: true,
-      limit: MAX_WAY_COUNT + 1,
+      excludedWayIds: ways.map(({ wayId }) => wayId),
+      limit: MAX_WAY_COUNT + 1 - ways.length,
     });
+    ways = ways.concat(additionalWays);
     if (ways.length > MAX_WAY_COUNT) {
       if (marginM > SEARCH_MARGINS_M[0]) break;
       throw createLegTooLongError(`The ways near the leg exceed the maximum of ${MAX_WAY_COUNT}`);

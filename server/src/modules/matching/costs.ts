@@ -1,6 +1,7 @@
-import { measureTurnDeg, type PlanePoint } from '@dustbook/core/geometry';
-import type { PathLabel } from '../road-graph/shortestPaths';
+import type { RoadProjection } from '../road-graph/edgeIndex';
+import type { RoadEdge } from '../road-graph/roadGraph';
 import type { TrackProfile } from './trackProfile';
+import { isOnewayViolation } from './trafficRules';
 
 // Costs are negative log-likelihoods, so they add up along a path.
 
@@ -11,39 +12,54 @@ export const OFF_PISTE_SWITCH_COST = 14;
 export const TURNAROUND_COST = 10;
 
 /** In standard deviations. Beyond it the cost grows linearly, since map errors have a heavy tail. */
-const MAX_GAUSSIAN_DRIFT = 1.5;
+const MAX_GAUSSIAN_DRIFT = 2.5;
 /** In standard deviations. A smaller offset costs only its drift. */
 const MAX_FREE_OFFSET = 3;
 const COST_PER_EXCESS_OFFSET = 2;
 
 const DETOUR_SCALE_PER_NOISE = 0.4;
-const DETOUR_SCALE_PER_STEP = 0.12;
+const DETOUR_SCALE_PER_STEP = 0.18;
 /** Above this cost a detour's cost grows logarithmically: a hairpin can hide between two points. */
 const MAX_LINEAR_DETOUR_COST = 4;
 
-/** Ordinary turns are free, since a cost would remove real ones from the roadbook. */
-const MAX_FREE_TURN_DEG = 90;
-const COST_PER_EXCESS_TURN_DEG = 0.05;
+/** Of two paths to one location, the longer is kept only if its cost is lower by this much. */
+export const MAX_LENGTH_PREFERENCE = 4.5;
+const LENGTH_PREFERENCE_PER_M = 10;
+
+/** For each observation. */
+const AGAINST_ONEWAY_COST = 0.3;
+const AGAINST_ONEWAY_LENGTH_FACTOR = 2;
+/** Makes a road shorter than the cycleway beside it. */
+const CYCLEWAY_LENGTH_FACTOR = 1.2;
 
 const MAX_ROUTE_PER_STEP = 1.1;
 const DETOUR_ALLOWANCE_PER_SPACING = 3;
 const MIN_DETOUR_ALLOWANCE_M = 100;
 const MAX_DETOUR_ALLOWANCE_M = 700;
 
-/** What travel against a one-way tag costs. */
-export interface OnewayPenalty {
-  costPerObservation: number;
-  /** Multiplies the length of the edges between two observations. */
-  lengthFactor: number;
+/** The cost of an observation that was made at `location`. */
+export function computeEmissionCost(
+  { noiseM, onewayScope }: TrackProfile,
+  { edge, offsetM }: RoadProjection
+): number {
+  const onewayCost = isOnewayViolation(onewayScope, edge) ? AGAINST_ONEWAY_COST : 0;
+  return COST_PER_EXCESS_OFFSET * Math.max(0, offsetM / noiseM - MAX_FREE_OFFSET) + onewayCost;
 }
 
-/** Only decides between ways that fit the track equally well. */
-export const LENIENT_ONEWAY_PENALTY: OnewayPenalty = { costPerObservation: 0, lengthFactor: 1.01 };
-export const STRICT_ONEWAY_PENALTY: OnewayPenalty = { costPerObservation: 1, lengthFactor: 3 };
+/** Returns the length with which `lengthM` on `edge` counts in a comparison of routes. */
+export function weighLengthM(profile: TrackProfile, edge: RoadEdge, lengthM: number): number {
+  if (isOnewayViolation(profile.onewayScope, edge)) return AGAINST_ONEWAY_LENGTH_FACTOR * lengthM;
+  const isAvoided = profile.avoidsCycleways && edge.way.highway === 'cycleway';
+  return isAvoided ? CYCLEWAY_LENGTH_FACTOR * lengthM : lengthM;
+}
 
-/** The emission cost of an observation that is `offsetM` from its candidate. */
-export function computeOffsetCost({ noiseM }: TrackProfile, offsetM: number): number {
-  return COST_PER_EXCESS_OFFSET * Math.max(0, offsetM / noiseM - MAX_FREE_OFFSET);
+/**
+ * The penalty of a path that is `extraLengthM` longer than another to the same location. Noise alone
+ * would move the path back and forth between parallel ways. The bound keeps every real detour.
+ */
+export function computeLengthPreference(extraLengthM: number): number {
+  const preference = LENGTH_PREFERENCE_PER_M * extraLengthM;
+  return Math.max(-MAX_LENGTH_PREFERENCE, Math.min(MAX_LENGTH_PREFERENCE, preference));
 }
 
 /** The parameters of the transition costs for one step between two observations. */
@@ -88,28 +104,17 @@ export function computeMaxRouteM(model: StepModel, maxCost: number): number {
   return Math.min(model.maxRouteM, model.stepM + detour * model.detourScaleM);
 }
 
-/** The cost of the sharp turns at the nodes of a path. They often lead into a wrong lane. */
-export function computeTurnCost(path: PathLabel | null): number {
-  let excessDeg = 0;
-  for (let label = path; label?.previous; label = label.previous) {
-    const entryDeg = label.previous.edge.to.bearingDeg + 180;
-    const turnDeg = Math.abs(measureTurnDeg(entryDeg, label.edge.from.bearingDeg));
-    excessDeg += Math.max(0, turnDeg - MAX_FREE_TURN_DEG);
-  }
-  return COST_PER_EXCESS_TURN_DEG * excessDeg;
-}
-
 /**
  * The cost of a change of the offset. GPS error drifts slowly, so the true way is the one whose
  * shape the track follows, which is not always the nearest of two parallel ones.
  */
 export function computeDriftCost(
   { correlation, driftM }: StepModel,
-  previousOffset: PlanePoint,
-  offset: PlanePoint
+  from: RoadProjection,
+  to: RoadProjection
 ): number {
-  const x = offset.x - correlation * previousOffset.x;
-  const y = offset.y - correlation * previousOffset.y;
+  const x = to.offsetEastM - correlation * from.offsetEastM;
+  const y = to.offsetNorthM - correlation * from.offsetNorthM;
   const drift = Math.sqrt(x * x + y * y) / driftM;
   return drift <= MAX_GAUSSIAN_DRIFT
     ? (drift * drift) / 2

@@ -8,7 +8,7 @@ import {
 } from '../road-graph/roadGraph';
 import type { JunctionBranch } from './matchedPath';
 
-const BRANCH_LENGTH_M = 100;
+const BRANCH_LENGTH_M = 55;
 const MAX_BRANCH_EDGE_COUNT = 10;
 /** A path that ends nearer than this to a node counts as ending at the node. */
 const NODE_TOLERANCE_M = 1;

@@ -114,6 +114,28 @@ describe('matchTrack on ways', () => {
   });
 });
 
+describe('matchTrack beside a parallel way', () => {
+  const road = buildWay(parseLine('0,0 500,0 900,0 1500,0'), { name: 'Road' });
+
+  it('stays on the road when the position error drifts toward a side path', async () => {
+    const sidePath = buildWay(parseLine('500,0 500,6 900,6 900,0'));
+    const points = buildRecording(parseLine('0,0 450,0 550,4 850,4 950,0 1500,0'), { noiseM: 2 });
+
+    const path = await matchOnRoads({ ways: [road, sidePath], points });
+
+    expect(listSpanLabels(path)).toEqual(['Road']);
+  });
+
+  it('takes a longer parallel way that the track clearly follows', async () => {
+    const lane = buildWay(parseLine('500,0 500,15 900,15 900,0'), { name: 'Lane' });
+    const points = buildRecording(parseLine('0,0 500,0 500,15 900,15 900,0 1500,0'));
+
+    const path = await matchOnRoads({ ways: [road, lane], points });
+
+    expect(listSpanLabels(path)).toEqual(['Road', 'Lane', 'Road']);
+  });
+});
+
 describe('matchTrack on a dual carriageway', () => {
   const carriageways = [
     buildWay(parseLine('0,0 50,-4 950,-4 1000,0'), { name: 'Eastbound', oneway: 1 }),
@@ -122,10 +144,9 @@ describe('matchTrack on a dual carriageway', () => {
   const nearerToWestbound = buildRecording(parseLine('-500,1 1500,1'));
 
   function buildApproaches(oneway: number) {
-    return [
-      buildWay(parseLine('-500,0 0,0'), { oneway }),
-      buildWay(parseLine('1000,0 1500,0'), { oneway }),
-    ];
+    return ['-500,0 -250,0', '-250,0 0,0', '1000,0 1250,0', '1250,0 1500,0'].map((line) =>
+      buildWay(parseLine(line), { oneway })
+    );
   }
 
   it('takes the legal side when the track obeys the other one-way tags', async () => {
@@ -133,7 +154,28 @@ describe('matchTrack on a dual carriageway', () => {
 
     const path = await matchOnRoads({ ways, points: nearerToWestbound });
 
-    expect(listSpanLabels(path)).toEqual(['paved', 'Eastbound', 'paved']);
+    expect(listSpanLabels(path)).toEqual(['paved', 'paved', 'Eastbound', 'paved', 'paved']);
+  });
+
+  it('takes the legal side of a roundabout when the track passes no other one-way road', async () => {
+    const ring = carriageways.map((way) => ({ ...way, isRoundabout: true }));
+
+    const path = await matchOnRoads({
+      ways: [...ring, ...buildApproaches(0)],
+      points: nearerToWestbound,
+    });
+
+    expect(listSpanLabels(path)).toEqual(['paved', 'paved', 'Eastbound', 'paved', 'paved']);
+  });
+
+  it('prefers the road to a nearer cycleway when the track obeys one-way tags', async () => {
+    const road = buildWay(parseLine('0,0 50,-2 950,-2 1000,0'), { name: 'Road' });
+    const cycleway = buildWay(parseLine('0,0 50,2 950,2 1000,0'), { highway: 'cycleway' });
+    const ways = [road, cycleway, ...buildApproaches(1)];
+
+    const path = await matchOnRoads({ ways, points: nearerToWestbound });
+
+    expect(listSpanLabels(path)).toEqual(['paved', 'paved', 'Road', 'paved', 'paved']);
   });
 
   it('takes the nearer side when the track ignores one-way tags', async () => {
@@ -141,7 +183,7 @@ describe('matchTrack on a dual carriageway', () => {
 
     const path = await matchOnRoads({ ways, points: nearerToWestbound });
 
-    expect(listSpanLabels(path)).toEqual(['paved', 'Westbound', 'paved']);
+    expect(listSpanLabels(path)).toEqual(['paved', 'paved', 'Westbound', 'paved', 'paved']);
   });
 });
 

@@ -16,7 +16,7 @@ export interface PathSpan {
 /** A way at a junction on which the path neither arrives nor leaves. */
 export interface JunctionBranch {
   way: WayAttributes;
-  /** Starts at the junction and follows the way for up to about 100 m. */
+  /** Starts at the junction and follows the way for up to 55 m. */
   geometry: Position[];
   /** False when the way is one-way toward the junction. */
   isOutbound: boolean;

@@ -43,13 +43,15 @@ export async function loadRoadNetwork(
   database: Queryable,
   { points, observations }: CleanedTrack
 ): Promise<RoadNetwork> {
-  const ways = await listWays(database, computeSearchArea(observations), {
-    requiresMotorAccess: false,
-    limit: MAX_WAY_COUNT + 1,
-  });
+  const [ways, isCovered] = await Promise.all([
+    listWays(database, computeSearchArea(observations), {
+      requiresMotorAccess: false,
+      limit: MAX_WAY_COUNT + 1,
+    }),
+    loadCoverageTest(database, points),
+  ]);
   if (ways.length > MAX_WAY_COUNT) {
     throw new RangeError(`The ways near the track exceed the maximum of ${MAX_WAY_COUNT}`);
   }
-  const isCovered = await loadCoverageTest(database, points);
   return { graph: buildRoadGraph(decodeWays(ways)), isCovered };
 }

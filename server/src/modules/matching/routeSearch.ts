@@ -1,13 +1,17 @@
-import { isAgainstOneway, type RoadEdge, type RoadLocation } from '../road-graph/roadGraph';
+import type { RoadEdge, RoadLocation } from '../road-graph/roadGraph';
 import { ShortestPathSearch, type PathLabel } from '../road-graph/shortestPaths';
+import { weighLengthM } from './costs';
+import type { TrackProfile } from './trackProfile';
 
 /** Noise can place an observation this far behind the previous one without a turnaround. */
 const MAX_BACKWARD_STEP_M = 35;
 const MAX_CACHED_SEARCH_COUNT = 100;
+/** Bounds the time of one match to a few seconds, well below the worker's heartbeat timeout. */
+const MAX_EDGE_VISIT_COUNT = 15_000_000;
 
 /** The path from one location to another. */
 export interface Route {
-  /** The length, with the factor for edges against a one-way tag. Negative for a step backward. */
+  /** The length, with `weighLengthM` applied to the inner edges. Negative for a step backward. */
   weightedLengthM: number;
   /** Null when the route stays on one edge. */
   path: PathLabel | null;
@@ -20,12 +24,20 @@ export type RouteSearch = (
   maxLengthM: number
 ) => Route | null;
 
-/** Consecutive observations mostly start from the same edges, so searches are cached by edge. */
-export function createRouteSearch(againstOnewayFactor: number): RouteSearch {
+/**
+ * Consecutive observations mostly start from the same edges, so searches are cached by edge.
+ * The result throws once its calls have visited more than `maxVisitCount` edges in total.
+ */
+export function createRouteSearch(
+  profile: TrackProfile,
+  maxVisitCount: number = MAX_EDGE_VISIT_COUNT
+): RouteSearch {
   const searchesByEdge = new Map<RoadEdge, ShortestPathSearch>();
+  let visitCount = 0;
 
   function getWeightedLengthM(edge: RoadEdge): number {
-    return isAgainstOneway(edge) ? againstOnewayFactor * edge.lengthM : edge.lengthM;
+    visitCount++;
+    return weighLengthM(profile, edge, edge.lengthM);
   }
 
   /** Path costs are distances from the end of `edge`. */
@@ -40,6 +52,12 @@ export function createRouteSearch(againstOnewayFactor: number): RouteSearch {
   }
 
   return (from, to, maxLengthM) => {
+    visitCount++;
+    if (visitCount > maxVisitCount) {
+      throw new RangeError(
+        `The track is too scattered to match: the route search exceeds maxVisitCount=${maxVisitCount}`
+      );
+    }
     if (from.edge === to.edge && to.distM >= from.distM - MAX_BACKWARD_STEP_M) {
       const lengthM = to.distM - from.distM;
       return lengthM <= maxLengthM ? { weightedLengthM: lengthM, path: null } : null;

@@ -31,21 +31,28 @@ function measureStep(from: TrackPoint, to: TrackPoint): Step {
   return { lengthM: measureDistanceM(from, to), durationS };
 }
 
+/** Returns the steps around the one that starts at `index`, including that one. */
+function listNeighborSteps(points: readonly TrackPoint[], index: number): Step[] {
+  const firstIndex = Math.max(0, index - NEIGHBOR_STEP_COUNT);
+  return points
+    .slice(firstIndex + 1, index + NEIGHBOR_STEP_COUNT + 2)
+    .map((point, offset) => measureStep(points[firstIndex + offset], point));
+}
+
 function findJumps(points: readonly TrackPoint[]): Jump[] {
-  const steps = points.slice(1).map((point, index) => measureStep(points[index], point));
   const jumps: Jump[] = [];
-  steps.forEach((step, index) => {
-    if (step.lengthM < MIN_JUMP_M) return;
-    const firstIndex = Math.max(0, index - NEIGHBOR_STEP_COUNT);
-    const neighbors = steps.slice(firstIndex, index + NEIGHBOR_STEP_COUNT + 1);
+  for (let index = 0; index < points.length - 1; index++) {
+    const step = measureStep(points[index], points[index + 1]);
+    if (step.lengthM < MIN_JUMP_M) continue;
+    const neighbors = listNeighborSteps(points, index);
     const typicalStepM = computeMedian(neighbors.map(({ lengthM }) => lengthM));
     const typicalDurationS = computeMedian(neighbors.map(({ durationS }) => durationS));
-    if (typicalDurationS === 0 && typicalStepM > MAX_UNTIMED_STEP_M) return;
+    if (typicalDurationS === 0 && typicalStepM > MAX_UNTIMED_STEP_M) continue;
     const intervalCount = typicalDurationS > 0 ? Math.max(1, step.durationS / typicalDurationS) : 1;
     if (step.lengthM > computeMaxTravelM(typicalStepM, intervalCount)) {
       jumps.push({ ...step, fromIndex: index, typicalStepM });
     }
-  });
+  }
   return jumps;
 }
 
@@ -77,6 +84,7 @@ function isSpike(points: readonly TrackPoint[], outbound: Jump, inbound: Jump): 
   return (
     pointCount === 1 ||
     isExtreme(outbound) ||
+    isExtreme(inbound) ||
     isHeadingKept(points, outbound.fromIndex, inbound.fromIndex + 1)
   );
 }

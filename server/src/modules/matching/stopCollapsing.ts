@@ -47,11 +47,25 @@ function isStop(points: readonly TrackPoint[]): boolean {
   return durationMs >= MIN_STOP_DURATION_MS || countReversals(points) >= MIN_STOP_REVERSAL_COUNT;
 }
 
+/** Returns true when the points from `startIndex` spread too quickly to begin a stop. */
+function isMoving(points: readonly TrackPoint[], startIndex: number): boolean {
+  const lastIndex = startIndex + MIN_STOP_POINT_COUNT - 1;
+  return (
+    lastIndex < points.length &&
+    measureDistanceM(points[startIndex], points[lastIndex]) > 2 * STOP_RADIUS_M
+  );
+}
+
 /** Replaces the points of each stop with their centroid. */
 export function collapseStops(points: readonly TrackPoint[]): TrackPoint[] {
   const collapsed: TrackPoint[] = [];
   let startIndex = 0;
   while (startIndex < points.length) {
+    if (isMoving(points, startIndex)) {
+      collapsed.push(points[startIndex]);
+      startIndex++;
+      continue;
+    }
     const { centroid, endIndex } = findCluster(points, startIndex);
     const clusterPoints = points.slice(startIndex, endIndex);
     if (isStop(clusterPoints)) collapsed.push({ ...clusterPoints[0], ...centroid });

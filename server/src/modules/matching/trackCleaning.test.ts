@@ -30,6 +30,13 @@ describe('cleanTrack', () => {
     expect(points).toEqual(ride.filter((_point, index) => !indexes.includes(index)));
   });
 
+  it('removes two consecutive spikes at a sharp corner', () => {
+    const corner = buildRecording(parseLine('0,0 500,0 200,400'), { hasTimes: false });
+    const points = corner.toSpliced(51, 0, ...buildDrawing(parseLine('500,-500 2000,900')));
+
+    expect(cleanPoints(points)).toEqual(corner);
+  });
+
   it('keeps the points around a loss of signal', () => {
     const points = ride.toSpliced(20, 60);
 

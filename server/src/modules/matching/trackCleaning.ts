@@ -5,7 +5,7 @@ import { removeSpikes } from './spikeRemoval';
 import { collapseStops } from './stopCollapsing';
 import { selectSpacedIndexes } from './thinning';
 
-const OBSERVATION_SPACING_M = 30;
+const OBSERVATION_SPACING_M = 35;
 const MIN_TRACK_EXTENT_M = 1;
 /** Two points farther apart than this are no evidence for any road between them. */
 const MAX_MATCHED_STEP_M = 50_000;

@@ -1,22 +1,21 @@
 import type { RoadProjection } from '../road-graph/edgeIndex';
+import type { RoadGraph } from '../road-graph/roadGraph';
 import { computeMedian } from './median';
 import type { Observation } from './trackCleaning';
+import { inferTrafficRules, type TrafficRules } from './trafficRules';
 
 /** The error of the map itself. */
 const MIN_NOISE_M = 5;
 const MAX_NOISE_M = 12;
 /** The errors of observations this many steps apart are about independent. */
 const INDEPENDENT_LAG = 20;
-/**
- * The median of |X - Y| for independent standard normal X and Y is 0.95. The nearest way is
- * sometimes nearer than the true one, which lowers it.
- */
-const MEDIAN_CHANGE_PER_NOISE = 0.9;
+/** The median of |X - Y| for independent standard normal X and Y. */
+const MEDIAN_CHANGE_PER_NOISE = 0.95;
 const MAX_NOISE_SAMPLE_COUNT = 1000;
 const MAX_CORRELATION = 0.85;
 
 /** The properties of one track that scale its costs. */
-export interface TrackProfile {
+export interface TrackProfile extends TrafficRules {
   /** Standard deviation of the offset between the track and the way that it follows. */
   noiseM: number;
   /** Correlation of the offsets of two observations that are `spacingM` apart. */
@@ -30,10 +29,13 @@ function measureOffsetChangeM(candidates: readonly RoadProjection[][], lag: numb
   const stride = Math.ceil(candidates.length / MAX_NOISE_SAMPLE_COUNT);
   const changesM: number[] = [];
   for (let index = lag; index < candidates.length; index += stride) {
-    const earlier = candidates[index - lag].at(0)?.offset;
-    const later = candidates[index].at(0)?.offset;
+    const earlier = candidates[index - lag].at(0);
+    const later = candidates[index].at(0);
     if (!earlier || !later) continue;
-    changesM.push(Math.hypot(later.x - earlier.x, later.y - earlier.y));
+    // Signed lengths are compared, because the vectors also turn with the way.
+    const isSameSide =
+      earlier.offsetEastM * later.offsetEastM + earlier.offsetNorthM * later.offsetNorthM > 0;
+    changesM.push(Math.abs(later.offsetM - (isSameSide ? earlier.offsetM : -earlier.offsetM)));
   }
   return computeMedian(changesM);
 }
@@ -43,6 +45,7 @@ function measureOffsetChangeM(candidates: readonly RoadProjection[][], lag: numb
  * a line at a steady distance beside a road does not count as a noisy ride on it.
  */
 export function estimateTrackProfile(
+  graph: RoadGraph,
   observations: readonly Observation[],
   candidates: readonly RoadProjection[][]
 ): TrackProfile {
@@ -57,5 +60,6 @@ export function estimateTrackProfile(
     noiseM,
     correlation: Math.min(MAX_CORRELATION, Math.max(0, correlation)),
     spacingM: computeMedian(matchableSteps.map(({ stepM }) => stepM)),
+    ...inferTrafficRules(graph, observations, candidates),
   };
 }

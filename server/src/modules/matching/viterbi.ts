@@ -1,17 +1,18 @@
 import type { RoadProjection } from '../road-graph/edgeIndex';
-import { isAgainstOneway } from '../road-graph/roadGraph';
+import { insertSorted } from '../road-graph/sortedInsertion';
 import {
+  MAX_LENGTH_PREFERENCE,
   OFF_PISTE_COST,
   OFF_PISTE_SWITCH_COST,
   TURNAROUND_COST,
   computeDetourCost,
   computeDriftCost,
+  computeEmissionCost,
   computeEntryCost,
+  computeLengthPreference,
   computeMaxRouteM,
-  computeOffsetCost,
-  computeTurnCost,
   createStepModel,
-  type OnewayPenalty,
+  weighLengthM,
   type StepModel,
 } from './costs';
 import { createRouteSearch, type Route, type RouteSearch } from './routeSearch';
@@ -19,7 +20,7 @@ import type { Observation } from './trackCleaning';
 import type { TrackProfile } from './trackProfile';
 
 /** A state that costs this much more than the cheapest one on a way is not continued. */
-const BEAM_WIDTH = 18;
+const BEAM_WIDTH = 13;
 
 /** The location of one observation on a way. */
 export interface Match {
@@ -33,8 +34,9 @@ export interface Match {
 interface State {
   /** Null off-piste. */
   match: Match | null;
-  /** The cost of the cheapest sequence of states that ends in this one. */
+  /** The cost and the weighted length of the best sequence of states that ends in this one. */
   cost: number;
+  lengthM: number;
   previous: State | null;
 }
 
@@ -47,7 +49,6 @@ interface RoadState extends State {
 /** What the states of one observation are computed from. */
 interface Step {
   profile: TrackProfile;
-  onewayPenalty: OnewayPenalty;
   findRoute: RouteSearch;
   model: StepModel;
   /** The states of the previous observation from which a route may start, cheapest first. */
@@ -56,52 +57,51 @@ interface Step {
   entry: Omit<State, 'match'>;
 }
 
-/** Returns the cheapest state that arrives at `location`, or null if it costs `maxCost` or more. */
-function findCheapestArrival(
-  step: Step,
-  location: RoadProjection,
-  maxCost: number
-): RoadState | null {
-  const { profile, model } = step;
-  const onewayCost = isAgainstOneway(location.edge) ? step.onewayPenalty.costPerObservation : 0;
-  const emissionCost = computeOffsetCost(profile, location.offsetM) + onewayCost;
-  const entryCost = step.entry.cost + emissionCost + computeEntryCost(profile, location.offsetM);
+/** Returns the best state that arrives at `location`, or null if all cost `maxCost` or more. */
+function findBestArrival(step: Step, location: RoadProjection, maxCost: number): RoadState | null {
+  const { profile, model, entry } = step;
+  const emissionCost = computeEmissionCost(profile, location);
+  const entryCost = entry.cost + emissionCost + computeEntryCost(profile, location.offsetM);
 
   let cost = Math.min(entryCost, maxCost);
-  let previous = step.entry.previous;
-  let cheapestRoute: Route | null = null;
+  let { lengthM, previous } = entry;
+  let bestRoute: Route | null = null;
   for (const origin of step.origins) {
-    if (origin.cost + emissionCost >= cost) break;
-    const driftCost = computeDriftCost(model, origin.departure.offset, location.offset);
-    const costWithoutRoute = origin.cost + emissionCost + driftCost;
-    if (costWithoutRoute >= cost) continue;
-    const maxRouteM = computeMaxRouteM(model, cost - costWithoutRoute);
+    const costLimit = bestRoute ? cost + MAX_LENGTH_PREFERENCE : cost;
+    if (origin.cost + emissionCost >= costLimit) break;
+    const costWithoutRoute =
+      origin.cost + emissionCost + computeDriftCost(model, origin.departure, location);
+    if (costWithoutRoute >= costLimit) continue;
+    const maxRouteM = computeMaxRouteM(model, costLimit - costWithoutRoute);
     const route = step.findRoute(origin.departure, location, maxRouteM);
     if (!route) continue;
-    const routeCost =
-      costWithoutRoute +
-      computeDetourCost(model, route.weightedLengthM) +
-      computeTurnCost(route.path);
-    if (routeCost >= cost) continue;
-    cost = routeCost;
+    const pathCost = costWithoutRoute + computeDetourCost(model, route.weightedLengthM);
+    const pathLengthM =
+      origin.lengthM + weighLengthM(profile, location.edge, route.weightedLengthM);
+    const preference = bestRoute ? computeLengthPreference(pathLengthM - lengthM) : 0;
+    if (pathCost + preference >= cost) continue;
+    cost = pathCost;
+    lengthM = pathLengthM;
     previous = origin;
-    cheapestRoute = route;
+    bestRoute = route;
   }
   if (cost >= maxCost) return null;
-  const match = { location, route: cheapestRoute, isTurnaround: false };
-  return { match, cost, previous, departure: location };
+  const match = { location, route: bestRoute, isTurnaround: false };
+  return { match, cost, lengthM, previous, departure: location };
 }
 
-function reverseProjection({ edge, distM, offsetM, offset }: RoadProjection): RoadProjection {
-  return { edge: edge.reverse, distM: edge.lengthM - distM, offsetM, offset };
+function reverseProjection(projection: RoadProjection): RoadProjection {
+  const { edge, distM, offsetM, offsetEastM, offsetNorthM } = projection;
+  return { edge: edge.reverse, distM: edge.lengthM - distM, offsetM, offsetEastM, offsetNorthM };
 }
 
-function addTurnaround({ match: { location, route }, cost, previous }: RoadState): RoadState {
+function addTurnaround({ match, cost, lengthM, previous }: RoadState): RoadState {
   return {
-    match: { location, route, isTurnaround: true },
+    match: { location: match.location, route: match.route, isTurnaround: true },
     cost: cost + TURNAROUND_COST,
+    lengthM,
     previous,
-    departure: reverseProjection(location),
+    departure: reverseProjection(match.location),
   };
 }
 
@@ -113,23 +113,29 @@ function selectDeparture(arrival: RoadState | null, opposite: RoadState | null):
     : addTurnaround(opposite);
 }
 
+function getStateCost({ cost }: RoadState): number {
+  return cost;
+}
+
+function getBeamLimit(sortedStates: readonly RoadState[]): number {
+  return sortedStates.length === 0 ? Infinity : sortedStates[0].cost + BEAM_WIDTH;
+}
+
 /** Returns the states within the beam, cheapest first. */
 function computeRoadStates(step: Step, candidates: readonly RoadProjection[]): RoadState[] {
   const states: RoadState[] = [];
-  let maxCost = Infinity;
   for (const candidate of candidates) {
-    const forward = findCheapestArrival(step, candidate, maxCost);
+    const maxCost = getBeamLimit(states);
+    const forward = findBestArrival(step, candidate, maxCost);
     const maxBackwardCost = Math.min(maxCost, (forward?.cost ?? Infinity) + TURNAROUND_COST);
-    const backward = findCheapestArrival(step, reverseProjection(candidate), maxBackwardCost);
-    for (const state of [selectDeparture(forward, backward), selectDeparture(backward, forward)]) {
-      if (!state) continue;
-      states.push(state);
-      maxCost = Math.min(maxCost, state.cost + BEAM_WIDTH);
-    }
+    const backward = findBestArrival(step, reverseProjection(candidate), maxBackwardCost);
+    const forwardDeparture = selectDeparture(forward, backward);
+    const backwardDeparture = selectDeparture(backward, forward);
+    if (forwardDeparture) insertSorted(states, forwardDeparture, getStateCost);
+    if (backwardDeparture) insertSorted(states, backwardDeparture, getStateCost);
   }
-  return states
-    .filter(({ cost }) => cost < maxCost)
-    .sort((first, second) => first.cost - second.cost);
+  const beamLimit = getBeamLimit(states);
+  return states.filter(({ cost }) => cost < beamLimit);
 }
 
 /** Returns the cheaper of staying off-piste and leaving the ways for `switchCost`. */
@@ -138,11 +144,11 @@ function findCheapestExit(
   roadStates: readonly RoadState[],
   switchCost: number
 ): Omit<State, 'match'> {
-  const stayCost = offPisteState?.cost ?? 0;
+  const { cost = 0, lengthM = 0 } = offPisteState ?? {};
   const roadState = roadStates.at(0);
-  return roadState && roadState.cost + switchCost < stayCost
-    ? { cost: roadState.cost + switchCost, previous: roadState }
-    : { cost: stayCost, previous: offPisteState };
+  return roadState && roadState.cost + switchCost < cost
+    ? { cost: roadState.cost + switchCost, lengthM: roadState.lengthM, previous: roadState }
+    : { cost, lengthM, previous: offPisteState };
 }
 
 /**
@@ -152,26 +158,29 @@ function findCheapestExit(
 export function findMostLikelyMatches(
   observations: readonly Observation[],
   candidates: readonly RoadProjection[][],
-  profile: TrackProfile,
-  onewayPenalty: OnewayPenalty
+  profile: TrackProfile
 ): (Match | null)[] {
-  const findRoute = createRouteSearch(onewayPenalty.lengthFactor);
+  const findRoute = createRouteSearch(profile);
   let roadStates: RoadState[] = [];
   let offPisteState: State | null = null;
   for (let index = 0; index < observations.length; index++) {
     const { stepM, isStepMatchable } = observations[index];
     const switchCost = isStepMatchable ? OFF_PISTE_SWITCH_COST : 0;
-    const { cost, previous } = findCheapestExit(offPisteState, roadStates, switchCost);
+    const { cost, lengthM, previous } = findCheapestExit(offPisteState, roadStates, switchCost);
     const step: Step = {
       profile,
-      onewayPenalty,
       findRoute,
       model: createStepModel(profile, stepM),
       origins: isStepMatchable ? roadStates : [],
-      entry: { cost: cost + switchCost, previous },
+      entry: { cost: cost + switchCost, lengthM: lengthM + stepM, previous },
     };
     roadStates = computeRoadStates(step, candidates[index]);
-    offPisteState = { match: null, cost: cost + OFF_PISTE_COST, previous };
+    offPisteState = {
+      match: null,
+      cost: cost + OFF_PISTE_COST,
+      lengthM: lengthM + stepM,
+      previous,
+    };
   }
 
   const matches: (Match | null)[] = [];

@@ -3,12 +3,12 @@ import {
   normalizeSignedDeg,
   toRadians,
   type Bounds,
-  type PlanePoint,
   type Position,
 } from '@dustbook/core/geometry';
 import { createBoundsSearch, type BoundsSearch } from './boundsSearch';
 import { expandBounds } from './corridor';
 import type { RoadEdge, RoadGraph, RoadLocation } from './roadGraph';
+import { insertSorted } from './sortedInsertion';
 
 const SEGMENTS_PER_CHUNK = 6;
 
@@ -26,15 +26,18 @@ export interface EdgeIndex {
 }
 
 export interface RoadProjection extends RoadLocation {
-  /** The length of `offset`. */
+  /** The length and the components of the vector from the projected position to the location. */
   offsetM: number;
-  /** The vector from the projected position to the location. */
-  offset: PlanePoint;
+  offsetEastM: number;
+  offsetNorthM: number;
 }
 
 function createChunk({ lats, lons }: RoadGraph, edge: RoadEdge, firstVertex: number): EdgeChunk {
   const lastVertex = Math.min(firstVertex + SEGMENTS_PER_CHUNK, edge.to.vertex);
-  let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
+  let south = Infinity;
+  let west = Infinity;
+  let north = -Infinity;
+  let east = -Infinity;
   for (let vertex = firstVertex; vertex <= lastVertex; vertex++) {
     south = Math.min(south, lats[vertex]);
     west = Math.min(west, lons[vertex]);
@@ -44,9 +47,9 @@ function createChunk({ lats, lons }: RoadGraph, edge: RoadEdge, firstVertex: num
   return { south, west, north, east, edge, firstVertex, lastVertex };
 }
 
-export function buildEdgeIndex(graph: RoadGraph): EdgeIndex {
+export function buildEdgeIndex(graph: RoadGraph, forwardEdges: readonly RoadEdge[]): EdgeIndex {
   const chunks: EdgeChunk[] = [];
-  for (const edge of graph.forwardEdges) {
+  for (const edge of forwardEdges) {
     for (let vertex = edge.from.vertex; vertex < edge.to.vertex; vertex += SEGMENTS_PER_CHUNK) {
       chunks.push(createChunk(graph, edge, vertex));
     }
@@ -90,7 +93,12 @@ function findLocalMinimum(
   const offsetM = Math.sqrt(x * x + y * y);
   if (offsetM > radiusM) return null;
   const wayDistM = (1 - fraction) * wayDistancesM[vertex] + fraction * wayDistancesM[vertex + 1];
-  return { edge, distM: wayDistM - wayDistancesM[edge.from.vertex], offsetM, offset: { x, y } };
+  const distM = wayDistM - wayDistancesM[edge.from.vertex];
+  return { edge, distM, offsetM, offsetEastM: x, offsetNorthM: y };
+}
+
+function getOffsetM({ offsetM }: RoadProjection): number {
+  return offsetM;
 }
 
 /**
@@ -110,9 +118,9 @@ export function projectOntoRoads(
       const { edge, firstVertex, lastVertex } = chunks[chunkIndex];
       for (let vertex = firstVertex; vertex < lastVertex; vertex++) {
         const projection = findLocalMinimum(graph, edge, vertex, circle);
-        if (projection) projections.push(projection);
+        if (projection) insertSorted(projections, projection, getOffsetM);
       }
     }
   }
-  return projections.sort((first, second) => first.offsetM - second.offsetM);
+  return projections;
 }

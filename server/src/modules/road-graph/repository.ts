@@ -7,6 +7,12 @@ interface CoveragePolygon extends Bounds {
   rings: number[][][];
 }
 
+interface WayFilter {
+  requiresMotorAccess: boolean;
+  excludedWayIds?: number[];
+  limit: number;
+}
+
 /** A subquery with one `envelope` row for each of the bounds in the parameters $1 to $4. */
 export const ENVELOPES_SQL = `(
   SELECT ST_MakeEnvelope(west, south, east, north, 4326) AS envelope
@@ -23,18 +29,17 @@ export function toEnvelopeParameters(area: readonly Bounds[]): number[][] {
 export async function listWays(
   database: Queryable,
   area: readonly Bounds[],
-  { requiresMotorAccess, limit }: { requiresMotorAccess: boolean; limit: number }
+  { requiresMotorAccess, excludedWayIds = [], limit }: WayFilter
 ): Promise<EncodedWay[]> {
   const { rows } = await database.query<EncodedWay>(
     `SELECT way_id AS "wayId", highway, surface, name, ref, oneway, motor_access AS "motorAccess",
        is_roundabout AS "isRoundabout", is_bridge AS "isBridge", is_tunnel AS "isTunnel",
        is_ford AS "isFord", ST_AsBinary(geom, 'NDR') AS line, array_send(node_ids) AS "nodeIds"
      FROM osm.ways
-     WHERE way_id = ANY (ARRAY(
-       SELECT DISTINCT way_id FROM ${ENVELOPES_SQL} JOIN osm.ways ON geom && envelope
-       WHERE motor_access = 'allowed' OR NOT $5 LIMIT $6
-     ))`,
-    [...toEnvelopeParameters(area), requiresMotorAccess, limit]
+     WHERE geom && ANY (ARRAY(SELECT envelope FROM ${ENVELOPES_SQL}))
+       AND (motor_access = 'allowed' OR NOT $5) AND way_id <> ALL ($6)
+     LIMIT $7`,
+    [...toEnvelopeParameters(area), requiresMotorAccess, excludedWayIds, limit]
   );
   // ORDER BY would hold back the first row until PostgreSQL has encoded the last one.
   return rows.sort((first, second) => first.wayId - second.wayId);

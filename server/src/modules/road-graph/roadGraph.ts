@@ -1,16 +1,14 @@
-import { measureBearingDeg, measureDistanceM, type Position } from '@dustbook/core/geometry';
+import { measureDistanceM, type Position } from '@dustbook/core/geometry';
 import type { RoadWays, WayAttributes } from './roadWays';
 
 /** The end of a way, or a vertex that ways share. */
-interface RoadNode {
+export interface RoadNode {
   outgoingEdges: RoadEdge[];
 }
 
 interface EdgeEnd {
   vertex: number;
   node: RoadNode;
-  /** The bearing from the node into the edge. */
-  bearingDeg: number;
 }
 
 /** One direction of the part of a way between two nodes. One-way roads have both directions too. */
@@ -89,31 +87,29 @@ export function buildRoadGraph(roadWays: RoadWays): RoadGraph {
   const wayDistancesM = measureWayDistancesM(roadWays);
   const nodesByKey = new Map<number | string, RoadNode>();
 
-  function createEdgeEnd(vertex: number, innerVertex: number): EdgeEnd {
+  function createEdgeEnd(vertex: number): EdgeEnd {
     // OpenStreetMap cuts a road at the antimeridian into two ways that share no node.
     const key = Math.abs(lons[vertex]) === 180 ? `antimeridian ${lats[vertex]}` : nodeIds[vertex];
-    const node = nodesByKey.get(key) ?? { outgoingEdges: [] };
-    nodesByKey.set(key, node);
-    const bearingDeg = measureBearingDeg(
-      getVertexPosition(roadWays, vertex),
-      getVertexPosition(roadWays, innerVertex)
-    );
-    return { vertex, node, bearingDeg };
+    let node = nodesByKey.get(key);
+    if (!node) {
+      node = { outgoingEdges: [] };
+      nodesByKey.set(key, node);
+    }
+    return { vertex, node };
   }
 
   const forwardEdges: RoadEdge[] = [];
   for (const { attributes, firstVertex, lastVertex } of ways) {
-    let fromVertex = firstVertex;
+    let from = createEdgeEnd(firstVertex);
     for (let vertex = firstVertex + 1; vertex <= lastVertex; vertex++) {
       if (vertex < lastVertex && !sharedNodeIds.has(nodeIds[vertex])) continue;
-      const from = createEdgeEnd(fromVertex, fromVertex + 1);
-      const to = createEdgeEnd(vertex, vertex - 1);
+      const to = createEdgeEnd(vertex);
       const lengthM = wayDistancesM[to.vertex] - wayDistancesM[from.vertex];
       const edge = new RoadEdge(attributes, from, to, lengthM);
       from.node.outgoingEdges.push(edge);
       to.node.outgoingEdges.push(edge.reverse);
       forwardEdges.push(edge);
-      fromVertex = vertex;
+      from = to;
     }
   }
   return { lats, lons, wayDistancesM, forwardEdges };
