@@ -30,6 +30,16 @@ describe('junctions', () => {
     });
   });
 
+  it('goes straight on across a road that crosses at 50 degrees', async () => {
+    const crossingRoad = buildWay(parseLine('-380,180 0,500 380,820'));
+
+    const result = await convertRide(northLine, {
+      ways: [buildWay(northLine, TRACK), crossingRoad],
+    });
+
+    expect(listInnerTexts(result)).toEqual(['Straight on']);
+  });
+
   it('marks a crossroads whose arms are staggered by a few metres', async () => {
     const ways = ['0,0 0,500', '-500,500 0,500 6,500 500,500', '6,500 6,1000'].map((line) =>
       buildWay(parseLine(line))

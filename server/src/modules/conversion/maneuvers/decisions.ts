@@ -11,6 +11,9 @@ const LOWER_RANK_MARGIN_DEG = 15;
 const MIN_ROAD_CHANGE_TURN_DEG = 45;
 const MAX_FORK_TURN_DEG = 55;
 const MAX_FORK_SPREAD_DEG = 65;
+/** A road that crosses at a smaller angle could be taken for the way ahead, so it forms a fork. */
+const MIN_CROSSING_DEG = 30;
+const MIN_OPPOSITE_ARM_DEG = 150;
 
 /** Paths and every other `highway` value have rank 0. */
 const HIGHWAY_RANKS: Partial<Record<string, number>> = {
@@ -74,10 +77,22 @@ function isForkCandidate(branchTurnDeg: number, routeTurn: Turn): boolean {
   return routeTurn.type !== 'straight' && branchTurnDeg * routeTurn.angleDeg > 0;
 }
 
-function classifyJunctionTurn({ entryHeadingDeg, exitHeadingDeg, branches }: RouteJunction): Turn {
+/** Returns whether the branch at `bearingDeg` is one arm of a road that crosses the route. */
+function isCrossingArm({ exitHeadingDeg, branches }: RouteJunction, bearingDeg: number): boolean {
+  return (
+    Math.abs(measureTurnDeg(exitHeadingDeg, bearingDeg)) >= MIN_CROSSING_DEG &&
+    branches.some(
+      (other) => Math.abs(measureTurnDeg(bearingDeg, other.bearingDeg)) >= MIN_OPPOSITE_ARM_DEG
+    )
+  );
+}
+
+function classifyJunctionTurn(junction: RouteJunction): Turn {
+  const { entryHeadingDeg, exitHeadingDeg, branches } = junction;
   const turn = classifyTurn(measureTurnDeg(entryHeadingDeg, exitHeadingDeg));
   const spreadsDeg = branches
     .filter(({ bearingDeg }) => isForkCandidate(measureTurnDeg(entryHeadingDeg, bearingDeg), turn))
+    .filter(({ bearingDeg }) => turn.type !== 'straight' || !isCrossingArm(junction, bearingDeg))
     .map(({ bearingDeg }) => measureTurnDeg(exitHeadingDeg, bearingDeg))
     .filter((spreadDeg) => Math.abs(spreadDeg) <= MAX_FORK_SPREAD_DEG);
   if (Math.abs(turn.angleDeg) > MAX_FORK_TURN_DEG || spreadsDeg.length === 0) return turn;
