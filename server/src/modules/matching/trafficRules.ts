@@ -20,7 +20,8 @@ const MIN_OFFSET_MARGIN_M = 7;
 const MIN_CHORD_PER_LENGTH = 0.9;
 const MAX_DEVIATION_DEG = 45;
 const MIN_OBEYED_WAYS_PER_VIOLATED_WAY = 5;
-const MIN_OBEYED_WAY_COUNT = 4;
+/** One roundabout with its lanes is several ways, so a track can obey a few by chance. */
+const MIN_OBEYED_WAY_COUNT = 8;
 /** Noise places a few observations of a motor ride on the cycleway beside its road. */
 const MAX_CYCLEWAY_FRACTION = 0.015;
 
