@@ -69,6 +69,10 @@ export function createRouteHandlers(records: MemoryRecords): RequestHandlers {
   });
 
   return {
+    'GET /routes/:id': ({ params, query }) => {
+      const route = records.getRecord('route', params.id);
+      return route.version === Number(query.knownVersion) ? { ...route, geometry: [] } : route;
+    },
     'PUT /routes/:id': ({ params: { id }, query, body }) =>
       records.applyEdit(id, query, () => {
         const { name, trackId, roadbook } = RouteInput.parse(body);

@@ -50,7 +50,7 @@ async function pullBatch(
   records: ServerRecord[]
 ): Promise<unknown[]> {
   const results = await Promise.allSettled(
-    records.map((record) => downloadRecord(connection, record))
+    records.map((record) => downloadRecord(tables, connection, record))
   );
   await tables.runWrite(async () => {
     for (const [index, result] of results.entries()) {

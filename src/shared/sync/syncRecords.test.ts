@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { sampleRoute } from '@dev/fixtures/sampleRecords';
 import { createMemoryServer, type MemoryServer } from '@dev/memory-server';
 import {
   buildTestPlace,
@@ -225,5 +227,46 @@ describe('pull', () => {
     await phone.runSync();
 
     expect(await readTrack()).toMatchObject({ points: track.points });
+  });
+});
+
+describe('pull of an edited route', () => {
+  const editedRoute = { ...sampleRoute, contentId: randomUUID(), notes: [] };
+  const readRoute = () => phone.getStore().readRecord('route', sampleRoute.id);
+
+  beforeEach(async () => {
+    server.records.saveRecord('route', sampleRoute);
+    await phone.runSync();
+    server.records.saveRecord('route', editedRoute);
+  });
+
+  it('does not download an unchanged line', async () => {
+    await phone.runSync();
+
+    expect(phone.network.requestLines.at(-1)).toContain(`knownVersion=${sampleRoute.version}`);
+  });
+
+  it('stores the new notes with the stored line', async () => {
+    await phone.runSync();
+
+    expect(await readRoute()).toMatchObject({ notes: [], geometry: sampleRoute.geometry });
+  });
+
+  it('downloads the line of a new version', async () => {
+    const geometry = sampleRoute.geometry.slice(0, 2);
+    const version = sampleRoute.version + 1;
+    server.records.saveRecord('route', { ...editedRoute, version, geometry });
+
+    await phone.runSync();
+
+    expect(await readRoute()).toMatchObject({ geometry });
+  });
+
+  it('downloads the line when the stored file is unreadable', async () => {
+    await phone.truncateContent(sampleRoute.contentId);
+
+    await phone.runSync();
+
+    expect(await readRoute()).toMatchObject({ geometry: sampleRoute.geometry });
   });
 });
