@@ -205,7 +205,8 @@ describe('scoring', () => {
 
     const { outline } = await createScoredRide(await server.createUser(), { points });
 
-    expect(polylineCodec.decode(outline)).toHaveLength(2);
+    const latitudes = polylineCodec.decode(outline).map(([lat]) => lat);
+    expect(Math.max(...latitudes)).toBeCloseTo(points[0].lat, 5);
   });
 
   it("keeps the phone's figures and the route name when the route is deleted", async () => {
