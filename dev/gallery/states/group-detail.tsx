@@ -4,6 +4,7 @@ import {
   type GroupDetailScreenProps,
 } from '@/pages/groups/group-detail/ui/GroupDetailScreen';
 import { GroupDialog } from '@/pages/groups/group-detail/ui/GroupDialog';
+import { ApiError } from '@/shared/api';
 import { PendingScreen } from '@/shared/ui';
 import { sampleGroup, sampleMemberId, sampleOrganiserId } from '../../fixtures/sampleGroups';
 import { samplePlaceShare, sampleTrackShare } from '../../fixtures/sampleShares';
@@ -69,7 +70,11 @@ export default {
   removed: () => (
     <PendingScreen
       title="Group"
-      state={{ status: 'error', error: { code: 'not_found' }, onRetry: ignoreEvent }}
+      state={{
+        status: 'error',
+        error: new ApiError('not_found', 'Group not found', 404),
+        onRetry: ignoreEvent,
+      }}
       onBack={ignoreEvent}
     />
   ),

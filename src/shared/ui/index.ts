@@ -17,6 +17,7 @@ export { IconButton } from './controls/IconButton';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { SwitchRow } from './controls/SwitchRow';
 export { FormTextField, TextField } from './controls/TextField';
+export { useInputAppearance } from './controls/useInputAppearance';
 export { Banner } from './feedback/Banner';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';

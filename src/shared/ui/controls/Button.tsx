@@ -8,12 +8,11 @@ import { Spinner } from '../feedback/Spinner';
 
 type ButtonVariant = 'accent' | 'outlined' | 'destructive' | 'plain';
 
-const BUTTON_STYLES: Record<ButtonVariant | 'disabled', { classes: string; color: ColorName }> = {
+const BUTTON_STYLES: Record<ButtonVariant, { classes: string; color: ColorName }> = {
   accent: { classes: 'bg-accent', color: 'onAccent' },
   outlined: { classes: 'border border-border bg-surface', color: 'text' },
   destructive: { classes: 'bg-danger', color: 'onAccent' },
   plain: { classes: '', color: 'text' },
-  disabled: { classes: 'bg-muted', color: 'secondary' },
 };
 
 export interface ButtonProps {
@@ -35,7 +34,8 @@ export function Button({
   isDisabled = false,
   className = '',
 }: ButtonProps): ReactElement {
-  const { classes, color } = BUTTON_STYLES[isDisabled ? 'disabled' : variant];
+  const color = isDisabled ? 'secondary' : BUTTON_STYLES[variant].color;
+  const classes = isDisabled && variant !== 'plain' ? 'bg-muted' : BUTTON_STYLES[variant].classes;
   return (
     <Pressable
       role="button"

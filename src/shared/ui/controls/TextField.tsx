@@ -8,10 +8,11 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fontFamilies, radii, sizes, spacing, typeScale } from '../../config';
-import { AppText, MAX_FONT_SCALE } from '../content/AppText';
+import { AppText } from '../content/AppText';
 import { IsInsideSheetContext } from '../overlays/sheetContext';
 import { useColors } from '../theme/ThemeScope';
 import { FieldError } from './FieldError';
+import { useInputAppearance } from './useInputAppearance';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
@@ -40,6 +41,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const appearance = useInputAppearance();
   // A sheet moves above the keyboard only for its own input component.
   const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
   return (
@@ -54,9 +56,7 @@ export function TextField({
       </View>
       <Input
         aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.secondary}
-        cursorColor={colors.accent}
+        {...appearance}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,

@@ -20,8 +20,10 @@ export function ActionBar({ primary, secondary, notice }: ActionBarProps): React
     >
       {notice}
       <View className="flex-row gap-md">
-        {secondary && <Button variant="outlined" className="w-secondaryAction" {...secondary} />}
-        <Button className="flex-1" {...primary} />
+        {secondary && (
+          <Button variant="outlined" className="min-w-secondaryAction shrink" {...secondary} />
+        )}
+        <Button className="flex-auto" {...primary} />
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import { sizes, spacing } from '../../config';
 import { IconButton } from '../controls/IconButton';
 import { IsInsideSheetContext } from '../overlays/sheetContext';
 import { useSheetAppearance } from '../overlays/useSheetAppearance';
+import { useThemeScheme } from '../theme/ThemeScope';
 
 const MAX_INITIAL_SHEET_FRACTION = 0.48;
 
@@ -34,6 +35,7 @@ export function MapLayout({
 }: MapLayoutProps): ReactElement {
   const { t } = useTranslation();
   const appearance = useSheetAppearance();
+  const isDark = useThemeScheme() === 'dark';
   const statusBarHeight = useSafeAreaInsets().top;
   const buttonsTop = Math.max(statusBarHeight + spacing.xs, spacing.lg);
   const top = buttonsTop + sizes.touch;
@@ -47,11 +49,13 @@ export function MapLayout({
       <View className="flex-1 overflow-hidden">
         <View className="absolute inset-0">{renderMap({ top, bottom })}</View>
         {/* The base map is light in both themes, so light status bar icons need this background. */}
-        <View
-          pointerEvents="none"
-          className="absolute inset-x-0 top-0 bg-glass"
-          style={{ height: statusBarHeight }}
-        />
+        {isDark && (
+          <View
+            pointerEvents="none"
+            className="absolute inset-x-0 top-0 bg-glass"
+            style={{ height: statusBarHeight }}
+          />
+        )}
         <View className="absolute left-lg" style={{ top: buttonsTop }}>
           <IconButton isFloating icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
         </View>

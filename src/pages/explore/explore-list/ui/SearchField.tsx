@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { Icon, IconButton, Spinner, useColors } from '@/shared/ui';
+import { Icon, IconButton, Spinner, useInputAppearance } from '@/shared/ui';
 
 interface SearchFieldProps {
   text: string;
@@ -14,7 +14,7 @@ interface SearchFieldProps {
 
 export function SearchField({ text, isBusy, onChangeText }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const appearance = useInputAppearance();
   return (
     <View className="flex-row items-center gap-sm rounded-pill border border-border bg-surface pl-lg pr-xs">
       <View className="w-2xl items-center">
@@ -24,8 +24,7 @@ export function SearchField({ text, isBusy, onChangeText }: SearchFieldProps): R
         role="searchbox"
         aria-label={t('explore.list.search')}
         placeholder={t('explore.list.search')}
-        placeholderTextColor={colors.secondary}
-        cursorColor={colors.accent}
+        {...appearance}
         value={text}
         maxLength={MAX_NAME_LENGTH}
         autoCorrect={false}

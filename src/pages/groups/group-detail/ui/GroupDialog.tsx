@@ -5,9 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Rider } from '@/shared/api';
-import { ConfirmDialog, Dialog, ListRow, NameDialog } from '@/shared/ui';
+import { AppText, ConfirmDialog, ListRow, ListSection, NameDialog, Sheet } from '@/shared/ui';
 import type { ConfirmedAction, GroupAction } from '../model/groupActions';
 
 const ACTION_ICONS = { delete: Trash, leave: LogOut, transfer: Crown, removeMember: UserMinus };
@@ -54,12 +53,8 @@ export function GroupDialog({
   switch (dialog.type) {
     case 'groupMenu':
       return (
-        <Dialog
-          title={groupName}
-          message={isOrganiser ? t('groups.detail.organiserLeaveHint') : undefined}
-          onDismiss={closeDialog}
-        >
-          <View className="-mx-lg -my-sm">
+        <Sheet title={groupName} onClose={closeDialog}>
+          <ListSection>
             {isOrganiser && (
               <ListRow
                 icon={Pencil}
@@ -69,17 +64,22 @@ export function GroupDialog({
               />
             )}
             {renderActionRow({ type: isOrganiser ? 'delete' : 'leave' })}
-          </View>
-        </Dialog>
+          </ListSection>
+          {isOrganiser && (
+            <AppText variant="metadata" color="secondary">
+              {t('groups.detail.organiserLeaveHint')}
+            </AppText>
+          )}
+        </Sheet>
       );
     case 'memberMenu':
       return (
-        <Dialog title={dialog.member.displayName} onDismiss={closeDialog}>
-          <View className="-mx-lg -my-sm">
+        <Sheet title={dialog.member.displayName} onClose={closeDialog}>
+          <ListSection>
             {renderActionRow({ type: 'transfer', member: dialog.member })}
             {renderActionRow({ type: 'removeMember', member: dialog.member })}
-          </View>
-        </Dialog>
+          </ListSection>
+        </Sheet>
       );
     case 'rename':
       return (
