@@ -41,7 +41,7 @@ function Hero(): ReactElement {
       </View>
       <View className="flex-row items-center gap-md">
         <LogoMark />
-        <AppText role="heading" variant="tabTitle">
+        <AppText allowFontScaling={false} role="heading" variant="tabTitle">
           {t('account.appName')}
         </AppText>
       </View>

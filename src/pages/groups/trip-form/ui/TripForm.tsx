@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { TripResults } from '@/shared/api';
 import { useDiscardGuard } from '@/shared/navigation';
 import { useRecord, useSummaries } from '@/shared/session';
@@ -17,7 +16,6 @@ interface TripFormProps {
 }
 
 export function TripForm({ results, isSaving, onSubmit }: TripFormProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useTripForm(results?.trip);
   const routes = useSummaries('route');
