@@ -3,11 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useOfflineStorageBytes } from '@/entities/offline-pack';
 import { hasUnsavedRide } from '@/entities/ride';
+import { useSyncBannerProps } from '@/entities/sync-queue';
 import { useOpenServerPage } from '@/features/open-server-page';
 import { useIsPremium } from '@/features/require-premium';
 import { useGetAccount, useGetSubscription } from '@/shared/api';
 import { getServices } from '@/shared/platform';
-import { useCurrentUser, useSummaries, useSyncState } from '@/shared/session';
+import { useCurrentUser, useSummaries } from '@/shared/session';
 import { computeRideTotals } from '../model/rideTotals';
 import { useLogout } from '../model/useLogout';
 import { usePreferences } from '../model/usePreferences';
@@ -21,7 +22,7 @@ export function ProfilePage(): ReactElement {
   const preferences = usePreferences();
   const rides = useSummaries('ride');
   const offlineStorageBytes = useOfflineStorageBytes();
-  const { status, waitingEntries, refusedEntries } = useSyncState();
+  const sync = useSyncBannerProps();
   // A tab stays mounted, so `enabled` makes these load again at each visit.
   const query = { enabled: useIsFocused() };
   const account = useGetAccount({ query });
@@ -45,12 +46,7 @@ export function ProfilePage(): ReactElement {
           onOpenPaywall: () => navigation.navigate('Paywall'),
           onManageSubscription: () => settingsLink.mutate(),
         }}
-        sync={{
-          status,
-          waitingCount: waitingEntries.length,
-          refusedCount: refusedEntries.length,
-          onPress: () => navigation.navigate('SyncQueue'),
-        }}
+        sync={sync}
         offlineStorageBytes={offlineStorageBytes}
         onOpenPage={(pageName) => navigation.navigate(pageName)}
         onOpenServerPage={openServerPage}
@@ -58,7 +54,7 @@ export function ProfilePage(): ReactElement {
       />
       {unsavedRideCheck.isSuccess && (
         <LogoutDialog
-          unsyncedCount={waitingEntries.length + refusedEntries.length}
+          unsyncedCount={sync.waitingCount + sync.refusedCount}
           hasUnsavedRide={unsavedRideCheck.data}
           isBusy={logout.isPending}
           onConfirm={() => logout.mutate()}
