@@ -1,4 +1,15 @@
-import { MAX_ROUTE_LENGTH_M } from '@dustbook/core/limits';
+import {
+  MAX_GROUP_COUNT_PER_USER,
+  MAX_GROUP_TRIP_COUNT,
+  MAX_RECORD_COUNT_PER_USER,
+  MAX_ROUTE_LENGTH_M,
+  MAX_ROUTE_NOTE_COUNT,
+  MAX_ROUTE_PLAN_ITEM_COUNT,
+} from '@dustbook/core/limits';
+
+const METERS_PER_MILE = 1609.344;
+
+const formatLimit = (limit: number): string => Math.floor(limit).toLocaleString('en');
 
 export const common = {
   back: 'Back',
@@ -63,7 +74,15 @@ export const commonErrors = {
   body_too_large: 'This is too large to send.',
   too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',
   storage_write_failed: 'Could not save on this phone. Free up some space and try again.',
-  route_too_long: `A route can be at most ${(MAX_ROUTE_LENGTH_M / 1000).toLocaleString('en')} km long.`,
+  track_limit_reached: `You can have at most ${formatLimit(MAX_RECORD_COUNT_PER_USER)} tracks. Delete one first.`,
+  route_limit_reached: `You can have at most ${formatLimit(MAX_RECORD_COUNT_PER_USER)} routes. Delete one first.`,
+  place_limit_reached: `You can have at most ${formatLimit(MAX_RECORD_COUNT_PER_USER)} places. Delete one first.`,
+  waypoint_limit_reached: `A route can have at most ${formatLimit(MAX_ROUTE_PLAN_ITEM_COUNT)} waypoints. Delete one first.`,
+  speed_zone_limit_reached: `A route can have at most ${formatLimit(MAX_ROUTE_PLAN_ITEM_COUNT)} speed zones. Delete one first.`,
+  note_limit_reached: `A roadbook can have at most ${formatLimit(MAX_ROUTE_NOTE_COUNT)} notes. Delete one first.`,
+  group_limit_reached: `You can have at most ${formatLimit(MAX_GROUP_COUNT_PER_USER)} groups. Leave or delete one first.`,
+  trip_limit_reached: `A group can have at most ${formatLimit(MAX_GROUP_TRIP_COUNT)} trips. Delete one first.`,
+  route_too_long: `A route can be at most ${formatLimit(MAX_ROUTE_LENGTH_M / 1000)} km (${formatLimit(MAX_ROUTE_LENGTH_M / METERS_PER_MILE)} mi) long.`,
   roadbook_only: 'This route is only a roadbook and has no line.',
   no_previous_version: 'This route has no earlier version.',
 };

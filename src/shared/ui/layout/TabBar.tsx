@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { shadows } from '../../config';
+import { radii, shadows } from '../../config';
 import { AppText } from '../content/AppText';
 import { Icon } from '../content/Icon';
 import { useThemeScheme } from '../theme/ThemeScope';
@@ -26,7 +26,7 @@ export function TabBar<Name extends string>({
       className="absolute inset-x-tabBarInset h-tabBar overflow-hidden rounded-pill"
       style={{ bottom, boxShadow: shadows.floating }}
     >
-      <BlurView tint={scheme} style={StyleSheet.absoluteFill} />
+      <BlurView tint={scheme} style={[StyleSheet.absoluteFill, { borderRadius: radii.pill }]} />
       <View role="tablist" className="flex-1 flex-row bg-glass px-sm">
         {tabs.map(({ name, label, icon }) => {
           const isSelected = name === selectedName;
