@@ -40,13 +40,11 @@ it(
 
     startWorkerProcess();
 
-    await expect
-      .poll(fetchCurrentRoute, POLL_OPTIONS)
-      .toMatchObject({
-        status: 'ready',
-        version: 2,
-        previousVersion: { notes: firstVersion.notes },
-      });
+    await expect.poll(fetchCurrentRoute, POLL_OPTIONS).toMatchObject({
+      status: 'ready',
+      version: 2,
+      previousVersion: { notes: firstVersion.notes },
+    });
   }
 );
 

@@ -97,15 +97,10 @@ export const routeQuerySchema = z.object({
     .enum(['include', 'omit'])
     .default('include')
     .meta({ description: '`omit` returns null instead.' }),
-  knownVersion: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .optional()
-    .meta({
-      description:
-        'When it is the current version, `geometry` is empty, since the caller has that line.',
-    }),
+  knownVersion: z.coerce.number().int().min(1).optional().meta({
+    description:
+      'When it is the current version, `geometry` is empty, since the caller has that line.',
+  }),
 });
 
 export const routePageSchema = createPageSchema('RoutePage', routeSummarySchema);
