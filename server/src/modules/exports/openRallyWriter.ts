@@ -9,6 +9,7 @@ import {
 import { measureLineTurn } from '@dustbook/core/roadbook';
 import { isSymbolName } from '@dustbook/core/symbols';
 import { drawTulip } from '@dustbook/core/tulip';
+import pLimit from 'p-limit';
 import { buildExportRows, getImportedElements, type ExportRow } from './exportRows';
 import { writeGpxDocument } from './gpxWriter';
 import { createDistanceElement, createValueElement, listRowElements } from './rowElements';
@@ -16,6 +17,8 @@ import { renderDescriptionImage, renderTulipImage } from './rowImages';
 import type { ExportedRoute } from './schemas';
 import { createElement, createPointElement, serializeElements, type XmlNode } from './xmlFragments';
 
+/** Keeps the image encoder's threads busy while the next row is painted. */
+const CONCURRENT_ROW_COUNT = 3;
 /** How OpenRally writes a row without coordinates. */
 const UNKNOWN_POSITION = { lat: 0, lon: 0 };
 
@@ -80,20 +83,19 @@ export async function writeOpenRally(route: ExportedRoute): Promise<string> {
   const finishRow =
     rows.findLast((row) => findOpenRallyElement(getImportedElements(row), 'ass')) ?? lastRow;
 
-  let rowsXml = '';
-  for (const [index, row] of rows.entries()) {
+  const rowFragments = await pLimit(CONCURRENT_ROW_COUNT).map(rows, async (row, index) => {
+    await setImmediate();
     const context = {
       isStart: row === startRow,
       isFinish: row === finishRow,
       speedZones: route.speedZones,
     };
     const elements = [...listRowElements(row, context), ...(await listImageElements(row, path))];
-    rowsXml += serializeElements([createRowElement(row, index, elements)]);
-    await setImmediate();
-  }
+    return serializeElements([createRowElement(row, index, elements)]);
+  });
   const metadata = [
     createValueElement('units', 'metric'),
     createDistanceElement(path?.lengthM ?? lastRow.totalDistM),
   ];
-  return writeGpxDocument(route, rowsXml, metadata.map(convertToXmlNode));
+  return writeGpxDocument(route, rowFragments.join(''), metadata.map(convertToXmlNode));
 }
