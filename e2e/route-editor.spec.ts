@@ -37,6 +37,7 @@ test('a drawn route has its waypoint and its speed zone in the roadbook', async 
   const rider = await createRider();
   await openApp(page, rider);
   await openEmptyEditor(page);
+  await getVisibleText(page, 'Shortest').click();
   await pressMap(page, MAP_PIXELS.tarmac);
   await pressMap(page, MAP_PIXELS.junction);
   await pressMap(page, MAP_PIXELS.track);

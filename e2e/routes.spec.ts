@@ -13,6 +13,22 @@ test('a new route starts from an existing track', async ({ page, createRider }) 
   await expect(getButton(page, 'Convert')).toBeVisible();
 });
 
+test('Route detail keeps its sheet open after a visit to the roadbook', async ({
+  page,
+  createRider,
+}) => {
+  const rider = await createRider();
+  await createReadyRoute(rider, { name: 'Palm grove' });
+  await openApp(page, rider);
+  await getButton(page, /Palm grove/).click();
+
+  await getButton(page, 'Roadbook').click();
+  await page.getByRole('heading', { name: 'Roadbook' }).waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Convert')).toBeInViewport();
+});
+
 test('deleting a track keeps its route', async ({ page, createRider }) => {
   const rider = await createRider();
   await createReadyRoute(rider, { name: 'Palm grove' });

@@ -71,3 +71,9 @@
 [role='searchbox'] {
   outline: none;
 }
+
+/* A covered page keeps its layout, as on a phone. With `display: none`, sheets and lists measure 0. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -25,7 +25,7 @@ export const routes = {
     recordRide: 'Record a ride',
     addPlace: 'Add a place',
     score: 'Score {{score}}',
-    duration: '{{duration}} h',
+    duration: '{{duration}}\u00A0h',
     emptyTitles: {
       route: 'No routes yet – import or draw one',
       track: 'No tracks yet',
