@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const expoPreset = require('jest-expo/jest-preset');
 
 /** Packages that publish only ES modules, JSX or Flow. */
@@ -32,6 +33,8 @@ const appProject = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   projects: [
     { displayName: 'core', roots: ['packages'] },

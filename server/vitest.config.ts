@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const OSM_IMPORT_TESTS = 'src/**/*.osm.test.ts';
 
 export default defineConfig({
   test: {
+    // Uses both cores of a small machine, and stays below PostgreSQL's 100 connections on a large one.
+    maxWorkers: Math.min(4, availableParallelism()),
     globalSetup: './test/globalSetup.ts',
     // Importing the server takes longer than most test files do. Each file has its own database.
     isolate: false,
