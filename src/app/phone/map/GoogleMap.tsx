@@ -63,7 +63,8 @@ function SizedGoogleMap({
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       provider={PROVIDER_GOOGLE}
-      mapType={tilePack ? 'none' : 'terrain'}
+      // iOS reports readiness, and mounts the pack's layer, once it requests a tile. `none` has no tiles.
+      mapType={tilePack && isReady ? 'none' : 'terrain'}
       userInterfaceStyle="light"
       // A removed limit reaches the native map as 0, which would lock it at zoom level 0.
       minZoomLevel={tilePack?.minZoom ?? MIN_ZOOM}

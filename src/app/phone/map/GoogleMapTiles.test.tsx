@@ -13,11 +13,16 @@ jest.mock('react-native-maps', () => ({
 const CAMERA = { center: { lat: 30, lon: -5 }, zoom: 12 };
 const TILE_PACK = { id: 'a', pathTemplate: 'packs/a/{z}/{x}/{y}.png', minZoom: 4, maxZoom: 15 };
 
-function renderMap(tilePack: TilePack | null) {
+function renderStartingMap(tilePack: TilePack | null) {
   render(<GoogleMap camera={CAMERA} tilePack={tilePack} />);
   fireEvent(screen.getByTestId('google-map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 844 } },
   });
+}
+
+function renderMap(tilePack: TilePack | null) {
+  renderStartingMap(tilePack);
+  fireEvent(screen.UNSAFE_getByType(NativeMapView), 'mapReady');
 }
 
 const getMapProps = () => screen.UNSAFE_getByType(NativeMapView).props;
@@ -34,6 +39,12 @@ it("hides Google's base map below a pack", () => {
   renderMap(TILE_PACK);
 
   expect(getMapProps().mapType).toBe('none');
+});
+
+it("keeps Google's base map until the map is ready", () => {
+  renderStartingMap(TILE_PACK);
+
+  expect(getMapProps().mapType).toBe('terrain');
 });
 
 it("limits the zoom to the pack's range", () => {
