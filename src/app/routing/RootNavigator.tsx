@@ -14,7 +14,7 @@ import { OfflineEffects, offlineScreens } from './screens/offlineScreens';
 import { RidingEffects, ridingScreens } from './screens/ridingScreens';
 import { roadbookScreens } from './screens/roadbookScreens';
 import { routesScreens } from './screens/routesScreens';
-import { Stack } from './stack';
+import { getDefaultScreenOptions, Stack } from './stack';
 
 export interface RootNavigatorProps {
   /** The screens that are open at the start. The default is Home. */
@@ -50,7 +50,11 @@ function SignedInNavigator({ initialState }: RootNavigatorProps): ReactElement {
         initialState={initialState}
         onReady={() => setIsReady(true)}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+        <Stack.Navigator
+          screenOptions={({ navigation, route }) =>
+            getDefaultScreenOptions(navigation.getState().routes, route.key)
+          }
+        >
           <Stack.Screen name="Home" component={HomeTabs} />
           {routesScreens}
           {roadbookScreens}

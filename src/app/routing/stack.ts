@@ -1,3 +1,4 @@
+import type { NavigationState } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -14,3 +15,27 @@ export const SHEET_OPTIONS: NativeStackNavigationOptions = {
   animation: 'fade',
   contentStyle: { backgroundColor: fixedColors.transparent },
 };
+
+const MODAL_SCREEN_NAMES: string[] = [
+  'Export',
+  'Paywall',
+  'ShareSheet',
+] satisfies (keyof ScreenParams)[];
+
+/**
+ * A link or a file can open a screen above a modal. By default iOS presents it as a system modal,
+ * which would cover the app's dialogs and toasts.
+ */
+export function getDefaultScreenOptions(
+  routes: NavigationState['routes'],
+  routeKey: string
+): NativeStackNavigationOptions {
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  const modalIndex = routes.findIndex(({ name }) => MODAL_SCREEN_NAMES.includes(name));
+  const isAboveModal = modalIndex !== -1 && routeIndex > modalIndex;
+  return {
+    headerShown: false,
+    orientation: 'portrait_up',
+    presentation: isAboveModal ? 'containedModal' : undefined,
+  };
+}
