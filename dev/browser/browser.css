@@ -72,6 +72,11 @@
   outline: none;
 }
 
+/* Leaflet blends tiles additively, which draws white seams at a fractional zoom. */
+.leaflet-container.leaflet-container img.leaflet-tile {
+  mix-blend-mode: normal;
+}
+
 /* A covered page keeps its layout, as on a phone. With `display: none`, sheets and lists measure 0. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

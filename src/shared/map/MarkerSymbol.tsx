@@ -45,7 +45,14 @@ export function MarkerSymbol({ kind, text }: Pick<MapMarker, 'kind' | 'text'>): 
         className="items-center justify-center rounded-pill border-2"
         style={{ minWidth: diameter, height: diameter, backgroundColor: fillColor, borderColor }}
       >
-        {Glyph && <Glyph size={iconSizes.sm} color={white} strokeWidth={3} />}
+        {Glyph && (
+          <Glyph
+            size={iconSizes.sm}
+            color={white}
+            fill={kind === 'rider' ? white : 'none'}
+            strokeWidth={3}
+          />
+        )}
         {!Glyph && text !== undefined && (
           <AppText
             variant="badge"
