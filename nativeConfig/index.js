@@ -19,7 +19,11 @@ function createAppConfig(apiUrl) {
     platforms: ['ios', 'android'],
     userInterfaceStyle: 'automatic',
     icon: ICON,
-    ios: { bundleIdentifier: APPLICATION_ID, infoPlist: fileAssociations.infoPlist },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      // The off-track tone also plays while the screen is off.
+      infoPlist: { ...fileAssociations.infoPlist, UIBackgroundModes: ['audio'] },
+    },
     android: {
       package: APPLICATION_ID,
       adaptiveIcon: {
@@ -29,6 +33,13 @@ function createAppConfig(apiUrl) {
       },
       // expo-task-manager schedules persisted jobs, which need RECEIVE_BOOT_COMPLETED.
       permissions: ['RECEIVE_BOOT_COMPLETED', 'VIBRATE'],
+      // Expo's template and libraries declare these. Files arrive as content:// URLs, which need none.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+      allowBackup: false,
       intentFilters: fileAssociations.intentFilters,
     },
     plugins: [
@@ -46,7 +57,11 @@ function createAppConfig(apiUrl) {
           isAndroidForegroundServiceEnabled: true,
         },
       ],
-      ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+      [
+        'expo-audio',
+        // `enableBackgroundPlayback` would add Android's media service, which only lock screen controls use.
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',
@@ -60,6 +75,7 @@ function createAppConfig(apiUrl) {
       'expo-font',
       'expo-iap',
       'expo-web-browser',
+      require.resolve('./withBackupExclusion'),
     ],
     extra: {
       apiUrl,

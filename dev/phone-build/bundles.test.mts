@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, it } from 'node:test';
@@ -6,13 +7,23 @@ import { REPOSITORY_ROOT, runExpoCommand } from './expoCommand.mjs';
 
 const outputDirectory = path.join(REPOSITORY_ROOT, 'build/phone');
 
-function listBundledSources(platform: string): string[] {
+const hermesCompilerPath = path.join(
+  REPOSITORY_ROOT,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc'
+);
+const canRunHermesCompiler =
+  process.platform === 'darwin' || (process.platform === 'linux' && process.arch === 'x64');
+
+function findBundlePath(platform: string): string {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
-  return readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources
-    );
+  const [fileName] = readdirSync(bundleDirectory).filter((name) => name.endsWith('.js'));
+  return path.join(bundleDirectory, fileName);
+}
+
+function listBundledSources(platform: string): string[] {
+  return JSON.parse(readFileSync(`${findBundlePath(platform)}.map`, 'utf8')).sources;
 }
 
 before(() =>
@@ -40,6 +51,24 @@ for (const platform of ['android', 'ios']) {
         listBundledSources(platform).filter((source) => /^\/(dev|test|e2e|server)\//.test(source)),
         []
       );
+    });
+
+    it('registers the compiled Tailwind styles', () => {
+      const bundle = readFileSync(findBundlePath(platform), 'utf8');
+
+      assert.ok(/injectData\)\(\{"?\$compiled"?:.*"bg-accent":/.test(bundle));
+    });
+
+    it('compiles to Hermes bytecode', { skip: !canRunHermesCompiler }, () => {
+      const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
+
+      const { status, stderr } = spawnSync(
+        hermesCompilerPath,
+        ['-emit-binary', '-O0', '-w', '-out', bytecodePath, findBundlePath(platform)],
+        { encoding: 'utf8' }
+      );
+
+      assert.equal(status, 0, stderr);
     });
   });
 }

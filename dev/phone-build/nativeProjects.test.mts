@@ -37,8 +37,24 @@ describe('the Android manifest', () => {
     });
   }
 
-  it('does not ask for the microphone', () => {
-    assert.doesNotMatch(readManifest(), /RECORD_AUDIO"\/>/);
+  for (const permission of ['RECORD_AUDIO', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK']) {
+    it(`does not declare ${permission}`, () => {
+      assert.doesNotMatch(readManifest(), new RegExp(`${permission}"/>`));
+    });
+  }
+
+  for (const permission of [
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+    'SYSTEM_ALERT_WINDOW',
+  ]) {
+    it(`removes ${permission} from the merged manifest`, () => {
+      assert.match(readManifest(), new RegExp(`${permission}"[^>]* tools:node="remove"`));
+    });
+  }
+
+  it('disables backups', () => {
+    assert.match(readManifest(), /android:allowBackup="false"/);
   });
 
   it('holds the Google Maps key', () => {
@@ -55,12 +71,13 @@ describe('the Android manifest', () => {
 });
 
 describe('the iOS property list', () => {
-  it('enables background location', () => {
-    assert.match(
-      readInfoPlist(),
-      /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*?\s*<string>location</
-    );
-  });
+  for (const mode of ['location', 'audio']) {
+    it(`enables background ${mode}`, () => {
+      const [modes] = /UIBackgroundModes<\/key>.*?<\/array>/s.exec(readInfoPlist()) ?? [''];
+
+      assert.match(modes, new RegExp(`<string>${mode}</string>`));
+    });
+  }
 
   it('adopts the scene life cycle', () => {
     assert.match(readInfoPlist(), /UIApplicationSceneManifest/);
@@ -81,4 +98,8 @@ describe('the iOS property list', () => {
   it('opens GPX files', () => {
     assert.match(readInfoPlist(), /com\.topografix\.gpx/);
   });
+});
+
+it('excludes the file store from iCloud backups', () => {
+  assert.match(readProjectFile('ios/Dustbook/AppDelegate.swift'), /isExcludedFromBackup = true/);
 });
