@@ -18,6 +18,7 @@ jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 // jest-expo has no stand-in for the native modules of these libraries.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-key-event', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 
