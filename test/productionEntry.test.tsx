@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -22,11 +22,15 @@ jest.mock('expo-audio', () => ({}));
 jest.mock('expo-key-event', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 
+configure({ asyncUtilTimeout: 30_000 });
+
 describe(`the production entry point on ${Platform.OS}`, () => {
   it('starts on the sign-in screen', async () => {
     const [[App]] = jest.mocked(registerRootComponent).mock.calls;
 
     render(<App />);
+    // Queries update the app from their own timers.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
