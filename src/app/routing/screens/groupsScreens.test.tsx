@@ -66,7 +66,7 @@ describe('results', () => {
       throw new MemoryServerError(404, 'not_found');
     });
 
-    await screen.findByText('Could not load this');
+    await screen.findByText('No longer here');
     expect(screen.queryByText(sampleTrip.name)).toBeNull();
   });
 
