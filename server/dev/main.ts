@@ -37,5 +37,5 @@ const modules = [
   fakeStoreModule,
   ...serverModules,
 ];
-registerShutdown(context, [startWorker(context, modules), await startHttpServer(context, modules)]);
+registerShutdown(context, [startWorker(context, modules), startHttpServer(context, modules)]);
 console.log(`The API listens on ${context.config.HOST}:${context.config.PORT}. Open ${appOrigin}`);

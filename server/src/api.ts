@@ -5,4 +5,4 @@ import { registerShutdown } from './common/shutdown';
 import { serverModules } from './modules';
 
 const context = createContext(parseConfig(process.env));
-registerShutdown(context, [await startHttpServer(context, serverModules)]);
+registerShutdown(context, [startHttpServer(context, serverModules)]);

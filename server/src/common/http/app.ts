@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { promisify } from 'node:util';
 import compression from 'compression';
 import express, { type Express } from 'express';
@@ -43,13 +42,9 @@ export function createApp(context: ServerContext, modules: ServerModule[]): Expr
   return app;
 }
 
-export async function startHttpServer(
-  context: ServerContext,
-  modules: ServerModule[]
-): Promise<StopService> {
+export function startHttpServer(context: ServerContext, modules: ServerModule[]): StopService {
   const server = createApp(context, modules).listen(context.config.PORT, context.config.HOST);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(server, 'listening');
-  context.logger.info({ address: server.address() }, 'Listening');
+  server.once('listening', () => context.logger.info({ address: server.address() }, 'Listening'));
   return promisify(server.close.bind(server));
 }
