@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Route } from '@/shared/api/generated/schemas';
 import { API_URL } from './support/addresses';
 import { expect, getButton, getVisibleText, openApp, test } from './support/fixtures';
+import { createGroup, createTrip } from './support/groupFactory';
 import { rideDistance, updateSimulator } from './support/rideSimulator';
 import { createDraftRoute, createReadyRoute, DEMO_POINTS } from './support/routeFactory';
 
@@ -24,6 +25,11 @@ async function downloadPack(page: Page) {
   await getButton(page, 'Offline').click();
   await getButton(page, 'Download map').click();
   await getVisibleText(page, 'Downloaded').waitFor();
+}
+
+async function openTrip(page: Page) {
+  await page.getByRole('tab', { name: 'Groups' }).click();
+  await getButton(page, /^Spring cup/).click();
 }
 
 async function readCornerDistanceM(page: Page) {
@@ -82,6 +88,31 @@ test('navigation shows a downloaded map after a restart without the API', async 
   await restartWithoutApi(page);
 
   await expectWorkingNavigation(page, route);
+  await expect(getLoadedTiles(page).first()).toHaveJSProperty('naturalWidth', 256);
+});
+
+test("a participant navigates on a trip's downloaded map without the API", async ({
+  page,
+  createRider,
+}) => {
+  const organiser = await createRider();
+  const participant = await createRider({ isPremium: true });
+  const route = await createReadyRoute(organiser, SHORT_TRACK);
+  const group = await createGroup(organiser, [participant]);
+  const trip = await createTrip(organiser, group.id, route.id);
+  await participant.api.post(`/trips/${trip.id}/join`);
+  await openApp(page, participant);
+  await openTrip(page);
+  await getButton(page, /^Offline map/).click();
+  await getButton(page, 'Download map').click();
+  await getVisibleText(page, 'Ready to ride.').waitFor();
+
+  await restartWithoutApi(page);
+  await openTrip(page);
+  await getButton(page, 'Navigate').click();
+  await getButton(page, 'Ride menu').click();
+  await getButton(page, 'Off-road mode').click();
+
   await expect(getLoadedTiles(page).first()).toHaveJSProperty('naturalWidth', 256);
 });
 

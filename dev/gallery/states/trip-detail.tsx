@@ -28,6 +28,9 @@ function TripDetail(props: Partial<TripDetailScreenProps>): ReactElement {
       routeAvailability={{ status: 'saved', canNavigate: true }}
       refreshError={null}
       isJoining={false}
+      packStatus={null}
+      isPremiumLocked={false}
+      onOpenOfflinePack={ignoreEvent}
       onJoin={ignoreEvent}
       onLeave={ignoreEvent}
       onDelete={ignoreEvent}
@@ -44,7 +47,8 @@ function TripDetail(props: Partial<TripDetailScreenProps>): ReactElement {
 export default {
   organiser: () => <TripDetail viewerId={sampleOrganiserId} />,
   'not-joined': () => <TripDetail trip={roadbookOnlyTrip} viewerId="other-member" />,
-  offline: () => <TripDetail refreshError={{ code: 'offline' }} />,
+  'free-rider': () => <TripDetail isPremiumLocked />,
+  offline: () => <TripDetail refreshError={{ code: 'offline' }} packStatus="ready" />,
   'download-failed': () => (
     <TripDetail routeAvailability={{ status: 'missing', canNavigate: false }} />
   ),

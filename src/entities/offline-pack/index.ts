@@ -1,4 +1,5 @@
 export { formatByteSize, getByteQuantity } from './lib/byteSize';
+export { usePackableRoutes, type PackableRoute } from './model/packableRoutes';
 export {
   getPackStatus,
   sumStoredBytes,

@@ -1,23 +1,27 @@
 import { queryFirstRow, type Queryable, type Transaction } from '../../common/database/database';
 import { SELECT_ACTIVE_JOB_KEYS } from '../../common/jobs/repository';
 import { createPage, type Page, type PageQuery } from '../../common/pagination';
+import type { RouteVersionKey } from '../route-versions/schemas';
 import type { OfflinePack } from './schemas';
 
 const SELECT_OWN_PACKS = `
-  SELECT pack.id, pack.route_id AS "routeId", route_version AS "routeVersion",
+  SELECT pack.id, route_id AS "routeId", route_version AS "routeVersion",
          route_outline AS "routeOutline",
-         (route_version, route_outline) <> (routes.version, outline) AS "isOutdated",
-         buffer_m AS "bufferM", pack.status, totals.*, pack.created_at AS "createdAt"
+         (route_version, route_outline) <> (version, outline) AS "isOutdated",
+         buffer_m AS "bufferM", status, totals.*, created_at AS "createdAt"
   FROM offline_packs AS pack
-  JOIN routes ON routes.id = pack.route_id
-  JOIN route_versions
-    ON route_versions.route_id = routes.id AND route_versions.version = routes.version
+  JOIN packable_routes USING (user_id, route_id)
   CROSS JOIN LATERAL (
     SELECT count(*) AS "tileCount", count(tile_id) AS "readyTileCount",
            coalesce(sum(size_bytes), 0) AS "sizeBytes"
     FROM offline_pack_tiles WHERE pack_id = pack.id
   ) AS totals
-  WHERE owner_id = $1`;
+  WHERE user_id = $1`;
+
+export interface PackableRoute extends RouteVersionKey {
+  outline: string;
+  roadbookOnly: boolean;
+}
 
 /** What a pack's tiles depend on. */
 export interface PackSource {
@@ -38,6 +42,20 @@ function listSourceValues(source: PackSource): unknown[] {
     source.mapRevision,
     source.bufferM,
   ];
+}
+
+/** Returns null unless the route is the user's own, or that of a trip that the user has joined. */
+export function findPackableRoute(
+  database: Queryable,
+  userId: string,
+  routeId: string
+): Promise<PackableRoute | null> {
+  return queryFirstRow(
+    database,
+    `SELECT route_id AS "routeId", version, outline, roadbook_only AS "roadbookOnly"
+     FROM packable_routes WHERE user_id = $1 AND route_id = $2`,
+    [userId, routeId]
+  );
 }
 
 export async function listPacks(
@@ -67,27 +85,38 @@ export function findReusablePack(
 ): Promise<OfflinePack | null> {
   return queryFirstRow(
     database,
-    `${SELECT_OWN_PACKS} AND pack.status <> 'error'
-       AND (pack.route_id, route_version, route_outline, map_revision, buffer_m) = ($2, $3, $4, $5, $6)`,
+    `${SELECT_OWN_PACKS} AND status <> 'error'
+       AND (route_id, route_version, route_outline, map_revision, buffer_m) = ($2, $3, $4, $5, $6)`,
     [ownerId, ...listSourceValues(source)]
   );
 }
 
-/** Replaces the route's pack with an empty one, and returns its id. */
-export async function replacePack(transaction: Transaction, source: PackSource): Promise<string> {
-  await transaction.query('DELETE FROM offline_packs WHERE route_id = $1', [source.routeId]);
+/** Replaces the user's pack of the route with an empty one, and returns its id. */
+export async function replacePack(
+  transaction: Transaction,
+  ownerId: string,
+  source: PackSource
+): Promise<string> {
+  await transaction.query('DELETE FROM offline_packs WHERE user_id = $1 AND route_id = $2', [
+    ownerId,
+    source.routeId,
+  ]);
   const { rows } = await transaction.query<{ id: string }>(
-    `INSERT INTO offline_packs (${SOURCE_COLUMNS}) VALUES ($1, $2, $3, $4, $5) RETURNING id`,
-    listSourceValues(source)
+    `INSERT INTO offline_packs (user_id, ${SOURCE_COLUMNS})
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+    [ownerId, ...listSourceValues(source)]
   );
   return rows[0].id;
 }
 
 export async function deletePack(database: Queryable, ownerId: string, id: string): Promise<void> {
+  await database.query('DELETE FROM offline_packs WHERE user_id = $1 AND id = $2', [ownerId, id]);
+}
+
+export async function purgePacksOfLeftTrips(database: Queryable): Promise<void> {
   await database.query(
-    `DELETE FROM offline_packs AS pack USING routes
-     WHERE routes.id = pack.route_id AND owner_id = $1 AND pack.id = $2`,
-    [ownerId, id]
+    `DELETE FROM offline_packs AS pack WHERE NOT EXISTS (
+       SELECT FROM packable_routes WHERE user_id = pack.user_id AND route_id = pack.route_id)`
   );
 }
 

@@ -5,7 +5,7 @@ import { idParamsSchema } from '../../common/schemas';
 import type { ServerModule } from '../../common/serverModule';
 import { purgeUnusedTiles } from './packTileRepository';
 import { renderPackJob } from './renderPackJob';
-import { deletePack, failAbandonedPacks, listPacks } from './repository';
+import { deletePack, failAbandonedPacks, listPacks, purgePacksOfLeftTrips } from './repository';
 import {
   offlinePackEstimateSchema,
   offlinePackInputSchema,
@@ -101,6 +101,11 @@ export const offlinePacksModule: ServerModule = {
       name: 'fail_abandoned_offline_packs',
       schedule: '* * * * *',
       runJob: ({ database }) => failAbandonedPacks(database),
+    },
+    {
+      name: 'purge_offline_packs',
+      schedule: '45 3 * * *',
+      runJob: ({ database }) => purgePacksOfLeftTrips(database),
     },
     {
       name: 'purge_tiles',

@@ -3,7 +3,7 @@ import { createPageSchema, pageLimitSchema } from '../../common/pagination';
 import { idSchema, timestampSchema } from '../../common/schemas';
 
 export const offlinePackInputSchema = z
-  .object({ routeId: idSchema })
+  .object({ routeId: idSchema.meta({ description: 'An own route, or that of a joined trip.' }) })
   .meta({ id: 'OfflinePackInput' });
 
 export const offlinePackEstimateSchema = z

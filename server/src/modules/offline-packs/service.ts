@@ -5,13 +5,18 @@ import { ConflictError, NotFoundError } from '../../common/errors';
 import { createPage, type Page } from '../../common/pagination';
 import { runWithOwnerLock } from '../../common/sync/ownerLock';
 import { findRouteVersionWithoutNotes } from '../route-versions/repository';
-import type { RouteSummary } from '../routes/schemas';
-import { getRouteSummary } from '../routes/service';
 import { listCoveredTiles, type TileCoordinates } from '../tiles/repository';
 import { getMapRevision } from '../tiles/service';
 import { insertPackTiles, listManifestEntries, listTileImages } from './packTileRepository';
 import { enqueuePackJob } from './renderPackJob';
-import { findPack, findReusablePack, replacePack, type PackSource } from './repository';
+import {
+  findPack,
+  findPackableRoute,
+  findReusablePack,
+  replacePack,
+  type PackableRoute,
+  type PackSource,
+} from './repository';
 import type {
   OfflinePack,
   OfflinePackEstimate,
@@ -24,14 +29,21 @@ import { listBufferTiles, MAX_PACK_ZOOM, MIN_PACK_ZOOM } from './tileCover';
 /** The mean in Andorra, which is densely mapped. Desert tiles are smaller. */
 const ESTIMATED_TILE_SIZE_BYTES = 10_000;
 
-async function getRouteLine(database: Queryable, route: RouteSummary): Promise<Position[]> {
+async function getPackableRoute(
+  database: Queryable,
+  userId: string,
+  routeId: string
+): Promise<PackableRoute> {
+  const route = await findPackableRoute(database, userId, routeId);
+  if (!route) throw new NotFoundError('Route', routeId);
   if (route.roadbookOnly)
-    throw new ConflictError('roadbook_only', `Route ${route.id} has no line to make a pack for`);
-  const routeVersion = await findRouteVersionWithoutNotes(database, {
-    routeId: route.id,
-    version: route.version,
-  });
-  if (!routeVersion) throw new NotFoundError('Route', route.id);
+    throw new ConflictError('roadbook_only', `Route ${routeId} has no line to make a pack for`);
+  return route;
+}
+
+async function getRouteLine(database: Queryable, route: PackableRoute): Promise<Position[]> {
+  const routeVersion = await findRouteVersionWithoutNotes(database, route);
+  if (!routeVersion) throw new NotFoundError('Route', route.routeId);
   return routeVersion.geometry;
 }
 
@@ -46,7 +58,7 @@ export async function estimatePack(
   ownerId: string,
   routeId: string
 ): Promise<OfflinePackEstimate> {
-  const route = await getRouteSummary(database, ownerId, routeId);
+  const route = await getPackableRoute(database, ownerId, routeId);
   const line = await getRouteLine(database, route);
   const packTiles = await listPackTiles(database, line);
   const lineTiles = listBufferTiles(line, 0);
@@ -77,7 +89,7 @@ export function createPack(
   routeId: string
 ): Promise<OfflinePack> {
   return runWithOwnerLock(database, ownerId, async (transaction) => {
-    const route = await getRouteSummary(transaction, ownerId, routeId);
+    const route = await getPackableRoute(transaction, ownerId, routeId);
     const source: PackSource = {
       routeId,
       routeVersion: route.version,
@@ -91,7 +103,7 @@ export function createPack(
     const tiles = await listPackTiles(transaction, await getRouteLine(transaction, route));
     if (tiles.length === 0)
       throw new ConflictError('no_map_data', `Route ${routeId} is outside the imported map data`);
-    const packId = await replacePack(transaction, source);
+    const packId = await replacePack(transaction, ownerId, source);
     await insertPackTiles(transaction, packId, tiles);
     await enqueuePackJob(transaction, { packId, ownerId });
     return getPack(transaction, ownerId, packId);

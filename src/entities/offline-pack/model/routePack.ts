@@ -1,4 +1,4 @@
-import type { RouteSummary } from '@/shared/api';
+import type { PackableRoute } from './packableRoutes';
 import type { PackState } from './packManager';
 import type { CompletePack, PackDownload } from './packStore';
 
@@ -15,7 +15,7 @@ export interface DownloadProgress {
 
 /** A route's offline map, as the screens show it. */
 export interface RoutePack {
-  route: RouteSummary;
+  route: PackableRoute;
   completePack: Pick<CompletePack, 'id' | 'sizeBytes' | 'minZoom' | 'maxZoom'> | null;
   /** The route has changed since `completePack` was made. */
   isOutdated: boolean;
@@ -32,7 +32,7 @@ function computeProgress({ serverPack, storedBytes }: PackDownload): DownloadPro
 }
 
 export function buildRoutePack(
-  route: RouteSummary,
+  route: PackableRoute,
   { completePack, download, failure }: PackState
 ): RoutePack {
   return {

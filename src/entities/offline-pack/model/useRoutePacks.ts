@@ -6,7 +6,8 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { getDefaultConnection } from '@/shared/api';
-import { getDeviceStorage, useSession, useSummaries, type ActiveSession } from '@/shared/session';
+import { getDeviceStorage, useSession, type ActiveSession } from '@/shared/session';
+import { usePackableRoutes } from './packableRoutes';
 import { PackManager, type PackState } from './packManager';
 import { PackStore } from './packStore';
 import { buildRoutePack, sumStoredBytes, type RoutePack } from './routePack';
@@ -36,7 +37,7 @@ export function usePackManager(): PackManager {
 export function useRoutePacks(): UseQueryResult<RoutePack[]> {
   const { userId } = useSession();
   const manager = usePackManager();
-  const routes = useSummaries('route');
+  const { routes } = usePackableRoutes();
   const joinRoutes = useCallback(
     (packs: PackState[]) =>
       packs.flatMap((pack) => {

@@ -2,7 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getMemberLoadState } from '@/entities/group';
+import { getPackStatus, useRoutePacks } from '@/entities/offline-pack';
 import { useGroupMutation, useStoredTrips, useTripSync } from '@/entities/trip';
+import { usePremiumGate } from '@/features/require-premium';
 import { deleteTrip, joinTrip, leaveTrip, useGetTrip } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
@@ -20,6 +22,8 @@ export function TripDetailPage({ route, navigation }: PageProps<'TripDetail'>): 
   const { data: serverTrip, error, refetch, queryKey } = useGetTrip(tripId);
   const storedTrips = useStoredTrips();
   const sync = useTripSync();
+  const packs = useRoutePacks().data;
+  const { isLocked, runWithPremium } = usePremiumGate();
   const joining = useGroupMutation(async () =>
     queryClient.setQueryData(queryKey, await joinTrip(tripId))
   );
@@ -47,6 +51,12 @@ export function TripDetailPage({ route, navigation }: PageProps<'TripDetail'>): 
   // A successful sync stores every joined route, so only a failed one ends the wait without it.
   const isSyncing = sync.isFetching || !sync.isError;
   const downloadError = storedTrip && storedTrip.routeStatus !== 'current' ? sync.error : null;
+  const pack = packs?.find(({ route }) => route.id === trip.routeId);
+
+  function showOfflinePack(): void {
+    if (trip.routeId) navigation.navigate('OfflinePack', { routeId: trip.routeId });
+  }
+
   return (
     <>
       <TripDetailScreen
@@ -59,6 +69,9 @@ export function TripDetailPage({ route, navigation }: PageProps<'TripDetail'>): 
         )}
         refreshError={error ?? downloadError}
         isJoining={joining.isPending}
+        packStatus={pack ? getPackStatus(pack) : null}
+        isPremiumLocked={isLocked}
+        onOpenOfflinePack={pack ? showOfflinePack : () => runWithPremium(showOfflinePack)}
         onJoin={() => joining.mutate()}
         onLeave={() => setDialog('leave')}
         onDelete={() => setDialog('delete')}

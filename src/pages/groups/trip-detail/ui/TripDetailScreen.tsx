@@ -28,6 +28,7 @@ import {
   type Tone,
 } from '@/shared/ui';
 import type { RouteAvailability } from '../model/routeAvailability';
+import { TripMapRow, type TripMapRowProps } from './TripMapRow';
 import { TripRouteCard } from './TripRouteCard';
 
 const ROUTE_BANNERS: Record<RouteAvailability['status'], { icon: LucideIcon; tone: Tone }> = {
@@ -38,7 +39,7 @@ const ROUTE_BANNERS: Record<RouteAvailability['status'], { icon: LucideIcon; ton
   deleted: { icon: TriangleAlert, tone: 'neutral' },
 };
 
-export interface TripDetailScreenProps {
+export interface TripDetailScreenProps extends TripMapRowProps {
   trip: Trip;
   viewerId: string;
   routeAvailability: RouteAvailability;
@@ -100,6 +101,8 @@ function TripHeader(props: TripDetailScreenProps): ReactElement {
   const { t } = useTranslation();
   const { trip, viewerId } = props;
   const routeStatus = props.routeAvailability.status;
+  const isParticipant = trip.participantIds.includes(viewerId);
+  const canHaveMap = isParticipant && props.routeAvailability.canNavigate && !trip.roadbookOnly;
   const hasDownloadFailed = routeStatus === 'stale' || routeStatus === 'missing';
   return (
     <View className="gap-lg pt-xs">
@@ -113,7 +116,7 @@ function TripHeader(props: TripDetailScreenProps): ReactElement {
         >{`${formatDateTime(trip.date)} · ${trip.groupName}`}</AppText>
       </View>
       <RefreshErrorBanner error={props.refreshError} />
-      {trip.participantIds.includes(viewerId) && (
+      {isParticipant && (
         <Banner
           {...ROUTE_BANNERS[routeStatus]}
           message={t(`groups.trip.routeStatus.${routeStatus}`)}
@@ -121,9 +124,10 @@ function TripHeader(props: TripDetailScreenProps): ReactElement {
         />
       )}
       <TripRouteCard trip={trip} />
-      <Card>
+      <ListSection>
         <CompetitionRow {...trip.competition} />
-      </Card>
+        {canHaveMap && <TripMapRow {...props} />}
+      </ListSection>
       <AppText role="heading" variant="cardTitle">
         {trip.participants.length === 0
           ? t('groups.trip.noRiders')

@@ -5,9 +5,9 @@ import { usePackManager, useRoutePacks, useTilePack } from '@/entities/offline-p
 import { usePremiumGate } from '@/features/require-premium';
 import { getLoadState } from '@/shared/lib/load-state';
 import type { PageProps } from '@/shared/navigation';
-import { useRecord } from '@/shared/session';
 import { PendingScreen, useToast } from '@/shared/ui';
 import { usePackEstimate } from '../model/usePackEstimate';
+import { usePackRoute } from '../model/usePackRoute';
 import { OfflinePackScreen } from './OfflinePackScreen';
 
 export function OfflinePackPage({
@@ -18,7 +18,7 @@ export function OfflinePackPage({
   const { routeId } = params;
   const toast = useToast();
   const manager = usePackManager();
-  const routeQuery = useRecord('route', routeId);
+  const routeQuery = usePackRoute(routeId);
   const packsQuery = useRoutePacks();
   const tilePack = useTilePack(routeId);
   const { isLocked } = usePremiumGate();

@@ -10,11 +10,11 @@ import {
   type RoutePack,
 } from '@/entities/offline-pack';
 import { RouteMap } from '@/entities/route';
-import type { Route } from '@/shared/api';
 import { useUnitFormatter } from '@/shared/i18n';
 import type { TilePack } from '@/shared/map';
 import { AppText, ConfirmDialog, MapLayout, Statistic } from '@/shared/ui';
 import type { EstimateState } from '../model/usePackEstimate';
+import type { PackRoute } from '../model/usePackRoute';
 import { PackActionBar, type PackActions } from './PackActionBar';
 import { PackNotices } from './PackNotices';
 import { PackStatusPill } from './PackStatusPill';
@@ -22,7 +22,7 @@ import { PackStatusPill } from './PackStatusPill';
 const SHEET_HEIGHT = 264;
 
 interface OfflinePackScreenProps extends PackActions {
-  route: Route;
+  route: PackRoute;
   pack: RoutePack | null;
   tilePack: TilePack | null;
   estimate: EstimateState;

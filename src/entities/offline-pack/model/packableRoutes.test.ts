@@ -1,0 +1,30 @@
+import { sampleTrip } from '@dev/fixtures/sampleGroups';
+import { listPackableRoutes } from './packableRoutes';
+
+const ownRoute = { id: 'route', name: 'Own name', version: 2, outline: '', distanceM: 1000 };
+
+function buildTrip(id: string, routeVersion: number) {
+  return { ...sampleTrip, id, routeId: ownRoute.id, routeVersion };
+}
+
+it('lists the route of a joined trip', () => {
+  expect(listPackableRoutes([], [buildTrip('trip', 1)])).toMatchObject([
+    { id: ownRoute.id, name: sampleTrip.routeName, version: 1, tripId: 'trip' },
+  ]);
+});
+
+it("prefers the own route to a trip's copy of it", () => {
+  expect(listPackableRoutes([ownRoute], [buildTrip('trip', 2)])).toEqual([ownRoute]);
+});
+
+it('takes the latest version when several trips have the route', () => {
+  const trips = [buildTrip('first', 1), buildTrip('second', 3), buildTrip('third', 2)];
+
+  expect(listPackableRoutes([], trips)).toMatchObject([{ version: 3, tripId: 'second' }]);
+});
+
+it('skips a trip whose route was deleted with its account', () => {
+  const trip = { ...sampleTrip, routeId: null, routeVersion: null };
+
+  expect(listPackableRoutes([], [trip])).toEqual([]);
+});

@@ -1,0 +1,1 @@
+export { useStoredTrips } from '../model/joinedTrips';
