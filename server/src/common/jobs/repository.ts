@@ -43,6 +43,21 @@ export async function recordWorkerHeartbeat(database: Queryable, workerId: strin
   );
 }
 
+/** Returns true when the worker has held a lock for `timeoutS` on a job outside `runningJobIds`. */
+export async function hasOrphanedJob(
+  database: Queryable,
+  workerId: string,
+  runningJobIds: string[],
+  timeoutS: number
+): Promise<boolean> {
+  const { rows } = await database.query(
+    `SELECT FROM graphile_worker.jobs
+     WHERE locked_by = $1 AND id <> ALL($2) AND locked_at < now() - make_interval(secs => $3)`,
+    [workerId, runningJobIds, timeoutS]
+  );
+  return rows.length > 0;
+}
+
 /** Makes the jobs of workers without a heartbeat for `timeoutS` available to other workers. */
 export async function releaseJobsOfLostWorkers(
   database: Queryable,

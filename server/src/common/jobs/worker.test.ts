@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { setUpTestServer } from '../../../test/testServer';
+import { runTransaction } from '../database/database';
 import { enqueueJob } from './repository';
 import { startWorker } from './worker';
 
@@ -24,6 +25,25 @@ function failNextJobRelease() {
     CREATE FUNCTION fail_release() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE admin_shutdown; END';
     CREATE TRIGGER fail_first_release BEFORE DELETE ON graphile_worker._private_jobs
       FOR EACH ROW WHEN (nextval('release_count') = 1) EXECUTE FUNCTION fail_release()`);
+}
+
+/** Adds a job that the running worker has locked without receiving it. */
+async function enqueueOrphanedJob() {
+  const { database } = server.getContext();
+  await database.query('DELETE FROM worker_heartbeats');
+  const workerId = await vi.waitUntil(
+    async () => (await database.query('SELECT * FROM worker_heartbeats')).rows[0]?.worker_id,
+    { timeout: 20_000 }
+  );
+  await runTransaction(database, async (transaction) => {
+    const payload = { label: 'orphaned' };
+    await enqueueJob(transaction, { name: 'test_job', payload, userId: randomUUID() });
+    await transaction.query(
+      `UPDATE graphile_worker._private_jobs SET locked_by = $1, locked_at = now()
+       WHERE payload->>'label' = 'orphaned'`,
+      [workerId]
+    );
+  });
 }
 
 it("runs another user's job while one user's jobs are waiting", async () => {
@@ -51,4 +71,13 @@ it("continues with a user's jobs after the database has failed to release one", 
   startTestWorker(runJob);
 
   await expect.poll(() => runJob, { timeout: 20_000 }).toHaveBeenCalledWith({ label: 'second' });
+});
+
+it('runs a job that it has locked but never received', async () => {
+  const runJob = vi.fn(async () => undefined);
+  startTestWorker(runJob);
+
+  await enqueueOrphanedJob();
+
+  await expect.poll(() => runJob, { timeout: 20_000 }).toHaveBeenCalledWith({ label: 'orphaned' });
 });

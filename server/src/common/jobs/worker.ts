@@ -12,9 +12,8 @@ import {
 import type { ServerContext } from '../context';
 import type { ServerModule } from '../serverModule';
 import type { StopService } from '../shutdown';
-import { recordWorkerHeartbeat, releaseJobsOfLostWorkers } from './repository';
+import { startHeartbeat } from './heartbeat';
 
-const HEARTBEATS_PER_TIMEOUT = 6;
 const RESTART_DELAY_MS = 2000;
 
 export function createWorkerOptions(
@@ -41,48 +40,40 @@ export function createWorkerOptions(
   };
 }
 
-/** graphile-worker itself keeps the jobs of a killed worker locked for 4 hours. */
-function startHeartbeat(
-  { config, database, logger }: ServerContext,
-  workerId: string
-): NodeJS.Timeout {
-  async function sendHeartbeat(): Promise<void> {
-    try {
-      await recordWorkerHeartbeat(database, workerId);
-      await releaseJobsOfLostWorkers(database, config.WORKER_TIMEOUT_S);
-    } catch (error) {
-      logger.warn({ err: error }, 'Worker heartbeat failed');
-    }
-  }
-  return setInterval(sendHeartbeat, (config.WORKER_TIMEOUT_S * 1000) / HEARTBEATS_PER_TIMEOUT);
-}
-
-async function startRunner(context: ServerContext, modules: ServerModule[]): Promise<Runner> {
-  let heartbeatTimer: NodeJS.Timeout | undefined;
+async function startRunner(
+  context: ServerContext,
+  modules: ServerModule[],
+  onOrphanedJob: () => void
+): Promise<Runner> {
   const events: WorkerEvents = new EventEmitter();
-  events.once('pool:create', ({ workerPool }) => {
-    heartbeatTimer = startHeartbeat(context, workerPool.id);
-  });
+  const stopHeartbeat = startHeartbeat(context, events, onOrphanedJob);
   // In batch mode, a failure to release a job stops the runner. Otherwise it is an unhandled rejection.
   const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
   const runner = await run({ ...createWorkerOptions(context, modules), events, preset });
-  void runner.promise.finally(() => clearInterval(heartbeatTimer));
+  void runner.promise.finally(stopHeartbeat);
   return runner;
 }
 
+async function waitForStopRequest({ signal }: AbortController): Promise<'stop_requested'> {
+  await once(signal, 'abort');
+  return 'stop_requested';
+}
+
 /**
- * Replaces a runner that has stopped, which happens when the database restarts. The new runner has
- * another id, so the jobs that the old one had locked are released like those of a killed worker.
+ * Replaces a runner that has an orphaned job, or that a restart of the database has stopped. The new
+ * runner has another id, so the old one's locks are released like those of a killed worker.
  */
 export function startWorker(context: ServerContext, modules: ServerModule[]): StopService {
   const stopController = new AbortController();
-  const stopRequest = once(stopController.signal, 'abort').then(() => 'stop_requested');
+  const stopRequest = waitForStopRequest(stopController);
 
   async function superviseRunner(): Promise<void> {
     while (!stopController.signal.aborted) {
       try {
-        const runner = await startRunner(context, modules);
-        const outcome = await Promise.race([runner.promise, stopRequest]);
+        const restartController = new AbortController();
+        const restartRequest = waitForStopRequest(restartController);
+        const runner = await startRunner(context, modules, () => restartController.abort());
+        const outcome = await Promise.race([runner.promise, stopRequest, restartRequest]);
         if (outcome === 'stop_requested') await runner.stop();
       } catch (error) {
         context.logger.error({ err: error }, 'The job runner failed');
