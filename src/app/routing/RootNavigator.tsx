@@ -6,7 +6,7 @@ import { useCurrentUser, useSessionControl } from '@/shared/session';
 import { useColors, useThemeScheme } from '@/shared/ui';
 import { HomeTabs } from './HomeTabs';
 import { AccountEffects, accountScreens } from './screens/accountScreens';
-import { editorScreens } from './screens/editorScreens';
+import { EditorEffects, editorScreens } from './screens/editorScreens';
 import { exploreScreens } from './screens/exploreScreens';
 import { FilesEffects, filesScreens } from './screens/filesScreens';
 import { GroupsEffects, groupsScreens } from './screens/groupsScreens';
@@ -26,6 +26,7 @@ function SessionEffects(): ReactElement {
   return (
     <>
       <AccountEffects />
+      <EditorEffects />
       <FilesEffects />
       <GroupsEffects />
       <OfflineEffects />

@@ -1,4 +1,4 @@
-import { RouteEditorPage } from '@/pages/routes/route-editor';
+import { RouteEditorPage, useDraftCleanup } from '@/pages/routes/route-editor';
 import { Stack } from '../stack';
 
 export const editorScreens = (
@@ -9,3 +9,8 @@ export const editorScreens = (
     options={{ gestureEnabled: false }}
   />
 );
+
+export function EditorEffects(): null {
+  useDraftCleanup();
+  return null;
+}

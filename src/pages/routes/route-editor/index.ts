@@ -1,1 +1,2 @@
+export { useDraftCleanup } from './model/storage/useDraftCleanup';
 export { RouteEditorPage } from './ui/RouteEditorPage';

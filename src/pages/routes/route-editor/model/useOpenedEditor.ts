@@ -3,11 +3,11 @@ import { createStore } from 'zustand';
 import type { PageProps, ScreenParams } from '@/shared/navigation';
 import { getServices } from '@/shared/platform';
 import { useSession, type ActiveSession } from '@/shared/session';
-import { getUserPath } from '@/shared/storage';
 import type { LocalStore } from '@/shared/sync';
 import type { Draft } from './draft/draft';
 import { createInitialDraft, type EditorSource } from './draft/initialDraft';
 import { createEditorState, type EditorStore } from './editorState';
+import { getDraftDirectoryPath } from './storage/draftDirectories';
 import { DraftFiles } from './storage/draftFiles';
 
 type EditorParams = ScreenParams['RouteEditor'];
@@ -50,7 +50,7 @@ async function openEditor(
   if (recordId && !source.route && !source.track) return null;
 
   const initialDraft = createInitialDraft(source);
-  const directoryPath = getUserPath(userId, `route-drafts/${recordId ?? 'new'}`);
+  const directoryPath = getDraftDirectoryPath(userId, recordId);
   const draftFiles = new DraftFiles(getServices().fileStore, directoryPath, initialDraft);
   const { draft, draftNotice } = await restoreDraft(draftFiles);
   return {
