@@ -31,6 +31,8 @@ export const MAX_ROUTE_PLAN_ITEM_COUNT = 10_000;
 /** The longest route can have 50,000 generated notes. */
 export const MAX_ROUTE_NOTE_COUNT = 60_000;
 export const MAX_GROUP_COUNT_PER_USER = 100;
+/** A group's members and results are returned without pagination. */
+export const MAX_GROUP_MEMBER_COUNT = 200;
 /** A group's trips are returned without pagination. */
 export const MAX_GROUP_TRIP_COUNT = 500;
 export const MAX_PACK_TILE_COUNT = 50_000;

@@ -1,4 +1,4 @@
-import { MAX_GROUP_MEMBER_COUNT } from '@dustbook/core/groups';
+import { MAX_GROUP_MEMBER_COUNT } from '@dustbook/core/limits';
 import { describe, expect, it } from 'vitest';
 import {
   createGroup,

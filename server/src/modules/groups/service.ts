@@ -1,4 +1,5 @@
-import { INVITE_CODE_LENGTH, MAX_GROUP_MEMBER_COUNT } from '@dustbook/core/groups';
+import { INVITE_CODE_LENGTH } from '@dustbook/core/groups';
+import { MAX_GROUP_MEMBER_COUNT } from '@dustbook/core/limits';
 import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import {
   runTransaction,
