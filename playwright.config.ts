@@ -2,7 +2,13 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because the full browser builds a window for each test. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const BUILD_TIMEOUT_MS = 600_000;
 
 function findChromium(): string {
