@@ -29,4 +29,6 @@ export interface Tulip {
   /** The point that the note's distance refers to, and the direction of the pin's head. */
   pin: TulipPose;
   landmarks: (TulipPose & { kind: LandmarkKind | 'finish' })[];
+  /** The width of the lines in a dense tulip, as a percentage. The default is 100. */
+  lineWidthPct?: number;
 }

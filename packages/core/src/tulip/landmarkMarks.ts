@@ -28,7 +28,7 @@ const MARK_LINES: Record<TulipLandmark['kind'], MarkLine[]> = {
   ],
   ford: [
     {
-      arcs: [-45, 0, 0, -27, 0, 100, -9, 0, -100, 9, 0, 100, 27, 0, -100, 45, 0, 100],
+      arcs: [-40, 0, 0, -24, 0, 100, -8, 0, -100, 8, 0, 100, 24, 0, -100, 40, 0, 100],
       strokeWidth: 5,
       color: 'water',
     },
@@ -45,15 +45,16 @@ const MARK_LINES: Record<TulipLandmark['kind'], MarkLine[]> = {
   ],
   tunnel: [
     {
-      arcs: [-27, 12, 0, -19, 12, 0, -19, 2, 0, 19, 2, 180, 19, 12, 0, 27, 12, 0],
-      strokeWidth: 3.5,
+      arcs: [-28, 2, 0, -20, 2, 0, -20, -4, 0, 20, -4, 180, 20, 2, 0, 28, 2, 0],
+      strokeWidth: 4.5,
     },
   ],
 };
 
-export function drawLandmarkMark(landmark: TulipLandmark): Shape[] {
+export function drawLandmarkMark(landmark: TulipLandmark, scale: number): Shape[] {
   return MARK_LINES[landmark.kind].map(({ arcs, strokeWidth, color, dash }) => {
-    const line = strokePath(formatArcPath(transformArcs(arcs, landmark)), strokeWidth, color);
-    return dash ? { ...line, dash, lineCap: 'butt' } : line;
+    const path = formatArcPath(transformArcs(arcs, landmark, scale));
+    const line = strokePath(path, scale * strokeWidth, color);
+    return dash ? { ...line, dash: dash.map((length) => scale * length), lineCap: 'butt' } : line;
   });
 }

@@ -31,13 +31,22 @@ describe('drawTulip', () => {
   });
 
   it.each([
-    ['track', 0],
-    ['off_piste', 2],
-    ['trail', 4],
-  ] as const)('draws %s as one line with %i dash lengths', (surface, dashCount) => {
-    expect(drawRouteLines(surface)).toMatchObject([
-      { color: 'route', dash: Array(dashCount).fill(expect.any(Number)) },
-    ]);
+    ['track', false],
+    ['off_piste', true],
+    ['trail', true],
+  ] as const)('draws %s as one line with isDashed=%s', (surface, isDashed) => {
+    const dash = isDashed ? expect.arrayContaining([expect.any(Number)]) : [];
+
+    expect(drawRouteLines(surface)).toMatchObject([{ color: 'route', dash }]);
+  });
+
+  it('scales the width of the lines by lineWidthPct', () => {
+    const shapes = drawShapes({
+      route: [{ surface: 'track', arcs: STRAIGHT_ARCS }],
+      lineWidthPct: 75,
+    });
+
+    expect(shapes.find(({ path }) => path === STRAIGHT_PATH)).toMatchObject({ strokeWidth: 6 });
   });
 
   it('draws a way not taken in ink', () => {

@@ -1,14 +1,8 @@
-import {
-  fillPath,
-  formatCirclePath,
-  strokePath,
-  type ColorRole,
-  type Drawing,
-  type Shape,
-} from '../drawing';
+import { fillPath, formatCirclePath, strokePath, type Drawing, type Shape } from '../drawing';
 import type { RoadbookNote, Tulip, TulipPose, TulipStroke } from '../roadbook';
 import type { Surface } from '../route';
 import { drawDangerMarks } from '../symbols';
+import { fitDashPattern } from './dashPattern';
 import { drawLandmarkMark } from './landmarkMarks';
 import { createPlainTulip } from './plainTulip';
 import {
@@ -38,17 +32,22 @@ const LINE_STYLES: Record<Surface, { strokeWidth: number; dash: number[] }> = {
 /** Ways not taken are thinner, so that the route stands out in monochrome print too. */
 const BRANCH_WIDTH_REDUCTION = 1.5;
 
-function drawStrokes(strokes: TulipStroke[], color: ColorRole, widthReduction: number): Shape[] {
-  const drawLine = ({ surface, arcs }: TulipStroke): Shape => ({
-    ...strokePath(formatArcPath(arcs), LINE_STYLES[surface].strokeWidth - widthReduction, color),
-    dash: LINE_STYLES[surface].dash,
-    lineCap: 'butt',
-  });
+function drawStrokes(strokes: TulipStroke[], color: 'ink' | 'route', widthFactor: number): Shape[] {
+  const widthReduction = color === 'ink' ? BRANCH_WIDTH_REDUCTION : 0;
+  function drawLine({ surface, arcs }: TulipStroke): Shape {
+    const { strokeWidth, dash } = LINE_STYLES[surface];
+    const pattern = dash.map((length) => widthFactor * length);
+    return {
+      ...strokePath(formatArcPath(arcs), widthFactor * (strokeWidth - widthReduction), color),
+      dash: fitDashPattern(pattern, arcs),
+      lineCap: 'butt',
+    };
+  }
   const pavedStrokes = strokes.filter(({ surface }) => surface === 'paved');
   return [
     ...pavedStrokes.map(drawLine),
     ...pavedStrokes.map(({ arcs }) =>
-      strokePath(formatArcPath(arcs), PAVED_INNER_WIDTH, 'background')
+      strokePath(formatArcPath(arcs), widthFactor * PAVED_INNER_WIDTH, 'background')
     ),
     ...strokes.filter(({ surface }) => surface !== 'paved').map(drawLine),
   ];
@@ -90,11 +89,12 @@ export function drawTulip(
 ): Drawing {
   const tulip = note.tulip ?? createPlainTulip(note.turnAngleDeg);
   const [dotX, dotY] = tulip.route[0].arcs;
+  const widthFactor = (tulip.lineWidthPct ?? 100) / 100;
   const shapes = [
-    ...tulip.landmarks.flatMap(drawLandmarkMark),
-    ...drawStrokes(tulip.branches, 'ink', BRANCH_WIDTH_REDUCTION),
+    ...tulip.landmarks.flatMap((landmark) => drawLandmarkMark(landmark, widthFactor)),
+    ...drawStrokes(tulip.branches, 'ink', widthFactor),
     ...drawPin(tulip.pin),
-    ...drawStrokes(tulip.route, 'route', 0),
+    ...drawStrokes(tulip.route, 'route', widthFactor),
     fillPath(formatCirclePath(dotX, dotY, DOT_RADIUS), 'route'),
     fillPath(`${formatArcPath(transformArcs(ARROWHEAD_ARCS, tulip.arrow))}Z`, 'route'),
   ];

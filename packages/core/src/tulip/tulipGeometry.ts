@@ -19,10 +19,14 @@ export function advancePose(pose: TulipPose, length: number, turnDeg: number = 0
   };
 }
 
-/** Rotates and translates `arcs` so that their origin is at `pose` and their top points along it. */
-export function transformArcs(arcs: readonly number[], pose: TulipPose): number[] {
-  const sine = Math.sin(toRadians(pose.headingDeg));
-  const cosine = Math.cos(toRadians(pose.headingDeg));
+/** Scales `arcs`, and moves them so that their origin is at `pose` and their top points along it. */
+export function transformArcs(
+  arcs: readonly number[],
+  pose: TulipPose,
+  scale: number = 1
+): number[] {
+  const sine = scale * Math.sin(toRadians(pose.headingDeg));
+  const cosine = scale * Math.cos(toRadians(pose.headingDeg));
   const transformedArcs: number[] = [];
   for (let index = 0; index < arcs.length; index += 3) {
     const [x, y, turnDeg] = arcs.slice(index, index + 3);

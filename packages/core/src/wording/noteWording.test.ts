@@ -71,6 +71,24 @@ describe('formatNoteText', () => {
     expect(formatNoteText(note, translate)).toBe('Right onto track · Leave CS-340');
   });
 
+  it('names a surface change at a bend with that bend', () => {
+    const note = buildNote(
+      buildManeuver('surface_change', 0, { surface: 'track' }),
+      buildTurn('bend', -60, 5)
+    );
+
+    expect(formatNoteText(note, translate)).toBe('Left bend onto track');
+  });
+
+  it('starts with an obstacle rather than the bend at the same point', () => {
+    const note = buildNote(
+      buildManeuver('landmark', 0, { landmark: 'ford' }),
+      buildTurn('bend', 60, 10)
+    );
+
+    expect(formatNoteText(note, translate)).toBe('Ford, then right bend after 10 m');
+  });
+
   it('starts with the maneuver that the distance refers to', () => {
     const note = buildNote(buildManeuver('waypoint', 0), buildTurn('turn', 90, 70));
 

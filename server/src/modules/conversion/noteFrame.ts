@@ -78,14 +78,19 @@ function snapHeadingDeg(headingDeg: number, targetDeg: number, toleranceDeg: num
   return Math.abs(measureTurnDeg(targetDeg, headingDeg)) < toleranceDeg ? targetDeg : headingDeg;
 }
 
+/** A tulip does not show a waypoint or a zone after its pin, so neither moves the arrow and the CAP. */
+function measureEndDistM(group: NoteGroup): number {
+  return group.events
+    .filter(({ kind }) => kind !== 'waypoint' && kind !== 'speed_zone')
+    .reduce((max, { shape, distM }) => Math.max(max, shape?.endDistM ?? distM), group.distM);
+}
+
 /** Returns one frame for each group. */
 export function measureNoteFrames(line: RouteLine, groups: readonly NoteGroup[]): NoteFrame[] {
   const startDistancesM = groups.map(({ events }) =>
     Math.min(...events.map(({ shape, distM }) => shape?.startDistM ?? distM))
   );
-  const endDistancesM = groups.map(({ events }) =>
-    Math.max(...events.map(({ shape, distM }) => shape?.endDistM ?? distM))
-  );
+  const endDistancesM = groups.map(measureEndDistM);
   return groups.map((group, index) => {
     const extent: NoteExtent = {
       shapes: listShapes(group),

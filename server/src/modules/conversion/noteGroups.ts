@@ -8,6 +8,11 @@ export interface NoteGroup {
   events: RouteEvent[];
 }
 
+/** Returns the first turn that the text of the note names. */
+export function findFirstTurn({ distM, events }: NoteGroup): RouteEvent | undefined {
+  return events.find((event) => event.turn && event.distM >= distM);
+}
+
 /** Returns the note that takes a bend at `distM`: of two within 100 m, the one with the nearer event. */
 function selectGroup(
   distM: number,

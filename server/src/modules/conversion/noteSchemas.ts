@@ -49,5 +49,6 @@ export const tulipSchema: z.ZodType<Tulip> = z
     arrow: tulipPoseSchema,
     pin: tulipPoseSchema,
     landmarks: z.array(z.object({ kind: z.enum([...LANDMARK_KINDS, 'finish']), ...poseFields })),
+    lineWidthPct: z.int().min(1).max(100).optional(),
   })
   .meta({ id: 'Tulip' });

@@ -6,7 +6,7 @@ import { roundPosition } from '../road-graph/edgeGeometry';
 import { createEnglishTranslator } from './englishTranslator';
 import type { RouteEvent } from './maneuvers/routeEvent';
 import { measureNoteFrames } from './noteFrame';
-import type { NoteGroup } from './noteGroups';
+import { findFirstTurn, type NoteGroup } from './noteGroups';
 import { assignIcons } from './noteIcons';
 import type { RouteAnalysis } from './routeAnalysis';
 import type { RouteLine } from './routeLine';
@@ -18,11 +18,6 @@ function locateDistance(line: RouteLine, distM: number): Position {
 
 function toManeuver(line: RouteLine, { shape, isMappedBend, ...fields }: RouteEvent): Maneuver {
   return Object.assign(fields, locateDistance(line, fields.distM));
-}
-
-/** Returns the angle of the first turn that the text names. A sum would cancel in an S-bend. */
-function selectTurnAngleDeg({ distM, events }: NoteGroup): number {
-  return events.find((event) => event.turn && event.distM >= distM)?.turn?.angleDeg ?? 0;
 }
 
 export function writeNotes(
@@ -40,7 +35,8 @@ export function writeNotes(
       index,
       totalDistM,
       partialDistM: totalDistM - (index === 0 ? 0 : groups[index - 1].distM),
-      turnAngleDeg: selectTurnAngleDeg(group),
+      // A sum of the angles would cancel in an S-bend.
+      turnAngleDeg: findFirstTurn(group)?.turn?.angleDeg ?? 0,
       capDeg: normalizeBearingDeg(Math.round(frames[index].exitHeadingDeg)),
       icons: icons[index],
       text: formatNoteText({ maneuvers, totalDistM }, translate),

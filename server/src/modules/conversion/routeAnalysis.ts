@@ -4,6 +4,7 @@ import { findCorners } from './maneuvers/corners';
 import { findDecisions } from './maneuvers/decisions';
 import { findHeadingCorrections } from './maneuvers/headingCorrections';
 import { createLandmarkEvents, listLandmarkPasses, type LandmarkPass } from './maneuvers/landmarks';
+import { createCrossingEvent, findRoadCrossings } from './maneuvers/roadCrossings';
 import { findRoundabouts } from './maneuvers/roundabouts';
 import { sortByDistance, type RouteEvent } from './maneuvers/routeEvent';
 import { measureJunctions, type RouteJunction } from './maneuvers/routeJunctions';
@@ -14,7 +15,7 @@ import type { RouteLine } from './routeLine';
 
 export interface RouteAnalysis {
   line: RouteLine;
-  /** Every junction outside a roundabout, including those without a maneuver. */
+  /** The junctions that a tulip can show, including those without a maneuver. */
   junctions: RouteJunction[];
   landmarkPasses: LandmarkPass[];
   /** Every maneuver except waypoints and speed zones, in no particular order. */
@@ -34,10 +35,16 @@ export function analyzeRoute(
   junctionsOnly: boolean
 ): RouteAnalysis {
   const roundabouts = findRoundabouts(line, graph, measureJunctions(line, pathJunctions));
-  const junctions = roundabouts.otherJunctions;
+  const crossings = findRoadCrossings(line, graph);
+  const junctions = sortByDistance([
+    ...roundabouts.otherJunctions,
+    ...roundabouts.exits,
+    ...crossings,
+  ]);
   const junctionEvents = sortByDistance([
     ...roundabouts.events,
-    ...findDecisions(junctions),
+    ...findDecisions(roundabouts.otherJunctions),
+    ...crossings.map(createCrossingEvent),
     ...findTurnarounds(line),
   ]);
   const turns = sortByDistance([

@@ -10,6 +10,7 @@ import {
   type PlanePoint,
 } from '@dustbook/core/geometry';
 import type { MatchedPath, PathSpan } from '../matching/matchedPath';
+import { replaceShortSurfaces } from './shortSurfaces';
 
 /** A vertex that turns by at least this much reverses the direction of travel. */
 export const MIN_REVERSAL_DEG = 175;
@@ -38,7 +39,7 @@ interface SpanRun<Value> {
   endDistM: number;
 }
 
-export function buildRouteLine({ geometry, spans }: MatchedPath): RouteLine {
+export function buildRouteLine({ geometry, spans: matchedSpans }: MatchedPath): RouteLine {
   const eastM = new Float64Array(geometry.length);
   const northM = new Float64Array(geometry.length);
   const headingsDeg = new Float64Array(geometry.length - 1);
@@ -56,9 +57,10 @@ export function buildRouteLine({ geometry, spans }: MatchedPath): RouteLine {
     headingDeg += turnDeg >= MIN_REVERSAL_DEG ? turnDeg - 360 : turnDeg;
     headingsDeg[index] = headingDeg;
   }
+  const { positions, distancesM, lengthM } = measurePath(geometry);
+  const spans = replaceShortSurfaces(matchedSpans, distancesM);
   const spanIndexes = new Uint32Array(headingsDeg.length);
   spans.forEach(({ fromIdx, toIdx }, spanIndex) => spanIndexes.fill(spanIndex, fromIdx, toIdx));
-  const { positions, distancesM, lengthM } = measurePath(geometry);
   return { positions, distancesM, lengthM, eastM, northM, headingsDeg, spans, spanIndexes };
 }
 

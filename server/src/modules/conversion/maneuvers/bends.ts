@@ -4,7 +4,7 @@ import type { TurnExtent } from './routeEvent';
 
 /** The turn at a point is the angle between the chords of this length before and after it. */
 export const CORNER_CHORD_LENGTH_M = 25;
-const MIN_CORNER_DEG = 30;
+export const MIN_CORNER_DEG = 30;
 /** A bend lasts while the turn stays above this, so that a wavering curve is one bend. */
 const MIN_BEND_DEG = 18;
 const MIN_BEND_TANGENT = Math.tan(toRadians(MIN_BEND_DEG));

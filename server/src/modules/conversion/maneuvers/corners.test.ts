@@ -68,6 +68,14 @@ describe('corners without a mapped way', () => {
     expect(listInnerTexts(result)).toEqual(['Left']);
   });
 
+  it('does not call a wide half circle a hairpin', async () => {
+    const ride = parseLine('0,0 0,500 6,522 22,539 45,545 68,539 84,522 90,500 90,0');
+
+    const result = await convertRide(ride, { origin: OUTSIDE_ROAD_DATA });
+
+    expect(listInnerTexts(result)).toEqual(['Long right bend']);
+  });
+
   it.each([
     ['outside the road data', OUTSIDE_ROAD_DATA],
     ['at a high latitude', { lat: 78, lon: 15 }],

@@ -114,4 +114,31 @@ describe('junctions', () => {
 
     expect(listInnerTexts(result)).toEqual(['Right off-piste · Follow CAP · Leave R 7']);
   });
+
+  it('names the surface where an off-piste route joins the end of a track', async () => {
+    const result = await convertRide(rightTurnRide, { ways: [sideTrack] });
+
+    expect(listInnerTexts(result)).toEqual(['Right onto track']);
+  });
+
+  it('makes no note where a road divides into its carriageways', async () => {
+    const ways = [
+      buildWay(parseLine('0,0 0,500')),
+      buildWay(parseLine('0,500 20,600 20,1000'), { oneway: 1 }),
+      buildWay(parseLine('-20,1000 -20,600 0,500'), { oneway: 1 }),
+    ];
+
+    const result = await convertRide(parseLine('0,0 0,500 20,600 20,1000'), { ways });
+
+    expect(listInnerTexts(result)).toEqual([]);
+  });
+
+  it('does not count the angle of a junction again in the bend after it', async () => {
+    const loop = parseLine('0,500 10,514 24,522 40,522 54,514 62,500 100,0');
+
+    const { notes } = await convertRide([[0, 0], ...loop], { ways: [mainRoad, buildWay(loop)] });
+
+    const totalDeg = notes[1].maneuvers.reduce((sum, { turn }) => sum + (turn?.angleDeg ?? 0), 0);
+    expect(totalDeg).toBeCloseTo(175, -1);
+  });
 });

@@ -2,7 +2,7 @@ import { measureTurnDeg } from '@dustbook/core/geometry';
 import { MAX_STRAIGHT_DEG, type Turn } from '@dustbook/core/roadbook';
 import type { PathSpan, WayAttributes } from '../../matching/matchedPath';
 import { classifyTurn, createVertexShape, type RouteEvent } from './routeEvent';
-import type { RouteJunction } from './routeJunctions';
+import type { MeasuredBranch, RouteJunction } from './routeJunctions';
 
 /** An equal way that turns less than this much more than the route could be taken for it. */
 const AMBIGUITY_MARGIN_DEG = 35;
@@ -44,20 +44,33 @@ function isSameRoad(first: WayAttributes, second: WayAttributes): boolean {
   return getRoadName(first) !== null && getRoadName(first) === getRoadName(second);
 }
 
+/** Where a two-way road divides, the carriageway of the oncoming traffic is no choice. */
+function isOncomingCarriageway(
+  { entry, exit }: RouteJunction,
+  { way, isOutbound }: MeasuredBranch
+): boolean {
+  if (isOutbound || entry.way?.oneway !== 0 || !exit.way?.oneway) return false;
+  return getRank(way) === getRank(entry.way) && getRank(way) === getRank(exit.way);
+}
+
 /** Returns whether a rider without a note could take a wrong way, or must give way. */
 function isDecision(junction: RouteJunction): boolean {
-  const { entryHeadingDeg, exitHeadingDeg, branches } = junction;
+  const { entryHeadingDeg, exitHeadingDeg } = junction;
   const entryWay = junction.entry.way;
   const exitWay = junction.exit.way;
   if (!entryWay || !exitWay || junction.isStaggered) return true;
 
   const routeTurnDeg = Math.abs(measureTurnDeg(entryHeadingDeg, exitHeadingDeg));
+  const isTurn = routeTurnDeg >= MIN_ROAD_CHANGE_TURN_DEG;
+  const branches = junction.branches.filter(
+    (branch) => isTurn || !isOncomingCarriageway(junction, branch)
+  );
   const isRoadChange = !isSameRoad(entryWay, exitWay);
   if (isRoadChange) {
     const isRoadLeft = branches.some(
       ({ way, isOutbound }) => isOutbound && isSameRoad(entryWay, way)
     );
-    if (isRoadLeft || routeTurnDeg >= MIN_ROAD_CHANGE_TURN_DEG) return true;
+    if (isRoadLeft || isTurn) return true;
   }
 
   const routeRank = Math.min(getRank(entryWay), getRank(exitWay));

@@ -10,8 +10,13 @@ const VERTICES_PER_ARM = 4;
 const RING_VERTEX_COUNT = 4 * VERTICES_PER_ARM;
 const ARM_END_RADIUS_M = 500;
 
-/** Rides from the south through a roundabout with four arms. */
-function convertRoundabout({ exitNumber = 2, radiusM = 15, isClockwise = false }) {
+/** Rides through a roundabout with four arms, from the south or off-piste from between two arms. */
+function convertRoundabout({
+  exitNumber = 2,
+  radiusM = 15,
+  isClockwise = false,
+  isOffPiste = false,
+}) {
   function getPoint(vertex: number, distanceM: number): PlaneCoordinates {
     const angleRad = toRadians(((isClockwise ? -360 : 360) * vertex) / RING_VERTEX_COUNT);
     return [distanceM * Math.sin(angleRad), -distanceM * Math.cos(angleRad)];
@@ -21,9 +26,10 @@ function convertRoundabout({ exitNumber = 2, radiusM = 15, isClockwise = false }
   );
   const armEnds = [0, 1, 2, 3].map((arm) => getPoint(arm * VERTICES_PER_ARM, ARM_END_RADIUS_M));
   const arms = armEnds.map((end, arm) => buildWay([ring[arm * VERTICES_PER_ARM], end]));
+  const entryVertex = isOffPiste ? VERTICES_PER_ARM / 2 : 0;
   const ride = [
-    armEnds[0],
-    ...ring.slice(0, exitNumber * VERTICES_PER_ARM + 1),
+    getPoint(entryVertex, ARM_END_RADIUS_M),
+    ...ring.slice(entryVertex, exitNumber * VERTICES_PER_ARM + 1),
     armEnds[exitNumber],
   ];
   return convertRide(ride, { ways: [buildWay(ring, { isRoundabout: true, oneway: 1 }), ...arms] });
@@ -58,6 +64,18 @@ describe('roundabouts', () => {
     const { notes } = await convertRoundabout({ exitNumber: 2 });
 
     expect(notes[1].tulip?.branches).toHaveLength(3);
+  });
+
+  it('draws every other arm of a roundabout that the route enters off-piste', async () => {
+    const { notes } = await convertRoundabout({ exitNumber: 3, radiusM: 50, isOffPiste: true });
+
+    expect(notes[1].tulip?.branches).toHaveLength(4);
+  });
+
+  it('draws the rest of the ring at the exit of a large roundabout', async () => {
+    const { notes } = await convertRoundabout({ exitNumber: 3, radiusM: 50 });
+
+    expect(notes[2].tulip?.branches).toHaveLength(1);
   });
 
   it('recognizes a roundabout whose entry and exit share a node', async () => {

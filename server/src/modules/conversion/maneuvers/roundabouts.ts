@@ -17,6 +17,7 @@ type RingPassage = RouteJunction[];
 
 interface Roundabouts {
   events: RouteEvent[];
+  exits: RouteJunction[];
   /** The junctions that are not part of a roundabout. */
   otherJunctions: RouteJunction[];
 }
@@ -66,6 +67,8 @@ function createPassageEvents(
   const first = passage[0];
   const last = passage[passage.length - 1];
   const skippedExitCount = countSkippedExits(passage);
+  const ringWay = [first.exit, ...first.branches].find(({ way }) => way?.isRoundabout)?.way;
+  const riddenPositions = line.positions.slice(first.pointIndex, last.pointIndex + 1);
   const roundabout: RouteEvent = {
     kind: 'roundabout',
     distM: first.distM,
@@ -83,11 +86,7 @@ function createPassageEvents(
       exitHeadingDeg: last.exitHeadingDeg,
       isClockwise: isClockwise(line, passage),
       skippedExitCount,
-      laterExitCount: countLaterExits(ringIndex, {
-        entry: line.positions[first.pointIndex],
-        afterEntry: line.positions[first.pointIndex + 1],
-        exit: line.positions[last.pointIndex],
-      }),
+      laterExitCount: ringWay ? countLaterExits(ringIndex, ringWay, riddenPositions) : 0,
     },
   };
   if (last.distM - first.distM <= MAX_SINGLE_MANEUVER_LENGTH_M) return [roundabout];
@@ -118,6 +117,7 @@ export function findRoundabouts(
   );
   return {
     events: passages.flatMap((passage) => createPassageEvents(line, ringIndex, passage)),
+    exits: passages.map((passage) => passage[passage.length - 1]),
     otherJunctions: junctions.filter((junction) => !roundaboutJunctions.has(junction)),
   };
 }

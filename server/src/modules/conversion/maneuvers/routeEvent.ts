@@ -1,6 +1,8 @@
 import { selectTurnType, type Maneuver, type Turn } from '@dustbook/core/roadbook';
 import { findPartitionIndex } from '@dustbook/core/search';
 
+const REVERSAL_HALF_LENGTH_M = 1;
+
 /** Where a turn starts and ends, with the continuous headings of `RouteLine` there. */
 export interface TurnExtent {
   startDistM: number;
@@ -64,6 +66,20 @@ export function createVertexShape(
     startDistM: distM,
     endDistM: distM,
     entryHeadingDeg: exitHeadingDeg - angleDeg,
+    exitHeadingDeg,
+  };
+}
+
+export function createReversalShape(
+  distM: number,
+  entryHeadingDeg: number,
+  exitHeadingDeg: number
+): TurnShape {
+  return {
+    form: 'reversal',
+    startDistM: distM - REVERSAL_HALF_LENGTH_M,
+    endDistM: distM + REVERSAL_HALF_LENGTH_M,
+    entryHeadingDeg,
     exitHeadingDeg,
   };
 }

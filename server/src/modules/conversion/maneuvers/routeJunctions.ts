@@ -54,6 +54,21 @@ function isRingSegment(line: RouteLine, segmentIndex: number): boolean {
   return getSegmentSpan(line, segmentIndex).way?.isRoundabout ?? false;
 }
 
+function isOffPisteBoundary(entry: PathSpan, exit: PathSpan): boolean {
+  if (entry.surface === exit.surface || (!entry.way && !exit.way)) return false;
+  return entry.surface === 'off_piste' || exit.surface === 'off_piste';
+}
+
+/** The end of a way has no branches, but is a junction too where the route continues off-piste. */
+function addWayEnds({ spans }: RouteLine, junctions: readonly PathJunction[]): PathJunction[] {
+  const pointIndexes = new Set(junctions.map(({ pointIndex }) => pointIndex));
+  const wayEnds = spans
+    .filter((span, index) => index > 0 && isOffPisteBoundary(spans[index - 1], span))
+    .filter(({ fromIdx }) => !pointIndexes.has(fromIdx))
+    .map(({ fromIdx }): PathJunction => ({ pointIndex: fromIdx, branches: [] }));
+  return junctions.concat(wayEnds).sort((first, second) => first.pointIndex - second.pointIndex);
+}
+
 /** The nodes of a roundabout stay separate, since its exits are counted. */
 function clusterNodes(line: RouteLine, junctions: readonly PathJunction[]): NodeCluster[] {
   const clusters: NodeCluster[] = [];
@@ -120,7 +135,7 @@ export function measureJunctions(
   line: RouteLine,
   junctions: readonly PathJunction[]
 ): RouteJunction[] {
-  return clusterNodes(line, junctions).map((cluster, index, clusters) => {
+  return clusterNodes(line, addWayEnds(line, junctions)).map((cluster, index, clusters) => {
     const entry = getSegmentSpan(line, cluster.firstIndex - 1);
     const exit = getSegmentSpan(line, cluster.lastIndex);
     const startDistM = line.distancesM[cluster.firstIndex];

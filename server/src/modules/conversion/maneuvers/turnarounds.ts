@@ -5,10 +5,9 @@ import {
   measureHeadingDeg,
   type RouteLine,
 } from '../routeLine';
-import type { RouteEvent } from './routeEvent';
+import { createReversalShape, type RouteEvent } from './routeEvent';
 
 const ENTRY_CHORD_LENGTH_M = 15;
-const HALF_LENGTH_M = 1;
 
 /** Returns the points where the route returns along the way on which it came. */
 export function findTurnarounds(line: RouteLine): RouteEvent[] {
@@ -24,13 +23,7 @@ export function findTurnarounds(line: RouteLine): RouteEvent[] {
       kind: 'junction',
       distM,
       turn: { type: 'turnaround', angleDeg: -180 },
-      shape: {
-        form: 'reversal',
-        startDistM: distM - HALF_LENGTH_M,
-        endDistM: distM + HALF_LENGTH_M,
-        entryHeadingDeg,
-        exitHeadingDeg: entryHeadingDeg - 180,
-      },
+      shape: createReversalShape(distM, entryHeadingDeg, entryHeadingDeg - 180),
     });
   }
   return events;

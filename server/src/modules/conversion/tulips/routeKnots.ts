@@ -1,8 +1,12 @@
+import { selectTurnType } from '@dustbook/core/roadbook';
 import { sortByDistance, type TurnShape } from '../maneuvers/routeEvent';
 import type { NoteFrame } from '../noteFrame';
 
 /** A sharper vertex would hide its own entry. The arc after it turns the rest. */
 const MAX_VERTEX_DEG = 135;
+/** A hairpin at a junction is a vertex and a tight curve, which leaves room for the arrowhead. */
+const HAIRPIN_VERTEX_DEG = 100;
+const HAIRPIN_CURVE_LENGTH_M = 0.5;
 const MIN_RING_SWEEP_DEG = 65;
 const MAX_RING_SWEEP_DEG = 305;
 /** The headings of a junction are measured over chords, so they stand for this much of the route. */
@@ -16,7 +20,7 @@ export interface RouteKnot {
   /** The turn that starts here. */
   shape: TurnShape | null;
   /** Only a `vertex` changes the heading abruptly. A `note_end` is an event without a turn. */
-  kind: 'vertex' | 'curve_end' | 'note_end';
+  kind: 'vertex' | 'curve_end' | 'reversal_end' | 'note_end';
 }
 
 function createSmoothKnot(
@@ -42,12 +46,20 @@ function createVertexKnot(
 function listShapeKnots(shape: TurnShape): RouteKnot[] {
   const { startDistM, endDistM, entryHeadingDeg, exitHeadingDeg } = shape;
   const turnDeg = exitHeadingDeg - entryHeadingDeg;
-  if (shape.form === 'vertex')
-    return [createVertexKnot(startDistM, entryHeadingDeg, turnDeg, shape)];
-  if (shape.form !== 'ring') {
+  if (shape.form === 'vertex') {
+    if (selectTurnType(turnDeg) !== 'hairpin') {
+      return [createVertexKnot(startDistM, entryHeadingDeg, turnDeg, shape)];
+    }
     return [
-      createSmoothKnot('curve_end', startDistM, entryHeadingDeg, shape),
-      createSmoothKnot('curve_end', endDistM, exitHeadingDeg),
+      createVertexKnot(startDistM, entryHeadingDeg, Math.sign(turnDeg) * HAIRPIN_VERTEX_DEG, shape),
+      createVertexKnot(startDistM + HAIRPIN_CURVE_LENGTH_M, exitHeadingDeg, 0, null),
+    ];
+  }
+  if (shape.form !== 'ring') {
+    const kind = shape.form === 'reversal' ? 'reversal_end' : 'curve_end';
+    return [
+      createSmoothKnot(kind, startDistM, entryHeadingDeg, shape),
+      createSmoothKnot(kind, endDistM, exitHeadingDeg),
     ];
   }
   // The entry and the exit are drawn at right angles to the ring.

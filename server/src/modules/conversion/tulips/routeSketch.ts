@@ -1,129 +1,49 @@
 import { normalizeSignedDeg, toRadians, type PlanePoint } from '@dustbook/core/geometry';
 import type { TulipPose } from '@dustbook/core/roadbook';
-import { ARROWHEAD_LENGTH } from '@dustbook/core/tulip';
-import type { TurnShape } from '../maneuvers/routeEvent';
+import { ARROWHEAD_LENGTH, advancePose } from '@dustbook/core/tulip';
 import type { NoteFrame } from '../noteFrame';
-import { listRouteKnots, type RouteKnot } from './routeKnots';
+import { findFirstTurn, type NoteGroup } from '../noteGroups';
+import { buildRouteArcs, type Proportions, type RouteArc } from './routeArcs';
+import { listRouteKnots } from './routeKnots';
 import {
   SAMPLE_SPACING,
   getArcPose,
+  getRelativePose,
   measureClearance,
   sampleArcs,
   selectClearLayout,
-  type TulipArc,
 } from './tulipArcs';
-import { fitViewBox } from './viewBoxFit';
+import { fitViewBox, selectLineWidthPct } from './viewBoxFit';
 
-export const RING_RADIUS = 30;
-const REVERSAL_RADIUS = 13;
-/** The length of route that the entry and the exit of a tulip stand for. */
-export const END_ARC_LENGTH_M = 25;
-const STEM_LENGTHS = { singleTurn: 40, severalTurns: 22 };
-const ENTRY_LENGTHS = { point: 42, curve: 14 };
-const EXIT_LENGTHS = { point: 50, curve: 26 };
-/** Drawn lengths grow with the square root of real ones, so that close turns stay apart. */
-const LENGTH_PER_ROOT_METER = 7.5;
-const MIN_LENGTH_BETWEEN_VERTICES = 44;
-const CURVE_LENGTH_PER_ROOT_DEGREE = 5.4;
-/** A larger heading change between two knots is a loop, which is not drawn. */
-const MAX_ARC_TURN_DEG = 270;
 const MIN_CLEARANCE = 19;
 /** Points that are nearer than this along the route do not count as an overlap. */
 const MIN_OVERLAP_SEPARATION = 60;
 
-/** Factors for the lengths of curves and of the other arcs, tried until nothing overlaps. */
-const PROPORTIONS = [
-  { curve: 1, straight: 1 },
-  { curve: 1.6, straight: 1 },
-  { curve: 1, straight: 2 },
-  { curve: 2.4, straight: 0.8 },
-  { curve: 1.5, straight: 3 },
+/** The part of the arrowhead's half width that exceeds a line's. */
+const ARROWHEAD_OVERHANG = 7;
+const MAX_GROWING_STEM_TILT_DEG = 45;
+
+/** Tried in this order until nothing overlaps. A smaller angle opens a route that crosses itself. */
+const PROPORTIONS: Proportions[] = [
+  { curve: 1, straight: 1, angle: 1 },
+  { curve: 1.6, straight: 1, angle: 1 },
+  { curve: 1, straight: 2, angle: 1 },
+  { curve: 1, straight: 1, angle: 0.85 },
+  { curve: 2.4, straight: 0.8, angle: 1 },
+  { curve: 1.5, straight: 3, angle: 1 },
+  { curve: 1, straight: 1.5, angle: 0.6 },
 ];
 
-/** An arc of the route, with the part of the real route that it stands for. */
-export interface RouteArc extends TulipArc {
-  startDistM: number;
-  endDistM: number;
-  /** The turn that starts with this arc. */
-  shape: TurnShape | null;
-}
-
 export interface RouteSketch {
-  /** The first arc starts at the dot, at x = 0, and points up. */
+  /** The first arc starts at the dot. */
   arcs: RouteArc[];
   /** Samples from the dot to the tip of the arrowhead. */
   points: PlanePoint[];
   /** The least distance in the view box between two separate parts of the route. */
   clearance: number;
-}
-
-type ArcSize = Omit<TulipArc, 'start'>;
-type Proportions = (typeof PROPORTIONS)[number];
-
-function measureArcTurnDeg(startHeadingDeg: number, endHeadingDeg: number): number {
-  const turnDeg = endHeadingDeg - startHeadingDeg;
-  return Math.abs(turnDeg) > MAX_ARC_TURN_DEG ? normalizeSignedDeg(turnDeg) : turnDeg;
-}
-
-function selectArcSize(turnDeg: number, minLength: number, proportions: Proportions): ArcSize {
-  const curveLength = CURVE_LENGTH_PER_ROOT_DEGREE * Math.sqrt(Math.abs(turnDeg));
-  return { turnDeg, length: Math.max(minLength, proportions.curve * curveLength) };
-}
-
-function selectInnerArcSize(from: RouteKnot, to: RouteKnot, proportions: Proportions): ArcSize {
-  const form = from.shape?.form;
-  if (form === 'ring' || form === 'reversal') {
-    const turnDeg = to.entryHeadingDeg - from.exitHeadingDeg;
-    const radius = form === 'ring' ? RING_RADIUS : REVERSAL_RADIUS * proportions.curve;
-    return { turnDeg, length: radius * toRadians(Math.abs(turnDeg)) };
-  }
-  const straightLength = Math.max(
-    LENGTH_PER_ROOT_METER * Math.sqrt(to.distM - from.distM),
-    from.kind === 'vertex' && to.kind === 'vertex' ? MIN_LENGTH_BETWEEN_VERTICES : 0
-  );
-  const turnDeg = measureArcTurnDeg(from.exitHeadingDeg, to.entryHeadingDeg);
-  return selectArcSize(turnDeg, proportions.straight * straightLength, proportions);
-}
-
-function appendArc(
-  arcs: RouteArc[],
-  from: RouteKnot | null,
-  endDistM: number,
-  { length, turnDeg }: ArcSize
-): void {
-  const previous = arcs[arcs.length - 1];
-  const start = getArcPose(previous, 1);
-  if (from) start.headingDeg += from.exitHeadingDeg - from.entryHeadingDeg;
-  const shape = from?.shape ?? null;
-  arcs.push({ start, length, turnDeg, startDistM: previous.endDistM, endDistM, shape });
-}
-
-function buildArcs(frame: NoteFrame, knots: RouteKnot[], proportions: Proportions): RouteArc[] {
-  const first = knots[0];
-  const entryDistM = first.distM - END_ARC_LENGTH_M;
-  const stem: RouteArc = {
-    start: { x: 0, y: 0, headingDeg: 0 },
-    length: frame.shapes.length > 1 ? STEM_LENGTHS.severalTurns : STEM_LENGTHS.singleTurn,
-    turnDeg: 0,
-    startDistM: entryDistM - END_ARC_LENGTH_M,
-    endDistM: entryDistM,
-    shape: null,
-  };
-  const arcs = [stem];
-
-  const entryLength = first.kind === 'curve_end' ? ENTRY_LENGTHS.curve : ENTRY_LENGTHS.point;
-  const entryTurnDeg = measureArcTurnDeg(frame.entryHeadingDeg, first.entryHeadingDeg);
-  appendArc(arcs, null, first.distM, selectArcSize(entryTurnDeg, entryLength, proportions));
-  for (let index = 1; index < knots.length; index++) {
-    const [from, to] = [knots[index - 1], knots[index]];
-    appendArc(arcs, from, to.distM, selectInnerArcSize(from, to, proportions));
-  }
-  const last = knots[knots.length - 1];
-  const exitLength = last.kind === 'curve_end' ? EXIT_LENGTHS.curve : EXIT_LENGTHS.point;
-  const exitTurnDeg = measureArcTurnDeg(last.exitHeadingDeg, frame.exitHeadingDeg);
-  const exitSize = selectArcSize(exitTurnDeg, exitLength, proportions);
-  appendArc(arcs, last, last.distM + END_ARC_LENGTH_M, exitSize);
-  return arcs;
+  lineWidthPct: number;
+  /** The factor for a length that must keep its proportion to the width of the lines. */
+  lineUnit: number;
 }
 
 function sampleRoute(arcs: readonly RouteArc[]): PlanePoint[] {
@@ -131,29 +51,58 @@ function sampleRoute(arcs: readonly RouteArc[]): PlanePoint[] {
   return sampleArcs([...arcs, { start: arrowBase, length: ARROWHEAD_LENGTH, turnDeg: 0 }]);
 }
 
-function createSketch(arcs: RouteArc[]): RouteSketch {
-  let points = sampleRoute(arcs);
-  // The stem grows until the dot is the lowest point.
-  const overhang = points.reduce((maxY, { y }) => Math.max(maxY, y), 0);
-  if (overhang > 0) {
-    arcs[0].start.y = overhang;
-    arcs[0].length += overhang;
-    points = sampleRoute(arcs);
-  }
+/** Moves and rotates `arcs`, so that they arrive at `distM` upward and at the origin. */
+function orientArcs(arcs: RouteArc[], distM: number): void {
+  const origin = findArrivalPose({ arcs }, distM);
+  for (const arc of arcs) arc.start = getRelativePose(arc.start, origin);
+}
+
+/** Lengthens an upright stem until the dot is the lowest point. Returns whether it did. */
+function growStem(stem: RouteArc, points: readonly PlanePoint[]): boolean {
+  const tiltDeg = normalizeSignedDeg(stem.start.headingDeg);
+  const overhang = points.reduce((maxY, { y }) => Math.max(maxY, y), -Infinity) - stem.start.y;
+  if (overhang <= 0 || Math.abs(tiltDeg) > MAX_GROWING_STEM_TILT_DEG) return false;
+  const extraLength = overhang / Math.cos(toRadians(tiltDeg));
+  stem.start = advancePose(stem.start, -extraLength);
+  stem.length += extraLength;
+  return true;
+}
+
+/** Returns the least distance in the view box between two separate parts of the route. */
+function measureRouteClearance(points: readonly PlanePoint[], scale: number): number {
   const separation = MIN_OVERLAP_SEPARATION / SAMPLE_SPACING;
-  const clearance = points.reduce(
+  const lineClearance = points.reduce(
     (min, point, index) => Math.min(min, measureClearance(point, points, index + separation)),
     Infinity
   );
-  return { arcs, points, clearance: clearance * fitViewBox(points).scale };
+  const baseIndex = points.length - Math.ceil(ARROWHEAD_LENGTH / SAMPLE_SPACING) - 1;
+  const earlierPoints = points.slice(0, Math.max(0, baseIndex - separation));
+  const arrowClearance = measureClearance(points[baseIndex], earlierPoints);
+  return Math.min(scale * lineClearance, scale * arrowClearance - ARROWHEAD_OVERHANG);
 }
 
-/** Draws the route of a note with its real headings and schematic lengths. */
-export function sketchRoute(frame: NoteFrame): RouteSketch {
+function createSketch(arcs: RouteArc[]): RouteSketch {
+  let points = sampleRoute(arcs);
+  if (growStem(arcs[0], points)) points = sampleRoute(arcs);
+  const { scale } = fitViewBox(points);
+  const lineWidthPct = selectLineWidthPct(scale);
+  const lineUnit = lineWidthPct / 100 / Math.min(1, scale);
+  return { arcs, points, clearance: measureRouteClearance(points, scale), lineWidthPct, lineUnit };
+}
+
+/**
+ * Draws the route of a note with its real headings and schematic lengths. The route enters its first
+ * turn from below, so that "left" points left whatever bends come before it. Where that turn is a
+ * mere bend of the way, the route starts upward instead.
+ */
+export function sketchRoute(group: NoteGroup, frame: NoteFrame): RouteSketch {
   const knots = listRouteKnots(frame);
-  return selectClearLayout(PROPORTIONS, MIN_CLEARANCE, (proportions) =>
-    createSketch(buildArcs(frame, knots, proportions))
-  );
+  const firstTurn = findFirstTurn(group);
+  return selectClearLayout(PROPORTIONS, MIN_CLEARANCE, (proportions) => {
+    const arcs = buildRouteArcs(frame, knots, group.distM, proportions);
+    if (firstTurn?.shape && !firstTurn.isMappedBend) orientArcs(arcs, firstTurn.shape.startDistM);
+    return createSketch(arcs);
+  });
 }
 
 export function getPoseAtDistance(arc: RouteArc, distM: number): TulipPose {
@@ -161,7 +110,7 @@ export function getPoseAtDistance(arc: RouteArc, distM: number): TulipPose {
 }
 
 /** Returns the pose with which the sketch arrives at `distM`. */
-export function findArrivalPose({ arcs }: RouteSketch, distM: number): TulipPose {
+export function findArrivalPose({ arcs }: Pick<RouteSketch, 'arcs'>, distM: number): TulipPose {
   const arc = arcs.find(({ endDistM }) => endDistM >= distM) ?? arcs[arcs.length - 1];
   return getPoseAtDistance(arc, distM);
 }

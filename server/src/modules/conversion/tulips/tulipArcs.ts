@@ -1,4 +1,4 @@
-import type { PlanePoint } from '@dustbook/core/geometry';
+import { toRadians, type PlanePoint } from '@dustbook/core/geometry';
 import type { TulipPose } from '@dustbook/core/roadbook';
 import type { Surface } from '@dustbook/core/route';
 import { advancePose } from '@dustbook/core/tulip';
@@ -19,6 +19,19 @@ export interface SurfacedArc extends TulipArc {
 /** `fraction` is 0 at the start of the arc and 1 at its end. */
 export function getArcPose({ start, length, turnDeg }: TulipArc, fraction: number): TulipPose {
   return advancePose(start, fraction * length, fraction * turnDeg);
+}
+
+/** Returns `pose` in the coordinates in which `origin` is at 0, 0 and points up. */
+export function getRelativePose(pose: TulipPose, origin: TulipPose): TulipPose {
+  const sine = Math.sin(toRadians(origin.headingDeg));
+  const cosine = Math.cos(toRadians(origin.headingDeg));
+  const deltaX = pose.x - origin.x;
+  const deltaY = pose.y - origin.y;
+  return {
+    x: deltaX * cosine + deltaY * sine,
+    y: deltaY * cosine - deltaX * sine,
+    headingDeg: pose.headingDeg - origin.headingDeg,
+  };
 }
 
 /** Returns points along a chain of arcs at intervals of `SAMPLE_SPACING`, and its end. */

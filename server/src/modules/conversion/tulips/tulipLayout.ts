@@ -13,16 +13,12 @@ import type { RouteJunction } from '../maneuvers/routeJunctions';
 import type { NoteFrame } from '../noteFrame';
 import type { NoteGroup } from '../noteGroups';
 import { findSpan, type RouteLine } from '../routeLine';
-import { sketchBranches, sketchRing } from './branchSketch';
-import {
-  END_ARC_LENGTH_M,
-  findArrivalPose,
-  findDeparturePose,
-  getPoseAtDistance,
-  sketchRoute,
-  type RouteArc,
-  type RouteSketch,
-} from './routeSketch';
+import { positionBranches } from './branchPositions';
+import { sketchBranches } from './branchSketch';
+import { sketchMarks } from './markSketch';
+import { sketchRing } from './ringSketch';
+import { END_ARC_LENGTH_M, type RouteArc } from './routeArcs';
+import { findArrivalPose, getPoseAtDistance, sketchRoute, type RouteSketch } from './routeSketch';
 import {
   getArcPose,
   measureClearance,
@@ -36,21 +32,33 @@ import { fitViewBox, projectPoint, type ViewBoxFit } from './viewBoxFit';
 const PIN_ANGLES_DEG = [-135, 135, -90, 90, -45, 45, 0];
 const MIN_PIN_CLEARANCE = 19;
 const PIN_EDGE_ALLOWANCE = 12;
-/** Offsets across the route that a landmark's mark covers. */
-const LANDMARK_OFFSETS = [-36, -22, 22, 36];
-/** A mark with less clearance is left out. The text and the symbol still name the landmark. */
-const MIN_LANDMARK_CLEARANCE = 20;
+/** A side road further before the pin cannot be taken for the note's junction. */
+const MAX_SIDE_ROAD_LEAD_M = 50;
+/** A side road this far after a note without a turn still belongs to its landmark or surface change. */
+const MAX_SIDE_ROAD_LAG_M = 10;
 /** The end points of a longer arc are too close to define it after rounding. */
 const MAX_STORED_TURN_DEG = 180;
 
 /** Returns the junctions of the note, and the side roads that a rider could take for them. */
 function listVisibleJunctions(
   junctions: readonly RouteJunction[],
+  group: NoteGroup,
   frame: NoteFrame
 ): RouteJunction[] {
-  if (frame.shapes.length === 0) return [];
-  const entryDistM = Math.max(frame.startDistM - END_ARC_LENGTH_M, frame.previousEndDistM + 1);
-  return sliceByDistance(junctions, Math.min(entryDistM, frame.startDistM), frame.endDistM);
+  const entryDistM = Math.max(
+    frame.startDistM - END_ARC_LENGTH_M,
+    frame.previousEndDistM + 1,
+    group.distM - MAX_SIDE_ROAD_LEAD_M
+  );
+  const lagM = frame.shapes.length === 0 ? MAX_SIDE_ROAD_LAG_M : 0;
+  // A ring already includes its exit.
+  return sliceByDistance(
+    junctions,
+    Math.min(entryDistM, group.distM),
+    frame.endDistM + lagM
+  ).filter(
+    ({ distM }) => !frame.shapes.some(({ form, endDistM }) => form === 'ring' && endDistM === distM)
+  );
 }
 
 function sliceArc(
@@ -128,40 +136,12 @@ function fitWithArrowhead(points: readonly PlanePoint[], arrowBase: TulipPose): 
   return fitViewBox([...points, tip]);
 }
 
-function listMarkPoints({ x, y, headingDeg }: TulipPose): PlanePoint[] {
-  return LANDMARK_OFFSETS.map((offset) =>
-    advancePose({ x, y, headingDeg: headingDeg + 90 }, offset)
-  );
-}
-
-function listLandmarks(fit: ViewBoxFit, sketch: RouteSketch, group: NoteGroup): Tulip['landmarks'] {
-  return group.events
-    .filter(({ kind }) => kind === 'landmark' || kind === 'finish')
-    .map(({ landmark, distM }) => ({
-      kind: landmark ?? 'finish',
-      ...projectPose(fit, findDeparturePose(sketch, distM)),
-    }));
-}
-
-/** A ford has its own colour, so it stays legible across a branch. */
-function isLegible(
-  landmark: Tulip['landmarks'][number],
-  branchPoints: readonly PlanePoint[]
-): boolean {
-  return (
-    landmark.kind === 'ford' ||
-    listMarkPoints(landmark).every(
-      (point) => measureClearance(point, branchPoints) >= MIN_LANDMARK_CLEARANCE
-    )
-  );
-}
-
 function sketchRings(line: RouteLine, sketch: RouteSketch): SurfacedArc[] {
   const ringArcs: SurfacedArc[] = [];
   for (const { start, length, turnDeg, shape, startDistM, endDistM } of sketch.arcs) {
     if (shape?.form !== 'ring') continue;
     const { surface } = findSpan(line, (startDistM + endDistM) / 2);
-    ringArcs.push(...sketchRing({ start, length, turnDeg, surface }, shape));
+    ringArcs.push(...sketchRing(sketch, { start, length, turnDeg, surface }, shape));
   }
   return ringArcs;
 }
@@ -178,26 +158,30 @@ export function layOutTulip(
   group: NoteGroup,
   frame: NoteFrame
 ): Tulip {
-  const sketch = sketchRoute(frame);
-  const ringArcs = sketchRings(line, sketch);
-  const visibleJunctions = listVisibleJunctions(junctions, frame);
-  const branches = ringArcs.concat(
-    sketchBranches(sketch, visibleJunctions, sampleEachArc(ringArcs))
-  );
+  const sketch = sketchRoute(group, frame);
+  const ways = positionBranches(sketch, listVisibleJunctions(junctions, group, frame));
+  const choices = ways.filter(({ isChoice }) => isChoice);
+  const otherWays = ways.filter(({ isChoice }) => !isChoice);
 
-  const branchPoints = sampleEachArc(branches);
+  // Each kind of line takes the space that the more important kinds have left.
+  const branches = sketchRings(line, sketch);
+  const obstacles = sketch.points.concat(sampleEachArc(branches));
+  branches.push(...sketchBranches(sketch, choices, obstacles));
+  const marks = sketchMarks(sketch, group.events, obstacles.slice(sketch.points.length));
+  for (const { points } of marks) obstacles.push(...points);
+  branches.push(...sketchBranches(sketch, otherWays, obstacles));
+
   const arrowBase = getArcPose(sketch.arcs[sketch.arcs.length - 1], 1);
-  const fit = fitWithArrowhead(sketch.points.concat(branchPoints), arrowBase);
-  const obstacles = branchPoints.map((point) => projectPoint(fit, point));
-  const landmarks = listLandmarks(fit, sketch, group).filter((mark) => isLegible(mark, obstacles));
-  for (const point of sketch.points) obstacles.push(projectPoint(fit, point));
-  for (const landmark of landmarks) obstacles.push(...listMarkPoints(landmark));
-
-  return {
+  const fit = fitWithArrowhead(obstacles, arrowBase);
+  const pin = projectPose(fit, findArrivalPose(sketch, group.distM));
+  const pinObstacles = obstacles.map((point) => projectPoint(fit, point));
+  const tulip: Tulip = {
     route: encodeStrokes(fit, assignSurfaces(line, sketch, group)),
     branches: branches.flatMap((branch) => encodeStrokes(fit, [branch])),
     arrow: projectPose(fit, arrowBase),
-    pin: orientPin(projectPose(fit, findArrivalPose(sketch, group.distM)), obstacles),
-    landmarks,
+    pin: orientPin(pin, pinObstacles),
+    landmarks: marks.map(({ kind, pose }) => ({ kind, ...projectPose(fit, pose) })),
   };
+  if (sketch.lineWidthPct < 100) tulip.lineWidthPct = sketch.lineWidthPct;
+  return tulip;
 }

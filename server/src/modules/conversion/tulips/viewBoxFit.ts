@@ -2,6 +2,9 @@ import type { PlanePoint } from '@dustbook/core/geometry';
 import { TULIP_HEIGHT, TULIP_MARGIN, TULIP_WIDTH } from '@dustbook/core/tulip';
 
 const MAX_SCALE = 1.15;
+/** Below this scale the lines become thinner too, so that white space remains between them. */
+const MIN_FULL_WIDTH_SCALE = 0.8;
+const MIN_LINE_WIDTH_PCT = 72;
 const INNER_WIDTH = TULIP_WIDTH - 2 * TULIP_MARGIN;
 const INNER_HEIGHT = TULIP_HEIGHT - 2 * TULIP_MARGIN;
 
@@ -32,6 +35,11 @@ export function fitViewBox(points: readonly PlanePoint[]): ViewBoxFit {
     offsetX: Math.max(minOffsetX, Math.min(maxOffsetX, TULIP_WIDTH / 2)),
     offsetY: TULIP_HEIGHT - TULIP_MARGIN - scale * bottom,
   };
+}
+
+export function selectLineWidthPct(scale: number): number {
+  const proportionalPct = Math.round((100 * scale) / MIN_FULL_WIDTH_SCALE);
+  return Math.max(MIN_LINE_WIDTH_PCT, Math.min(100, proportionalPct));
 }
 
 export function projectPoint(
