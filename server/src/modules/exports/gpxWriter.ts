@@ -7,6 +7,7 @@ import {
   createElement,
   createPointElement,
   formatDecimal,
+  formatLongitude,
   serializeElements,
   type XmlNode,
 } from './xmlFragments';
@@ -30,10 +31,11 @@ function limitPointCount(geometry: RoutePoint[]): RoutePoint[] {
   return points;
 }
 
-function createTrackPoint(point: RoutePoint): XmlNode {
-  if (point.ele === null) return createPointElement('trkpt', point, []);
-  const elevation = createElement('ele', formatDecimal(Number(point.ele.toFixed(1))));
-  return createPointElement('trkpt', point, [elevation]);
+/** A track point holds only numbers, so it needs no escaping and can bypass the slower builder. */
+function serializeTrackPoint({ lat, lon, ele }: RoutePoint): string {
+  const attributes = `lat="${formatDecimal(lat)}" lon="${formatLongitude(lon)}"`;
+  if (ele === null) return `<trkpt ${attributes}/>\n`;
+  return `<trkpt ${attributes}><ele>${formatDecimal(Number(ele.toFixed(1)))}</ele></trkpt>\n`;
 }
 
 async function serializeTrack({ name, geometry }: ExportedRoute): Promise<string> {
@@ -41,7 +43,10 @@ async function serializeTrack({ name, geometry }: ExportedRoute): Promise<string
   const points = limitPointCount(geometry);
   let xml = `<trk>\n${serializeElements([createElement('name', name)])}<trkseg>\n`;
   for (let index = 0; index < points.length; index += POINTS_PER_BATCH) {
-    xml += serializeElements(points.slice(index, index + POINTS_PER_BATCH).map(createTrackPoint));
+    xml += points
+      .slice(index, index + POINTS_PER_BATCH)
+      .map(serializeTrackPoint)
+      .join('');
     await setImmediate();
   }
   return `${xml}</trkseg>\n</trk>\n`;

@@ -8,17 +8,20 @@ import {
 } from '@dustbook/core/openrally';
 import { measureLineTurn } from '@dustbook/core/roadbook';
 import { isSymbolName } from '@dustbook/core/symbols';
-import { drawTulip } from '@dustbook/core/tulip';
 import pLimit from 'p-limit';
 import { buildExportRows, getImportedElements, type ExportRow } from './exportRows';
 import { writeGpxDocument } from './gpxWriter';
 import { createDistanceElement, createValueElement, listRowElements } from './rowElements';
-import { renderDescriptionImage, renderTulipImage } from './rowImages';
+import {
+  PAINTER_THREAD_COUNT,
+  createRowImageRenderer,
+  type RowImageRenderer,
+} from './rowImageRenderer';
 import type { ExportedRoute } from './schemas';
 import { createElement, createPointElement, serializeElements, type XmlNode } from './xmlFragments';
 
-/** Keeps the image encoder's threads busy while the next row is painted. */
-const CONCURRENT_ROW_COUNT = 3;
+/** Enough to keep the threads busy, and few enough that concurrent exports share them. */
+const CONCURRENT_ROW_COUNT = 4 * PAINTER_THREAD_COUNT;
 /** How OpenRally writes a row without coordinates. */
 const UNKNOWN_POSITION = { lat: 0, lon: 0 };
 
@@ -36,21 +39,23 @@ function getRowText({ note, waypoint, zoneBoundary }: ExportRow): string {
 /** An imported image is returned as it is, and an unedited imported row gets no new one. */
 async function listImageElements(
   row: ExportRow,
-  path: MeasuredPath | null
+  path: MeasuredPath | null,
+  renderImage: RowImageRenderer
 ): Promise<OpenRallyElement[]> {
   const { note } = row;
   let tulipImage = note?.imported?.tulipImage;
   let descriptionImage = note?.imported?.descriptionImage;
   if (!note?.imported || note.edited) {
-    const turn = note ?? {
+    const { tulip, dangerLevel, turnAngleDeg } = note ?? {
       tulip: null,
       dangerLevel: 0,
       turnAngleDeg: path ? measureLineTurn(path, row.totalDistM).turnAngleDeg : 0,
     };
     const text = replaceControlCharacters(getRowText(row));
+    const symbols = note?.icons.filter(isSymbolName) ?? [];
     [tulipImage, descriptionImage] = await Promise.all([
-      tulipImage ?? renderTulipImage(drawTulip(turn)),
-      descriptionImage ?? renderDescriptionImage(text, note?.icons.filter(isSymbolName) ?? []),
+      tulipImage ?? renderImage({ cell: 'tulip', note: { tulip, dangerLevel, turnAngleDeg } }),
+      descriptionImage ?? renderImage({ cell: 'description', text, symbols }),
     ]);
   }
   return [
@@ -83,6 +88,7 @@ export async function writeOpenRally(route: ExportedRoute): Promise<string> {
   const finishRow =
     rows.findLast((row) => findOpenRallyElement(getImportedElements(row), 'ass')) ?? lastRow;
 
+  const renderImage = createRowImageRenderer();
   const rowFragments = await pLimit(CONCURRENT_ROW_COUNT).map(rows, async (row, index) => {
     await setImmediate();
     const context = {
@@ -90,7 +96,8 @@ export async function writeOpenRally(route: ExportedRoute): Promise<string> {
       isFinish: row === finishRow,
       speedZones: route.speedZones,
     };
-    const elements = [...listRowElements(row, context), ...(await listImageElements(row, path))];
+    const imageElements = await listImageElements(row, path, renderImage);
+    const elements = [...listRowElements(row, context), ...imageElements];
     return serializeElements([createRowElement(row, index, elements)]);
   });
   const metadata = [

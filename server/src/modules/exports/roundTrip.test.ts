@@ -206,6 +206,17 @@ describe('OpenRally round trip', () => {
 
     expect(await sharp(png).metadata()).toMatchObject({ format: 'png', isPalette: true });
   });
+
+  it('reuses an image only for equal content', async () => {
+    const route = buildExportedRoute({
+      notes: [buildNote(0), buildNote(500), buildNote(900, { dangerLevel: 2 })],
+    });
+
+    const { notes } = await exportAndImport(route);
+
+    const images = notes.map((note) => note.imported?.tulipImage);
+    expect(images.map((image) => images.indexOf(image))).toEqual([0, 0, 2]);
+  });
 });
 
 describe('writeOpenRally', () => {

@@ -24,6 +24,12 @@ export function formatDecimal(value: number): string {
   return decimalFormat.format(value);
 }
 
+/** The GPX schema excludes a longitude of +180. */
+export function formatLongitude(lon: number): string {
+  const text = formatDecimal(lon);
+  return text === '180' ? '-180' : text;
+}
+
 export function createElement(
   name: string,
   content: string | XmlNode[],
@@ -34,11 +40,9 @@ export function createElement(
 }
 
 export function createPointElement(name: string, position: Position, children: XmlNode[]): XmlNode {
-  const lon = formatDecimal(position.lon);
-  // The GPX schema excludes a longitude of +180.
   return createElement(name, children, {
     lat: formatDecimal(position.lat),
-    lon: lon === '180' ? '-180' : lon,
+    lon: formatLongitude(position.lon),
   });
 }
 

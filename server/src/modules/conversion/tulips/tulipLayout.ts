@@ -29,7 +29,7 @@ import {
 import { fitViewBox, projectPoint, type ViewBoxFit } from './viewBoxFit';
 
 /** Directions of the pin relative to the route's arrival, in order of preference. */
-const PIN_ANGLES_DEG = [-135, 135, -90, 90, -45, 45, 0];
+const PIN_ANGLES_DEG = [-135, 135, -90, 90, -45, 45, 0, -112, 112, -68, 68, -22, 22];
 const MIN_PIN_CLEARANCE = 19;
 const PIN_EDGE_ALLOWANCE = 12;
 /** A side road further before the pin cannot be taken for the note's junction. */
