@@ -1,4 +1,5 @@
 export { ENGLISH_WORDING, WORDING_NAMESPACE, type TranslateWording } from './englishWording';
+export { insertNoBreakSpaces } from './lineBreaks';
 export {
   WORDING_SEPARATOR,
   describeNote,

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { PRINT_PALETTE, type Drawing } from '@dustbook/core/drawing';
 import { drawSymbol, type SymbolName } from '@dustbook/core/symbols';
 import { TULIP_HEIGHT, TULIP_WIDTH, drawTulip } from '@dustbook/core/tulip';
-import { WORDING_SEPARATOR } from '@dustbook/core/wording';
+import { WORDING_SEPARATOR, insertNoBreakSpaces } from '@dustbook/core/wording';
 import { createCanvas, GlobalFonts, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import { encodePalettePng } from './palettePng';
 
@@ -15,8 +15,6 @@ const MAX_SYMBOL_COUNT = 8;
 const FONT_SIZES_PX = [44, 38, 32, 27, 23];
 const MIN_FONT_SIZE_PX = 19;
 const LINE_HEIGHT_RATIO = 1.2;
-/** A number and the short word after it, its unit, stay on one line. */
-const WORD_SEPARATOR = /(?<!\d)\s+|\s+(?=\S{5})/;
 const FONT_FAMILY = 'Inter Bold';
 
 GlobalFonts.registerFromPath(
@@ -61,9 +59,9 @@ interface MeasuredText {
 }
 
 function measureWords(context: SKRSContext2D, phrase: string): MeasuredText[] {
-  return phrase
+  return insertNoBreakSpaces(phrase)
     .trim()
-    .split(WORD_SEPARATOR)
+    .split(/[ \t\r\n]+/)
     .map((text) => ({ text, widthEm: context.measureText(`${text} `).width / FONT_SIZES_PX[0] }));
 }
 

@@ -1,7 +1,7 @@
 import type { PlanePoint } from '@dustbook/core/geometry';
 import { TULIP_HEIGHT, TULIP_MARGIN, TULIP_WIDTH } from '@dustbook/core/tulip';
 
-const MAX_SCALE = 1.15;
+const MAX_SCALE = 1.35;
 /** Below this scale the lines become thinner too, so that white space remains between them. */
 const MIN_FULL_WIDTH_SCALE = 0.8;
 const MIN_LINE_WIDTH_PCT = 72;

@@ -1,7 +1,7 @@
-import type { RoadbookNote, RoadbookRow } from '@dustbook/core/roadbook';
+import type { RoadbookNote } from '@dustbook/core/roadbook';
 import { drawSymbol } from '@dustbook/core/symbols';
-import { formatCap, type Units } from '@dustbook/core/wording';
-import { getNoteWording, listRowMarks, type RowMark } from '@/entities/roadbook';
+import { formatCap, insertNoBreakSpaces, type Units } from '@dustbook/core/wording';
+import { getNoteWording, type RowMark } from '@/entities/roadbook';
 import { fixedColors } from '@/shared/config';
 import { DESCRIPTION_LEFT, ROW_HEIGHT, ROW_WIDTH } from './pageLayout';
 import {
@@ -20,10 +20,11 @@ const PADDING = 5;
 const CAP_BOX: Box = { x: DESCRIPTION_LEFT, y: ROW_HEIGHT - 24, width: 48, height: 24 };
 const CONTENT_WIDTH = ROW_WIDTH - DESCRIPTION_LEFT - 2 * PADDING;
 const MARK_AREA_WIDTH = CONTENT_WIDTH - CAP_BOX.width + PADDING / 2;
-const MAX_MARK_SIZE = 26;
-const MIN_MARKS_PER_LINE = 3;
+export const MAX_MARK_SIZE = 26;
+/** This many marks fit beside the CAP at their full size. */
+export const FULL_SIZE_MARK_COUNT = 3;
 
-function renderMark(mark: RowMark, box: Box): string {
+export function renderMark(mark: RowMark, box: Box): string {
   if (mark.kind === 'symbol') return renderDrawing(drawSymbol(mark.name), box);
   const { kind, label } = mark;
   const isSign = kind === 'speedSign';
@@ -34,13 +35,13 @@ function renderMark(mark: RowMark, box: Box): string {
         strokeWidth: box.width / 9,
       })
     : renderDisc(insetBox(box, 1.5), { fill: paperColors[kind] });
-  const labelWidth = box.width * (isSign ? 0.58 : 0.66);
+  const labelWidth = box.width * (isSign ? 0.64 : 0.68);
   return disc + renderLabel(label, box, fitFontSize(label, labelWidth, box.height / 2));
 }
 
 /** Returns a box for each mark, in at most two lines in the bottom right corner. */
 function layOutMarks(markCount: number): Box[] {
-  const marksPerLine = Math.max(MIN_MARKS_PER_LINE, Math.ceil(markCount / 2));
+  const marksPerLine = Math.max(FULL_SIZE_MARK_COUNT, Math.ceil(markCount / 2));
   const size = Math.min(MAX_MARK_SIZE, MARK_AREA_WIDTH / marksPerLine);
   return Array.from({ length: markCount }, (_, index) => {
     const indexFromEnd = markCount - 1 - index;
@@ -57,8 +58,8 @@ function renderWording(note: RoadbookNote, units: Units, box: Box): string {
   const { title, detail } = getNoteWording(note, units);
   return renderParagraphs(
     [
-      { text: title, fontSize: 15, isBold: true },
-      { text: detail, fontSize: 12, isBold: false },
+      { text: insertNoBreakSpaces(title), fontSize: 18, isBold: true },
+      { text: insertNoBreakSpaces(detail), fontSize: 14, isBold: false },
     ],
     box
   );
@@ -84,9 +85,7 @@ function renderCap(capDeg: number | null): string {
   );
 }
 
-export function renderDescriptionCell(row: RoadbookRow, units: Units): string {
-  const { note } = row;
-  const marks = listRowMarks(row, units);
+export function renderDescriptionCell(note: RoadbookNote, marks: RowMark[], units: Units): string {
   const markBoxes = layOutMarks(marks.length);
   const contentBottom = Math.min(
     note.capDeg === null ? ROW_HEIGHT : CAP_BOX.y,

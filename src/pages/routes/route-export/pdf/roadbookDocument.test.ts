@@ -70,6 +70,29 @@ it('prints every character of the longest text', async () => {
   expect(html.match(/🏁/gu)).toHaveLength(60);
 });
 
+it('keeps the number of an exit with its word', async () => {
+  const notes = createNotes(1, { text: 'Take second exit 2', edited: true });
+
+  expect((await printRoute({ notes })).html).toContain('>exit\u00A02<');
+});
+
+it('shrinks a long word instead of breaking it', async () => {
+  const notes = createNotes(1, { text: 'Wasserdurchfahrt', edited: true });
+
+  expect((await printRoute({ notes })).html).toContain('>Wasserdurchfahrt<');
+});
+
+it('keeps the font size of a note with five symbols', async () => {
+  const icons = ['ford', 'rocks', 'mud', 'gate', 'narrow'];
+  const notes = createNotes(1, {
+    text: 'Right, then hairpin left · after 30 m',
+    icons,
+    edited: true,
+  });
+
+  expect((await printRoute({ notes })).html).toMatch(/font-size="18"[^>]*>Right, then</);
+});
+
 it('prints the images of an imported note', async () => {
   const [tulipImage, descriptionImage] = [
     'data:image/png;base64,AAAA',

@@ -2,8 +2,14 @@ import type { RoadbookNote, RoadbookRow } from '@dustbook/core/roadbook';
 import { drawSymbol, isSymbolName } from '@dustbook/core/symbols';
 import { drawTulip } from '@dustbook/core/tulip';
 import { formatRowDistance, type Units } from '@dustbook/core/wording';
+import { listRowMarks, type RowMark } from '@/entities/roadbook';
 import { fixedColors } from '@/shared/config';
-import { renderDescriptionCell } from './descriptionCell';
+import {
+  FULL_SIZE_MARK_COUNT,
+  MAX_MARK_SIZE,
+  renderDescriptionCell,
+  renderMark,
+} from './descriptionCell';
 import { DISTANCE_WIDTH, ROW_HEIGHT, ROW_WIDTH, TULIP_WIDTH } from './pageLayout';
 import {
   insetBox,
@@ -25,6 +31,8 @@ const TULIP_BOX: Box = { ...ROW_BOX, x: DISTANCE_WIDTH, width: TULIP_WIDTH };
 const DANGER_BOX: Box = { x: DISTANCE_WIDTH + 4, y: 5, width: 24, height: 24 };
 const FIGURE_PADDING = 4;
 const FRAME_WIDTH = 3;
+const MAX_EXCESS_SYMBOL_COUNT = 3;
+const SYMBOL_GAP = 4;
 
 function renderFigure(text: string, box: Box, maxFontSize: number, color?: string): string {
   return renderLabel(
@@ -46,14 +54,35 @@ function renderDistanceCell(row: RoadbookRow, units: Units): string {
   ].join('');
 }
 
-function renderTulip(note: RoadbookNote): string {
-  const box = insetBox(TULIP_BOX, 1);
+function renderTulip(note: RoadbookNote, box: Box): string {
   const image = note.imported?.tulipImage;
   if (!image) return renderDrawing(drawTulip(note), box);
   // An imported image holds its author's danger marks, but not those of an edit.
   const dangerSymbol = `danger_${note.dangerLevel}`;
   if (!note.edited || !isSymbolName(dangerSymbol)) return renderImage(image, box);
   return renderImage(image, box) + renderDrawing(drawSymbol(dangerSymbol), DANGER_BOX);
+}
+
+/** Returns the symbols that would take space from the text. */
+function selectExcessSymbols(marks: RowMark[]): RowMark[] {
+  const excessCount = Math.max(0, marks.length - FULL_SIZE_MARK_COUNT);
+  return marks
+    .filter(({ kind }) => kind === 'symbol')
+    .slice(0, Math.min(MAX_EXCESS_SYMBOL_COUNT, excessCount));
+}
+
+/** The cell gives its spare width to `symbols`. Inside it they would mean "right of the route". */
+function renderTulipCell(note: RoadbookNote, symbols: RowMark[]): string {
+  const symbolPitch = MAX_MARK_SIZE + SYMBOL_GAP;
+  const width = TULIP_WIDTH - (symbols.length > 0 ? symbolPitch : 0);
+  const symbolBox = { x: DISTANCE_WIDTH + width, width: MAX_MARK_SIZE, height: MAX_MARK_SIZE };
+  return [
+    renderTulip(note, insetBox({ ...TULIP_BOX, width }, 1)),
+    ...symbols.map((symbol, index) =>
+      renderMark(symbol, { ...symbolBox, y: ROW_HEIGHT - (symbols.length - index) * symbolPitch })
+    ),
+    renderRectangle({ ...TULIP_BOX, width }),
+  ].join('');
 }
 
 /** One frame runs from the top of the DZ row to the bottom of the FZ row. */
@@ -71,12 +100,14 @@ function renderZoneFrame({ isZoneStart, isZoneEnd }: RoadbookRow): string {
 
 /** Returns the SVG elements of one FIA row, with its top left corner at the origin. */
 export function renderRow(row: RoadbookRow, units: Units): string {
+  const marks = listRowMarks(row, units);
+  const excessSymbols = selectExcessSymbols(marks);
+  const otherMarks = marks.filter((mark) => !excessSymbols.includes(mark));
   const dangerStyle = { stroke: paperColors.danger, strokeWidth: FRAME_WIDTH };
   return [
     renderDistanceCell(row, units),
-    renderTulip(row.note),
-    renderRectangle(TULIP_BOX),
-    renderDescriptionCell(row, units),
+    renderTulipCell(row.note, excessSymbols),
+    renderDescriptionCell(row.note, otherMarks, units),
     row.isInsideZone ? renderZoneFrame(row) : '',
     row.hasDangerFrame ? renderRectangle(insetBox(ROW_BOX, FRAME_WIDTH / 2), dangerStyle) : '',
     renderRectangle(ROW_BOX),

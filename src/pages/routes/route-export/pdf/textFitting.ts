@@ -2,10 +2,12 @@ import { renderText, type Box } from './svgElements';
 
 const LINE_HEIGHT_EM = 1.16;
 const FONT_SCALE_STEP = 0.95;
+/** Down to this scale, text shrinks rather than breaks inside a word. */
+const MIN_WHOLE_WORD_SCALE = 0.65;
 
 /** Upper estimates of the advance in Helvetica Bold, which is wider than Roboto Bold. */
 const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
-  [/[ .,:;!'’·()/fijltI-]/, 0.33],
+  [/[\s.,:;!'’·()/fijltI-]/, 0.33],
   [/[r°]/, 0.4],
   [/[mwMW%@]/, 0.95],
   [/[\daceksvxyz]/, 0.58],
@@ -23,12 +25,21 @@ interface Paragraph {
   isBold: boolean;
 }
 
+const cachedWidthsEm = new Map<string, number>();
+
+function getCharacterWidthEm(character: string): number {
+  let widthEm = cachedWidthsEm.get(character);
+  if (widthEm === undefined) {
+    const entry = CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character));
+    widthEm = entry?.[1] ?? DEFAULT_CHARACTER_WIDTH_EM;
+    cachedWidthsEm.set(character, widthEm);
+  }
+  return widthEm;
+}
+
 /** SVG does not wrap text and the app cannot measure the printer's font, so widths are estimated. */
 function estimateWidthEm(text: string): number {
-  return [...text].reduce((widthEm, character) => {
-    const entry = CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character));
-    return widthEm + (entry?.[1] ?? DEFAULT_CHARACTER_WIDTH_EM);
-  }, 0);
+  return [...text].reduce((widthEm, character) => widthEm + getCharacterWidthEm(character), 0);
 }
 
 /** Returns `maxFontSize`, or the smaller size at which `text` fits `width` on one line. */
@@ -36,10 +47,13 @@ export function fitFontSize(text: string, width: number, maxFontSize: number): n
   return Math.min(maxFontSize, width / estimateWidthEm(text));
 }
 
+function listWords(text: string): string[] {
+  return text.match(/[^ \t\r\n]+/g) ?? [];
+}
+
 /** Breaks at spaces, and inside a word that is wider than `maxWidthEm`. */
 function wrapText(text: string, maxWidthEm: number): string[] {
-  const words = text.match(/[^ \t\r\n]+/g) ?? [];
-  const pieces = words.flatMap((word) =>
+  const pieces = listWords(text).flatMap((word) =>
     estimateWidthEm(word) <= maxWidthEm ? [` ${word}`] : [' ', ...word]
   );
   const lines = [''];
@@ -63,9 +77,18 @@ function measureHeight(lines: Paragraph[]): number {
   return lines.reduce((height, { fontSize }) => height + fontSize * LINE_HEIGHT_EM, 0);
 }
 
+/** Returns the largest scale at which every word fits `width`, within the allowed range. */
+function selectInitialScale(paragraphs: Paragraph[], width: number): number {
+  const wordWidths = paragraphs.flatMap(({ text, fontSize }) =>
+    listWords(text).map((word) => fontSize * estimateWidthEm(word))
+  );
+  const wholeWordScale = Math.floor((100 * width) / Math.max(width, ...wordWidths)) / 100;
+  return Math.max(MIN_WHOLE_WORD_SCALE, wholeWordScale);
+}
+
 /** Wraps `paragraphs`, and reduces their font sizes together until all text fits `box`. */
 export function renderParagraphs(paragraphs: Paragraph[], box: Box): string {
-  let fontScale = 1;
+  let fontScale = selectInitialScale(paragraphs, box.width);
   let lines = wrapParagraphs(paragraphs, box.width, fontScale);
   while (measureHeight(lines) > box.height) {
     fontScale *= FONT_SCALE_STEP;
