@@ -1,6 +1,10 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
 import { isRefusal } from './apiError';
-import { sendRequest } from './sendRequest';
+import { fetchBytes, sendRequest } from './sendRequest';
+
+const CONNECTION = { baseUrl: 'https://dustbook.test', token: null };
+
+afterEach(() => jest.restoreAllMocks());
 
 /** Returns the error of a write that gets the given response. */
 function getWriteError(status: number, data: unknown) {
@@ -9,7 +13,7 @@ function getWriteError(status: number, data: unknown) {
     if (status < 400) return response;
     throw new AxiosError('Request failed', AxiosError.ERR_BAD_REQUEST, config, null, response);
   };
-  const connection = { baseUrl: 'https://dustbook.test', token: null, adapter };
+  const connection = { ...CONNECTION, adapter };
   return sendRequest('/tracks/1', { method: 'DELETE', connection }).catch((error) => error);
 }
 
@@ -31,4 +35,59 @@ it.each([
   const error = await getWriteError(status, { error: { code: 'any', message: 'Any' } });
 
   expect(isRefusal(error)).toBe(isExpectedRefusal);
+});
+
+it('sends a JSON body without parsing it', async () => {
+  const body = '{"name":"Erg"}';
+  const parseJson = jest.spyOn(JSON, 'parse');
+  const adapter: AxiosAdapter = async (config) => ({
+    config,
+    status: 204,
+    data: '',
+    statusText: '',
+    headers: {},
+  });
+
+  await sendRequest('/tracks/1', {
+    method: 'PUT',
+    headers: { 'Content-Type': 'application/json' },
+    body,
+    connection: { ...CONNECTION, adapter },
+  });
+
+  expect(parseJson).not.toHaveBeenCalledWith(body);
+});
+
+describe('bytes', () => {
+  const bytes = Uint8Array.of(0, 200, 255);
+  const mockFetch = () => jest.spyOn(globalThis, 'fetch');
+  const downloadFile = () => fetchBytes('/files/1', { connection: CONNECTION });
+
+  it('are uploaded through fetch', async () => {
+    const fetchSpy = mockFetch().mockResolvedValue(new Response(null, { status: 204 }));
+
+    await sendRequest('/files', { method: 'POST', body: bytes, connection: CONNECTION });
+
+    const request = new Request(...fetchSpy.mock.calls[0]);
+    expect(new Uint8Array(await request.arrayBuffer())).toEqual(bytes);
+  });
+
+  it('are downloaded through fetch', async () => {
+    mockFetch().mockResolvedValue(new Response(bytes));
+
+    expect(await downloadFile()).toEqual(bytes);
+  });
+
+  it("fail with the code of the server's refusal", async () => {
+    const error = { code: 'premium_required', message: 'Any' };
+    mockFetch().mockResolvedValue(Response.json({ error }, { status: 403 }));
+
+    await expect(downloadFile()).rejects.toMatchObject({ code: error.code, status: 403 });
+  });
+
+  it('fail with the code offline without a connection', async () => {
+    mockFetch().mockRejectedValue(new Error('fetch failed'));
+
+    await expect(downloadFile()).rejects.toMatchObject({ code: 'offline' });
+  });
 });

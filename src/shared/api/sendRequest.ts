@@ -56,6 +56,20 @@ function createAxiosConfig(url: string, options: RequestOptions): AxiosRequestCo
   };
 }
 
+function createJsonConfig(url: string, options: RequestOptions): AxiosRequestConfig {
+  // The body is already JSON text, which the default transform would parse only to check it.
+  return { ...createAxiosConfig(url, options), transformRequest: [] };
+}
+
+/**
+ * The default adapter uses XMLHttpRequest, for which React Native converts bytes to and from base64
+ * in JavaScript. That takes about a second for 6 MB. Expo's `fetch` passes bytes as they are.
+ */
+function createBinaryConfig(url: string, options: RequestOptions): AxiosRequestConfig {
+  const config = createAxiosConfig(url, options);
+  return { ...config, adapter: config.adapter ?? 'fetch' };
+}
+
 const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
 
 /** Without a JIT compiler, a compiled schema validates a long point list over ten times faster. */
@@ -67,8 +81,9 @@ function getCompiledSchema(schema: z.ZodType): z.ZodType {
 
 /** Sends every request of the generated client, and validates the response. */
 export async function sendRequest<Result>(url: string, options: RequestOptions): Promise<Result> {
+  const createConfig = options.body instanceof Uint8Array ? createBinaryConfig : createJsonConfig;
   try {
-    const { data, status } = await axios.request(createAxiosConfig(url, options));
+    const { data, status } = await axios.request(createConfig(url, options));
     // A captive portal answers a write with its own page, which must not count as an acknowledgement.
     if (!options.schema && status !== 204)
       throw new Error(`Expected status 204, received ${status}`);
@@ -91,7 +106,7 @@ export async function fetchBytes(
 ): Promise<Uint8Array<ArrayBuffer>> {
   try {
     const { data } = await axios.request<ArrayBuffer>({
-      ...createAxiosConfig(url, { timeoutMs: TRANSFER_TIMEOUT_MS, ...options }),
+      ...createBinaryConfig(url, { timeoutMs: TRANSFER_TIMEOUT_MS, ...options }),
       responseType: 'arraybuffer',
       transformResponse: parseErrorEnvelope,
     });
