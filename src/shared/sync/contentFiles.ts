@@ -1,3 +1,5 @@
+import { parseChunkedJson, stringifyChunkedJson } from '../lib/json';
+import { runSteps } from '../lib/steps';
 import { writeWholeFile, type FileStore } from '../storage';
 
 class ContentReadError extends Error {
@@ -18,18 +20,29 @@ export class ContentFiles {
   }
 
   async writeContent(contentId: string, content: object): Promise<void> {
-    const fileContent = content instanceof Uint8Array ? content : JSON.stringify(content);
+    const fileContent =
+      content instanceof Uint8Array ? content : await runSteps(stringifyChunkedJson(content));
     await writeWholeFile(this.fileStore, this.getPath(contentId), fileContent);
     this.unreadableContentIds.delete(contentId);
   }
 
-  async readJson<Content>(contentId: string): Promise<Content> {
+  private async parseFile<Content>(contentId: string): Promise<{ text: string; content: Content }> {
     try {
-      return JSON.parse(await this.fileStore.readText(this.getPath(contentId)));
+      const text = await this.fileStore.readText(this.getPath(contentId));
+      return { text, content: await runSteps(parseChunkedJson<Content>(text)) };
     } catch (error) {
       this.unreadableContentIds.add(contentId);
       throw new ContentReadError(`Reading contentId=${contentId} failed`, { cause: error });
     }
+  }
+
+  async readJson<Content>(contentId: string): Promise<Content> {
+    return (await this.parseFile<Content>(contentId)).content;
+  }
+
+  /** Like `readJson`, it rejects for a truncated file. */
+  async readJsonText(contentId: string): Promise<string> {
+    return (await this.parseFile(contentId)).text;
   }
 
   /** True from a failed `readJson` until the file is written again. A power loss can cut a file. */

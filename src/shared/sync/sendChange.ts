@@ -16,15 +16,30 @@ const DELETE_REQUESTS = {
   place: api.deletePlace,
 };
 
+/** Sends the file as it is, because serialising a long point list again would stall the screen. */
+async function putStoredJson(
+  url: string,
+  contentId: string,
+  { files, options }: SendContext
+): Promise<void> {
+  await api.sendRequest(url, {
+    ...options,
+    method: 'PUT',
+    headers: { 'Content-Type': 'application/json' },
+    body: await files.readJsonText(contentId),
+  });
+}
+
 async function sendRecord(
   { recordType, recordId, summary, contentId }: Extract<QueuedChange, { kind: 'put' }>,
-  { files, edit, options }: SendContext
+  context: SendContext
 ): Promise<void> {
+  const { files, edit, options } = context;
   if (!contentId) return api.putPlace(recordId, api.PlaceInput.parse(summary), edit, options);
   if (recordType === 'track')
-    return api.putTrack(recordId, await files.readJson<api.Track>(contentId), edit, options);
+    return putStoredJson(api.getPutTrackUrl(recordId, edit), contentId, context);
   if (recordType === 'ride')
-    return api.putRide(recordId, await files.readJson<api.Ride>(contentId), edit, options);
+    return putStoredJson(api.getPutRideUrl(recordId, edit), contentId, context);
   const { name, trackId } = api.RouteSummary.parse(summary);
   const { notes, waypoints, speedZones } = await files.readJson<api.Route>(contentId);
   return api.putRoute(

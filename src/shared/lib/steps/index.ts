@@ -1,1 +1,3 @@
-export { runSteps, type StepOptions, type Steps } from './steps';
+export { completeSteps, type Steps } from '@dustbook/core/steps';
+export { runSteps, type StepOptions } from './steps';
+export { useStepsResult } from './useStepsResult';

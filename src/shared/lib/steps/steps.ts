@@ -1,8 +1,7 @@
+import type { Steps } from '@dustbook/core/steps';
+
 /** How long steps run before the event loop gets a turn. */
 const TIME_SLICE_MS = 30;
-
-/** Work that can pause at each `yield`. A yielded number is the progress from 0 to 1. */
-export type Steps<Result> = Generator<number | undefined, Result>;
 
 export interface StepOptions {
   /** Receives a fraction from 0 to 1 that never decreases. */

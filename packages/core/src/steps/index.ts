@@ -1,0 +1,1 @@
+export { completeSteps, type Steps } from './steps';

@@ -1,0 +1,1 @@
+export { parseChunkedJson, stringifyChunkedJson } from './chunkedJson';
