@@ -85,10 +85,17 @@ async function pullRecords(
   return faults;
 }
 
-/** Routes come first, because they are what a rider needs without signal. */
+/**
+ * Routes come first, because they are what a rider needs without signal. They are in the order of
+ * the Routes list, which would otherwise show each download at its top and load its thumbnail.
+ */
 function listPageRecords(page: Changes): ServerRecord[] {
+  const routes = [...page.routes].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)
+  );
+  const sortedPage = { ...page, routes };
   return (['route', 'place', 'track', 'ride'] as const).flatMap((recordType) =>
-    page[`${recordType}s`].map((summary) => ({ recordType, summary }))
+    sortedPage[`${recordType}s`].map((summary) => ({ recordType, summary }))
   );
 }
 

@@ -168,6 +168,24 @@ describe('pull', () => {
     expect(phone.network.requestLines).toEqual(['GET /sync/changes?cursor=1']);
   });
 
+  it('downloads the newest route first', async () => {
+    const [, newestId] = ['2026-01-01', '2026-03-01', '2026-02-01'].map((date) => {
+      const id = randomUUID();
+      const createdAt = `${date}T08:00:00Z`;
+      server.records.saveRecord('route', {
+        ...sampleRoute,
+        id,
+        contentId: randomUUID(),
+        createdAt,
+      });
+      return id;
+    });
+
+    await phone.runSync();
+
+    expect(phone.network.requestLines[1]).toContain(`GET /routes/${newestId}`);
+  });
+
   it('fetches every page', async () => {
     for (let index = 0; index < 120; index++)
       server.records.saveRecord('place', buildTestPlace(`Place ${index}`));

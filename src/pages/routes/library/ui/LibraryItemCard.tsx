@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouteCard } from '@/entities/route';
 import { TrackRow } from '@/entities/track';
@@ -32,13 +32,13 @@ function RideRow({ ride, onPress }: { ride: RideSummary; onPress: () => void }):
   );
 }
 
-export function LibraryItemCard({
-  item: { recordType, summary },
-  onPress,
-}: {
-  item: LibraryItem;
-  onPress: () => void;
-}): ReactElement {
+/** The item is spread into the props, so that a sync renders only the cards whose summary has changed. */
+export const LibraryItemCard = memo(function LibraryItemCard({
+  onOpen,
+  ...item
+}: LibraryItem & { onOpen: (item: LibraryItem) => void }): ReactElement {
+  const { recordType, summary } = item;
+  const onPress = (): void => onOpen(item);
   switch (recordType) {
     case 'route':
       return <RouteCard route={summary} onPress={onPress} />;
@@ -55,4 +55,4 @@ export function LibraryItemCard({
         />
       );
   }
-}
+});

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useSyncBannerProps } from '@/entities/sync-queue';
 import type { TabParams } from '@/shared/navigation';
 import { useSession, useSyncState } from '@/shared/session';
@@ -26,12 +26,15 @@ export function LibraryPage({
     return { status: 'error', error: { code: sync.status }, onRetry: () => refresh.mutate() };
   }
 
-  function openItem({ recordType, summary: { id } }: LibraryItem): void {
-    if (recordType === 'route') navigation.navigate('RouteDetail', { routeId: id });
-    else if (recordType === 'track') navigation.navigate('TrackDetail', { trackId: id });
-    else if (recordType === 'ride') navigation.navigate('RideDetail', { rideId: id });
-    else navigation.navigate('PlaceDetail', { placeId: id });
-  }
+  const openItem = useCallback(
+    ({ recordType, summary: { id } }: LibraryItem) => {
+      if (recordType === 'route') navigation.navigate('RouteDetail', { routeId: id });
+      else if (recordType === 'track') navigation.navigate('TrackDetail', { trackId: id });
+      else if (recordType === 'ride') navigation.navigate('RideDetail', { rideId: id });
+      else navigation.navigate('PlaceDetail', { placeId: id });
+    },
+    [navigation]
+  );
 
   return (
     <LibraryScreen

@@ -101,7 +101,7 @@ export function LibraryScreen(props: LibraryScreenProps): ReactElement {
         getItemType={(item) => item.recordType}
         renderItem={({ item }) => (
           <View className="pb-md">
-            <LibraryItemCard item={item} onPress={() => onOpenItem(item)} />
+            <LibraryItemCard {...item} onOpen={onOpenItem} />
           </View>
         )}
         ListHeaderComponent={
