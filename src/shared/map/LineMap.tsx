@@ -1,7 +1,8 @@
 import { computeBounds, type Position } from '@dustbook/core/geometry';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { mapColors } from '../config';
-import { createCasedLines, createEndMarkers } from './lineStyles';
+import { useStepsResult } from '../lib/steps';
+import { createCasedLinesInSteps, createEndMarkers } from './lineStyles';
 import { MapView } from './MapView';
 import type { MapViewProps } from './mapViewProps';
 
@@ -12,13 +13,15 @@ interface LineMapProps extends Pick<MapViewProps, 'coveredInsets' | 'isInteracti
 
 /** A map that is fitted to one plain line. */
 export function LineMap({ positions, markers = [], ...mapProps }: LineMapProps): ReactElement {
-  const lines = useMemo(() => createCasedLines('line', positions, mapColors.accent), [positions]);
-  const bounds = useMemo(() => computeBounds(lines[0].positions), [lines]);
+  const lines = useStepsResult(
+    useCallback(() => createCasedLinesInSteps('line', positions, mapColors.accent), [positions])
+  );
+  const bounds = useMemo(() => computeBounds(positions), [positions]);
   return (
     <MapView
       {...mapProps}
       camera={{ bounds }}
-      lines={lines}
+      lines={lines ?? []}
       markers={[...createEndMarkers(positions), ...markers]}
     />
   );

@@ -14,6 +14,7 @@ export {
   DASH_PATTERN,
   LINE_WIDTH,
   createCasedLines,
+  createCasedLinesInSteps,
   createCasingLine,
   createEndMarkers,
   getDisplayToleranceM,

@@ -1,7 +1,8 @@
 import type { Position } from '@dustbook/core/geometry';
 import { fixedColors } from '../config';
 import { i18n } from '../i18n';
-import { simplifyLine } from '../lib/lines';
+import { simplifyLineInSteps } from '../lib/lines';
+import { completeSteps, type Steps } from '../lib/steps';
 import type { MapLine, MapMarker } from './mapViewProps';
 
 export const DASH_PATTERN = [6, 5];
@@ -20,13 +21,23 @@ export function createCasingLine(id: string, positions: readonly Position[]): Ma
 }
 
 /** Returns one simplified line in `color`, on a white casing. */
-export function createCasedLines(
+export function* createCasedLinesInSteps(
   id: string,
   allPositions: readonly Position[],
   color: string
-): MapLine[] {
-  const positions = simplifyLine(allPositions, getDisplayToleranceM(allPositions.length));
+): Steps<MapLine[]> {
+  const toleranceM = getDisplayToleranceM(allPositions.length);
+  const positions = yield* simplifyLineInSteps(allPositions, toleranceM);
   return [createCasingLine(id, positions), { id, positions, color, width: LINE_WIDTH }];
+}
+
+/** Use it only for a short line, since it does not pause. */
+export function createCasedLines(
+  id: string,
+  positions: readonly Position[],
+  color: string
+): MapLine[] {
+  return completeSteps(createCasedLinesInSteps(id, positions, color));
 }
 
 export function createEndMarkers(positions: readonly Position[]): MapMarker[] {

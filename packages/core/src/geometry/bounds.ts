@@ -12,15 +12,15 @@ export interface Bounds {
 /** `positions` must not be empty. */
 export function computeBounds(positions: readonly Position[]): Bounds {
   const first = positions[0];
-  const bounds = { south: first.lat, west: first.lon, north: first.lat, east: first.lon };
+  let { lat: south, lat: north, lon: west, lon: east } = first;
   for (const { lat, lon } of positions) {
     const unwrappedLon = first.lon + normalizeSignedDeg(lon - first.lon);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.north = Math.max(bounds.north, lat);
-    bounds.west = Math.min(bounds.west, unwrappedLon);
-    bounds.east = Math.max(bounds.east, unwrappedLon);
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+    if (unwrappedLon < west) west = unwrappedLon;
+    if (unwrappedLon > east) east = unwrappedLon;
   }
-  return bounds;
+  return { south, west, north, east };
 }
 
 export function getBoundsCenter({ south, west, north, east }: Bounds): Position {

@@ -5,6 +5,7 @@ import {
   type PlanePoint,
   type Position,
 } from '../geometry';
+import { completeSteps, type Steps } from '../steps';
 
 /** Douglas-Peucker is quadratic on a long winding line. Sections make it linear, for one more point each. */
 const SECTION_SEGMENT_COUNT = 128;
@@ -18,6 +19,10 @@ type SimplifyPlaneLine = (points: PlanePoint[], tolerance: number) => PlanePoint
 interface LineSimplifier {
   /** Drops the points that move the line by less than about `toleranceM`. */
   simplifyLine: <Point extends Position>(points: readonly Point[], toleranceM: number) => Point[];
+  simplifyLineInSteps: <Point extends Position>(
+    points: readonly Point[],
+    toleranceM: number
+  ) => Steps<Point[]>;
   /** Returns at most 100 positions that show the shape of the line on a card. */
   simplifyToOutline: (positions: readonly Position[]) => Position[];
 }
@@ -30,16 +35,24 @@ export function createLineSimplifier(simplifyPlaneLine: SimplifyPlaneLine): Line
     return points.filter((_point, index) => keptPlanePoints.has(planePoints[index]));
   }
 
-  function simplifyLine<Point extends Position>(
+  function* simplifyLineInSteps<Point extends Position>(
     points: readonly Point[],
     toleranceM: number
-  ): Point[] {
+  ): Steps<Point[]> {
     const keptPoints = points.slice(0, 1);
     for (let index = 0; index < points.length - 1; index += SECTION_SEGMENT_COUNT) {
       const section = points.slice(index, index + SECTION_SEGMENT_COUNT + 1);
       keptPoints.push(...simplifySection(section, toleranceM).slice(1));
+      yield;
     }
     return keptPoints;
+  }
+
+  function simplifyLine<Point extends Position>(
+    points: readonly Point[],
+    toleranceM: number
+  ): Point[] {
+    return completeSteps(simplifyLineInSteps(points, toleranceM));
   }
 
   function simplifyToOutline(positions: readonly Position[]): Position[] {
@@ -59,5 +72,5 @@ export function createLineSimplifier(simplifyPlaneLine: SimplifyPlaneLine): Line
     return outline;
   }
 
-  return { simplifyLine, simplifyToOutline };
+  return { simplifyLine, simplifyLineInSteps, simplifyToOutline };
 }

@@ -1,9 +1,10 @@
 import type { RouteSegment, RouteVersion, Surface } from '@/shared/api';
 import { mapColors } from '@/shared/config';
 import { i18n } from '@/shared/i18n';
-import { simplifyLine } from '@/shared/lib/lines';
+import { simplifyLineInSteps } from '@/shared/lib/lines';
+import { completeSteps, type Steps } from '@/shared/lib/steps';
 import {
-  createCasedLines,
+  createCasedLinesInSteps,
   createCasingLine,
   createEndMarkers,
   getDisplayToleranceM,
@@ -23,19 +24,23 @@ const SURFACE_LINE_STYLES: Record<Surface, Pick<MapLine, 'color' | 'isDashed'>> 
   unknown: { color: mapColors.secondary },
 };
 
-/** Returns a casing for the whole route, followed by one line per surface segment. Memoise the result. */
-export function createRouteLines(
+/** Returns a casing for the whole route, followed by one line per surface segment. */
+export function* createRouteLinesInSteps(
   geometry: RouteVersion['geometry'],
   segments: RouteSegment[]
-): MapLine[] {
-  if (segments.length === 0) return createCasedLines('route', geometry, mapColors.accent);
+): Steps<MapLine[]> {
+  if (segments.length === 0)
+    return yield* createCasedLinesInSteps('route', geometry, mapColors.accent);
   const toleranceM = getDisplayToleranceM(geometry.length);
-  const surfaceLines = segments.map(({ fromIdx, toIdx, surface }) => ({
-    id: `route-${fromIdx}`,
-    positions: simplifyLine(geometry.slice(fromIdx, toIdx + 1), toleranceM),
-    width: LINE_WIDTH,
-    ...SURFACE_LINE_STYLES[surface],
-  }));
+  const surfaceLines: MapLine[] = [];
+  for (const { fromIdx, toIdx, surface } of segments) {
+    surfaceLines.push({
+      id: `route-${fromIdx}`,
+      positions: yield* simplifyLineInSteps(geometry.slice(fromIdx, toIdx + 1), toleranceM),
+      width: LINE_WIDTH,
+      ...SURFACE_LINE_STYLES[surface],
+    });
+  }
   return [
     createCasingLine(
       'route',
@@ -43,6 +48,14 @@ export function createRouteLines(
     ),
     ...surfaceLines,
   ];
+}
+
+/** Use it only for a short line, since it does not pause. */
+export function createRouteLines(
+  geometry: RouteVersion['geometry'],
+  segments: RouteSegment[]
+): MapLine[] {
+  return completeSteps(createRouteLinesInSteps(geometry, segments));
 }
 
 export function createRouteMarkers({

@@ -1,8 +1,9 @@
 import { computeBounds } from '@dustbook/core/geometry';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import type { RouteVersion } from '@/shared/api';
+import { useStepsResult } from '@/shared/lib/steps';
 import { MapView, type MapViewProps } from '@/shared/map';
-import { createRouteLines, createRouteMarkers } from '../model/routeOverlays';
+import { createRouteLinesInSteps, createRouteMarkers } from '../model/routeOverlays';
 
 interface RouteMapProps extends Partial<MapViewProps> {
   /** Must have geometry. */
@@ -17,17 +18,19 @@ export function RouteMap({
   ...mapProps
 }: RouteMapProps): ReactElement {
   const { geometry, segments, waypoints } = route;
-  const routeLines = useMemo(() => createRouteLines(geometry, segments), [geometry, segments]);
+  const routeLines = useStepsResult(
+    useCallback(() => createRouteLinesInSteps(geometry, segments), [geometry, segments])
+  );
   const routeMarkers = useMemo(
     () => createRouteMarkers({ geometry, waypoints }),
     [geometry, waypoints]
   );
-  const bounds = useMemo(() => computeBounds(routeLines[0].positions), [routeLines]);
+  const bounds = useMemo(() => computeBounds(geometry), [geometry]);
   return (
     <MapView
       camera={{ bounds }}
       {...mapProps}
-      lines={[...routeLines, ...lines]}
+      lines={[...(routeLines ?? []), ...lines]}
       markers={[...routeMarkers, ...markers]}
     />
   );

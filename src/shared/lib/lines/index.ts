@@ -1,1 +1,6 @@
-export { decodeOutline, encodeOutline, simplifyLine } from './lineSimplification';
+export {
+  decodeOutline,
+  encodeOutline,
+  simplifyLine,
+  simplifyLineInSteps,
+} from './lineSimplification';

@@ -5,7 +5,7 @@ import simplify from 'simplify-js';
 
 const lineSimplifier = createLineSimplifier(simplify);
 
-export const { simplifyLine } = lineSimplifier;
+export const { simplifyLine, simplifyLineInSteps } = lineSimplifier;
 
 export function encodeOutline(positions: readonly Position[]): string {
   return encode(lineSimplifier.simplifyToOutline(positions).map(({ lat, lon }) => [lat, lon]));
