@@ -21,7 +21,7 @@ function createRide(route: RiddenRoute | null, toM: number): Ride {
     ...createSampleFixes({ fromM: 6410, toM, startT }),
   ];
   const session = { userId: sampleRoute.ownerId, header: createRideHeader(route) };
-  const ride = buildRide(session, points, summarizeRide(prepareRoute(route), points));
+  const ride = buildRide(session, points, points, summarizeRide(prepareRoute(route), points));
   if (ride === null) throw new Error('The sample ride has no accepted fix');
   return ride;
 }

@@ -9,6 +9,7 @@ import { BackgroundAccessDialog } from '@/pages/riding/ride/ui/BackgroundAccessD
 import { RideScreen } from '@/pages/riding/ride/ui/RideScreen';
 import { UnitsContext } from '@/shared/i18n';
 import { simplifyLine } from '@/shared/lib/lines';
+import { completeSteps } from '@/shared/lib/steps';
 import { createSampleFixes, sampleRiddenRoute } from '../../fixtures/sampleRides';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 
@@ -31,12 +32,13 @@ function simulateReadings(route: RiddenRoute | null, distM: number, offsetM: num
     ...createSampleFixes({ fromM: excursionStartM, toM: distM, offsetM, startT: 0 }),
   ];
   const preparedRoute = prepareRoute(route);
+  const corners = completeSteps(findCorners(preparedRoute, simplifyLine));
   const state = replayRide(
     preparedRoute,
     fixes.map((fix) => ({ type: 'fix', ...fix }))
   );
   return {
-    ...selectNavigationReadings(preparedRoute, findCorners(preparedRoute, simplifyLine), state),
+    ...selectNavigationReadings(preparedRoute, corners, state),
     recentPath: fixes,
     hasWriteFailed: false,
   };

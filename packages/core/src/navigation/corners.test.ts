@@ -2,6 +2,7 @@ import simplify from 'simplify-js';
 
 import type { Position } from '../geometry';
 import { createLineSimplifier } from '../simplification';
+import { completeSteps } from '../steps';
 import { findCorners } from './corners';
 import { selectNextCorners } from './nextCorner';
 import { replayRide } from './rideReducer';
@@ -12,7 +13,8 @@ const { simplifyLine } = createLineSimplifier(simplify);
 const RIGHT_THEN_LEFT = parsePath('0,0 0,500 230,500 230,1000');
 
 function listCornerAngles(geometry: Position[]): number[] {
-  return findCorners(createRoute({ geometry }), simplifyLine).map(({ angleDeg }) => angleDeg);
+  const corners = completeSteps(findCorners(createRoute({ geometry }), simplifyLine));
+  return corners.map(({ angleDeg }) => angleDeg);
 }
 
 describe('findCorners', () => {
@@ -64,7 +66,7 @@ describe('selectNextCorners', () => {
 
   function readCornersAt(endDistM: number) {
     const state = replayRide(route, simulateFixes(RIGHT_THEN_LEFT, { endDistM }));
-    return selectNextCorners(findCorners(route, simplifyLine), state);
+    return selectNextCorners(completeSteps(findCorners(route, simplifyLine)), state);
   }
 
   it('gives the next corner and the one after it', () => {

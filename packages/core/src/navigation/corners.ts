@@ -5,6 +5,7 @@ import {
   measureTurnDeg,
   type Position,
 } from '../geometry';
+import type { Steps } from '../steps';
 import type { PreparedRoute } from './preparedRoute';
 import type { RouteLine } from './routeLine';
 import { listShapePoints, type ShapePoint, type SimplifyLine } from './routeShape';
@@ -32,13 +33,15 @@ interface Vertex {
  * Returns the bends where the heading changes by 30° or more within 50 m, in route order.
  * `simplifyLine` comes from `createLineSimplifier`.
  */
-export function findCorners({ line }: PreparedRoute, simplifyLine: SimplifyLine): Corner[] {
+export function* findCorners({ line }: PreparedRoute, simplifyLine: SimplifyLine): Steps<Corner[]> {
   if (line === null) return [];
-  const vertices = listVertices(listShapePoints(line, simplifyLine));
-  return groupIntoBends(line, vertices)
-    .filter((bend) => bend.some((vertex) => isSharp(line, vertex)))
-    .map(createCorner)
-    .filter(({ angleDeg }) => Math.abs(angleDeg) >= MIN_CORNER_ANGLE_DEG);
+  const vertices = listVertices(yield* listShapePoints(line, simplifyLine));
+  const corners: Corner[] = [];
+  for (const bend of groupIntoBends(line, vertices)) {
+    yield;
+    if (bend.some((vertex) => isSharp(line, vertex))) corners.push(createCorner(bend));
+  }
+  return corners.filter(({ angleDeg }) => Math.abs(angleDeg) >= MIN_CORNER_ANGLE_DEG);
 }
 
 function listVertices(points: readonly ShapePoint[]): Vertex[] {

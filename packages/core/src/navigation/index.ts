@@ -2,7 +2,12 @@ export { findCorners, type Corner } from './corners';
 export type { Fix } from './fix';
 export { selectGpsSignal, type GpsSignal } from './gpsSignal';
 export { selectNextCorners, type UpcomingCorner } from './nextCorner';
-export { prepareRoute, type NavigationRoute, type PreparedRoute } from './preparedRoute';
+export {
+  prepareRoute,
+  prepareRouteInSteps,
+  type NavigationRoute,
+  type PreparedRoute,
+} from './preparedRoute';
 export type { RideEvent } from './rideEvent';
 export { reduceRide, replayRide } from './rideReducer';
 export {
@@ -18,6 +23,7 @@ export {
 export { createRideState, type RideState } from './rideState';
 export {
   listAcceptedFixes,
+  listAcceptedFixesInSteps,
   selectRideSummary,
   summarizeRide,
   summarizeRideInSteps,

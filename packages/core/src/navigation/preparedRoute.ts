@@ -1,4 +1,5 @@
 import type { Position } from '../geometry';
+import { completeSteps, type Steps } from '../steps';
 import { prepareNotes, type NavigationNote, type PreparedNote } from './currentNote';
 import { buildRouteLine, type RouteLine } from './routeLine';
 import { prepareSpeedZones, type NavigationSpeedZone, type PreparedSpeedZone } from './speedZones';
@@ -28,8 +29,12 @@ const EMPTY_ROUTE: NavigationRoute = { geometry: [], waypoints: [], speedZones: 
 
 /** Pass null to record a ride without a route. */
 export function prepareRoute(route: NavigationRoute | null): PreparedRoute {
+  return completeSteps(prepareRouteInSteps(route));
+}
+
+export function* prepareRouteInSteps(route: NavigationRoute | null): Steps<PreparedRoute> {
   if (route === null) return { ...prepareRoute(EMPTY_ROUTE), kind: 'recording' };
-  const line = route.geometry.length >= 2 ? buildRouteLine(route.geometry) : null;
+  const line = route.geometry.length >= 2 ? yield* buildRouteLine(route.geometry) : null;
   return {
     kind: line === null ? 'roadbook_only' : 'geometry',
     line,

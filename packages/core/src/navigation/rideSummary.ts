@@ -1,4 +1,5 @@
 import { computeRideScore, type RideResult } from '../scoring';
+import { completeSteps, type Steps } from '../steps';
 import { measureCoveredM } from './coverage';
 import { measureDurationS, type Fix } from './fix';
 import { filterFix, INITIAL_FIX_FILTER } from './fixFilter';
@@ -7,6 +8,8 @@ import { reduceRide } from './rideReducer';
 import { createRideState, getRiddenDistanceM, type RideState } from './rideState';
 import type { NavigationSpeedZone } from './speedZones';
 import type { NavigationWaypoint, WaypointResult } from './waypoints';
+
+const FILTERED_FIXES_PER_STEP = 500;
 
 /** Times are epoch milliseconds. */
 export interface RideSummary extends RideResult {
@@ -27,17 +30,13 @@ export interface RideSummary extends RideResult {
 
 /** Computes the saved ride. `fixes` may be in any order, and include duplicates and bad fixes. */
 export function summarizeRide(route: PreparedRoute, fixes: readonly Fix[]): RideSummary {
-  const steps = summarizeRideInSteps(route, fixes);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return completeSteps(summarizeRideInSteps(route, fixes));
 }
 
-/** Like `summarizeRide`, but it yields after each fix, so that the caller can keep a screen responsive. */
 export function* summarizeRideInSteps(
   route: PreparedRoute,
   fixes: readonly Fix[]
-): Generator<undefined, RideSummary> {
+): Steps<RideSummary> {
   let state = createRideState(route);
   for (const fix of sortByTime(fixes)) {
     state = reduceRide(route, state, { ...fix, type: 'fix' });
@@ -78,11 +77,18 @@ export function selectRideSummary(route: PreparedRoute, state: RideState): RideS
 export function listAcceptedFixes<RecordedFix extends Fix>(
   fixes: readonly RecordedFix[]
 ): RecordedFix[] {
+  return completeSteps(listAcceptedFixesInSteps(fixes));
+}
+
+export function* listAcceptedFixesInSteps<RecordedFix extends Fix>(
+  fixes: readonly RecordedFix[]
+): Steps<RecordedFix[]> {
   const sortedFixes = sortByTime(fixes);
   const acceptedFixes = new Set<Fix>();
   let filter = INITIAL_FIX_FILTER;
-  for (const fix of sortedFixes) {
-    const result = filterFix(filter, fix);
+  for (let index = 0; index < sortedFixes.length; index++) {
+    if (index % FILTERED_FIXES_PER_STEP === 0) yield;
+    const result = filterFix(filter, sortedFixes[index]);
     if (result.isRelocation && filter.acceptedCount === 1) acceptedFixes.clear();
     result.acceptedFixes.forEach((acceptedFix) => acceptedFixes.add(acceptedFix));
     filter = result.filter;

@@ -6,6 +6,7 @@ import {
   type MeasuredPath,
   type Position,
 } from '../geometry';
+import type { Steps } from '../steps';
 import { buildBoxTree, findNearestItem, type BoxTree } from './boxTree';
 
 const THINNING_TOLERANCE_M = 0.5;
@@ -24,9 +25,11 @@ export interface RouteLine extends MeasuredPath {
 }
 
 /** `geometry` has at least two positions. */
-export function buildRouteLine(geometry: readonly Position[]): RouteLine {
+export function* buildRouteLine(geometry: readonly Position[]): Steps<RouteLine> {
   const distancesM = computeCumulativeDistancesM(geometry);
+  yield;
   const keptIndexes = listShapeIndexes(geometry, distancesM);
+  yield;
   const positions = keptIndexes.map((index) => geometry[index]);
   const lastIndex = geometry.length - 1;
   return {

@@ -1,4 +1,5 @@
 import { normalizeSignedDeg, type Position } from '../geometry';
+import type { Steps } from '../steps';
 import type { RouteLine } from './routeLine';
 
 /** Each section gets its own tolerance. Sections also bound the quadratic worst case of simplification. */
@@ -18,7 +19,7 @@ export interface ShapePoint extends Position {
 export type SimplifyLine = (points: readonly ShapePoint[], toleranceM: number) => ShapePoint[];
 
 /** Returns the points that give `line` its shape, without those that GPS noise added. */
-export function listShapePoints(line: RouteLine, simplifyLine: SimplifyLine): ShapePoint[] {
+export function* listShapePoints(line: RouteLine, simplifyLine: SimplifyLine): Steps<ShapePoint[]> {
   const points = line.positions.map(({ lat, lon }, index) => ({
     lat,
     lon,
@@ -36,6 +37,7 @@ export function listShapePoints(line: RouteLine, simplifyLine: SimplifyLine): Sh
     );
     const toleranceM = isNoisy(sample) ? NOISY_TOLERANCE_M : CLEAN_TOLERANCE_M;
     shapePoints.push(...simplifyLine([...overlap, ...section], toleranceM));
+    yield;
   }
   return shapePoints;
 }

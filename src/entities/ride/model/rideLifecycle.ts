@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 import type { RidePoint } from '@/shared/api';
+import { runSteps } from '@/shared/lib/steps';
 import { getServices } from '@/shared/platform';
 import { readSetting, recordingIntervalSetting } from '@/shared/settings';
+import { prepareRide } from './preparedRide';
 import {
   createRideHeader,
   createRideLog,
@@ -66,7 +68,8 @@ async function loadRide(userId: string | null): Promise<RideSession | null> {
   const loadedSession = unsavedRideStore.getState().session;
   if (loadedSession?.userId === userId) return loadedSession;
   if (loadedSession) await unloadRide();
-  const session = new RideSession(userId, await readRideHeader(userId), await readLogTail(userId));
+  const ride = await runSteps(prepareRide(await readRideHeader(userId)));
+  const session = new RideSession(userId, ride, await readLogTail(userId));
   unsavedRideStore.setState({ status: 'interrupted', session });
   return session;
 }
@@ -83,11 +86,11 @@ export function startRide(userId: string, route: RiddenRoute | null): Promise<vo
     const fixIntervalS = route
       ? NAVIGATION_INTERVAL_S
       : await readSetting(recordingIntervalSetting);
-    const header = createRideHeader(route);
+    const ride = await runSteps(prepareRide(createRideHeader(route)));
     const events: LoggedEvent[] = [{ type: 'start', t: Date.now(), fixIntervalS }];
     try {
-      await createRideLog(userId, header, events);
-      const session = new RideSession(userId, header, { snapshot: null, events });
+      await createRideLog(userId, ride.header, events);
+      const session = new RideSession(userId, ride, { snapshot: null, events });
       unsavedRideStore.setState({ status: 'recording', session });
       await startRecording(session);
     } catch (error) {

@@ -1,6 +1,7 @@
 import type { RideEvent, RideState } from '@dustbook/core/navigation';
 import { randomUUID } from 'expo-crypto';
 import type { RidePoint, RouteVersion } from '@/shared/api';
+import { parseChunkedJson, stringifyChunkedJson } from '@/shared/lib/json';
 import { runSteps, type Steps } from '@/shared/lib/steps';
 import { getServices } from '@/shared/platform';
 import { getUserPath, StorageWriteError } from '@/shared/storage';
@@ -44,10 +45,10 @@ function getFilePath(userId: string, fileName: string): string {
   return getUserPath(userId, `${DIRECTORY_NAME}/${fileName}`);
 }
 
-/** Returns null for text that a kill or a full disk has truncated. Only this module writes the files. */
-function parseCompleteJson<Value>(text: string): Value | null {
+/** Returns null for a line that a kill or a full disk has truncated. Only this module writes the file. */
+function parseLogEntry(line: string): LogEntry | null {
   try {
-    return JSON.parse(text);
+    return JSON.parse(line);
   } catch {
     return null;
   }
@@ -84,8 +85,9 @@ export async function createRideLog(
   events: readonly LoggedEvent[]
 ): Promise<void> {
   const headerPath = getFilePath(userId, HEADER_FILE_NAME);
+  const headerText = await runSteps(stringifyChunkedJson(header));
   try {
-    await getServices().fileStore.writeFile(headerPath, JSON.stringify(header));
+    await getServices().fileStore.writeFile(headerPath, headerText);
     await appendLogEntries(userId, events);
   } catch (error) {
     throw new StorageWriteError(`the log of rideId=${header.rideId}`, error);
@@ -95,13 +97,13 @@ export async function createRideLog(
 /** With a truncated header, the ride becomes a recording, so that its fixes can still be saved. */
 export async function readRideHeader(userId: string): Promise<RideHeader> {
   const text = await getServices().fileStore.readText(getFilePath(userId, HEADER_FILE_NAME));
-  return parseCompleteJson<RideHeader>(text) ?? createRideHeader(null);
+  return runSteps(parseChunkedJson<RideHeader>(text)).catch(() => createRideHeader(null));
 }
 
 export async function readLogTail(userId: string): Promise<LogTail> {
   const events: LoggedEvent[] = [];
   for (const line of (await readLines(userId)).reverse()) {
-    const entry = parseCompleteJson<LogEntry>(line);
+    const entry = parseLogEntry(line);
     if (entry === null) continue;
     if (entry.type !== 'snapshot') events.push(entry);
     else if (entry.version === SNAPSHOT_VERSION)
@@ -117,7 +119,7 @@ export function extractFixes(entries: readonly (LogEntry | null)[]): RidePoint[]
 function* parseFixes(lines: readonly string[]): Steps<RidePoint[]> {
   const fixes: RidePoint[] = [];
   for (let index = 0; index < lines.length; index += LINES_PER_STEP) {
-    const entries = lines.slice(index, index + LINES_PER_STEP).map(parseCompleteJson<LogEntry>);
+    const entries = lines.slice(index, index + LINES_PER_STEP).map(parseLogEntry);
     fixes.push(...extractFixes(entries));
     yield;
   }

@@ -1,19 +1,18 @@
 import type { Position } from '@dustbook/core/geometry';
 import {
   createRideState,
-  findCorners,
-  prepareRoute,
   reduceRide,
   selectRideSummary,
   type Corner,
   type PreparedRoute,
   type RideEvent,
   type RideState,
+  type RideSummary,
 } from '@dustbook/core/navigation';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import type { RidePoint } from '@/shared/api';
-import { simplifyLine } from '@/shared/lib/lines';
+import type { PreparedRide } from './preparedRide';
 import { extendRecentPath } from './recentPath';
 import type { LoggedEvent, LogTail, RiddenRoute, RideHeader } from './rideLog';
 import { RideLogWriter } from './rideLogWriter';
@@ -29,6 +28,7 @@ export type RideCommand = OmitTime<Exclude<RideEvent, { type: 'start' | 'fix' | 
 
 /** Runs one ride without React: reduces its events, logs them, signals, and publishes the readings. */
 export class RideSession {
+  readonly header: RideHeader;
   readonly route: RiddenRoute | null;
   readonly preparedRoute: PreparedRoute;
   readonly readings: ReadingsStore;
@@ -45,12 +45,13 @@ export class RideSession {
 
   constructor(
     readonly userId: string,
-    readonly header: RideHeader,
+    { header, preparedRoute, corners }: PreparedRide,
     { snapshot, events }: LogTail
   ) {
+    this.header = header;
     this.route = header.route;
-    this.preparedRoute = prepareRoute(header.route);
-    this.corners = findCorners(this.preparedRoute, simplifyLine);
+    this.preparedRoute = preparedRoute;
+    this.corners = corners;
     this.log = new RideLogWriter(userId, () => this.state, events.length);
     this.state = snapshot ?? createRideState(this.preparedRoute);
     for (const event of events) this.applyEvent(event);
@@ -73,9 +74,9 @@ export class RideSession {
     return this.state.motion?.fix.t ?? this.state.clock?.startT ?? 0;
   }
 
-  /** Returns the time from the first accepted fix to the last. */
-  getRecordedDurationS(): number {
-    return selectRideSummary(this.preparedRoute, this.state).durationS;
+  /** Returns the figures so far. They leave out the fixes that arrived late. */
+  getLiveSummary(): RideSummary {
+    return selectRideSummary(this.preparedRoute, this.state);
   }
 
   /** Keeps one fix per interval, which drops duplicates and applies the interval on iOS. */

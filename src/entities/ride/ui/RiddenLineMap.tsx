@@ -1,12 +1,14 @@
 import { computeBounds, type Position } from '@dustbook/core/geometry';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import type { RideWaypoint } from '@/shared/api';
 import { mapColors } from '@/shared/config';
 import { i18n } from '@/shared/i18n';
+import { useStepsResult, type Steps } from '@/shared/lib/steps';
 import {
-  createCasedLines,
+  createCasedLinesInSteps,
   createEndMarkers,
   MapView,
+  type MapLine,
   type MapMarker,
   type MapViewProps,
 } from '@/shared/map';
@@ -40,24 +42,34 @@ function createWaypointMarkers(
     }));
 }
 
+function* createLines(
+  positions: readonly Position[],
+  routeGeometry?: readonly Position[]
+): Steps<MapLine[]> {
+  const routeLines = routeGeometry?.length
+    ? yield* createCasedLinesInSteps('route', routeGeometry, mapColors.text)
+    : [];
+  const rideLines = yield* createCasedLinesInSteps('ride', positions, mapColors.accent);
+  return [...routeLines, ...rideLines];
+}
+
 export function RiddenLineMap({
   positions,
   waypoints,
   routeGeometry,
   ...mapProps
 }: RiddenLineMapProps): ReactElement {
-  const lines = useMemo(
-    () => [
-      ...(routeGeometry?.length ? createCasedLines('route', routeGeometry, mapColors.text) : []),
-      ...createCasedLines('ride', positions, mapColors.accent),
-    ],
-    [routeGeometry, positions]
+  const lines = useStepsResult(
+    useCallback(() => createLines(positions, routeGeometry), [positions, routeGeometry])
   );
-  const bounds = useMemo(() => computeBounds(lines.flatMap((line) => line.positions)), [lines]);
+  const bounds = useMemo(
+    () => computeBounds(positions.concat(routeGeometry ?? [])),
+    [positions, routeGeometry]
+  );
   const markers = [
     ...createEndMarkers(positions),
     ...createWaypointMarkers(waypoints, 'hit'),
     ...createWaypointMarkers(waypoints, 'missed'),
   ];
-  return <MapView {...mapProps} camera={{ bounds }} lines={lines} markers={markers} />;
+  return <MapView {...mapProps} camera={{ bounds }} lines={lines ?? []} markers={markers} />;
 }

@@ -1,8 +1,9 @@
-import { listAcceptedFixes } from '@dustbook/core/navigation';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { listAcceptedFixesInSteps } from '@dustbook/core/navigation';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Ride } from '@/shared/api';
 import { formatDateTime } from '@/shared/i18n';
+import { useStepsResult } from '@/shared/lib/steps';
 import { AppText, ElevationProfile, MapLayout } from '@/shared/ui';
 import { RiddenLineMap, type RiddenLineMapProps } from './RiddenLineMap';
 import { RideStatistics } from './RideStatistics';
@@ -30,7 +31,8 @@ export function RideOverview({
   onBack,
   ...mapProps
 }: RideOverviewProps): ReactElement {
-  const points = useMemo(() => listAcceptedFixes(ride.points), [ride.points]);
+  const listPoints = useCallback(() => listAcceptedFixesInSteps(ride.points), [ride.points]);
+  const points = useStepsResult(listPoints) ?? [];
   const isScored = ride.routeName !== null;
   const startTime = formatDateTime(ride.startedAt);
   return (

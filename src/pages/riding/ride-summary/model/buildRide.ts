@@ -1,4 +1,4 @@
-import { listAcceptedFixes, type RideSummary } from '@dustbook/core/navigation';
+import type { RideSummary } from '@dustbook/core/navigation';
 import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 import type { RideSession } from '@/entities/ride';
@@ -6,10 +6,11 @@ import type { Ride, RidePoint } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { encodeOutline } from '@/shared/lib/lines';
 
-/** `summary` is that of `points`. Returns null when no point is usable. */
+/** `acceptedPoints` and `summary` are those of `points`. Returns null when no point is usable. */
 export function buildRide(
   { userId, header }: Pick<RideSession, 'userId' | 'header'>,
   points: RidePoint[],
+  acceptedPoints: RidePoint[],
   summary: RideSummary
 ): Ride | null {
   const { firstFixT, firstOnRouteT, lastOnRouteT, ...figures } = summary;
@@ -30,6 +31,6 @@ export function buildRide(
     scoredBy: 'phone',
     points,
     pointCount: points.length,
-    outline: encodeOutline(listAcceptedFixes(points)),
+    outline: encodeOutline(acceptedPoints),
   };
 }

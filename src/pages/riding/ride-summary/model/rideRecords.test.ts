@@ -1,5 +1,11 @@
 import { MAX_RIDE_POINT_COUNT, MAX_TRACK_POINT_COUNT } from '@dustbook/core/limits';
-import { prepareRoute } from '@dustbook/core/navigation';
+import {
+  prepareRoute,
+  replayRide,
+  selectRideSummary,
+  summarizeRide,
+  type RideEvent,
+} from '@dustbook/core/navigation';
 import { createSampleFixes, sampleRiddenRoute } from '@dev/fixtures/sampleRides';
 import type { RiddenRoute } from '@/entities/ride';
 import type { RidePoint } from '@/shared/api';
@@ -15,10 +21,19 @@ jest.mock('@dustbook/core/limits', () => ({
 
 const createFixes = (fromM: number, toM: number) => createSampleFixes({ fromM, toM, startT: 0 });
 
-function createRecords(route: RiddenRoute | null, fixes: RidePoint[]) {
+/** The session receives `controlEvents`, and then `fixes` in their order. */
+function createRecords(
+  route: RiddenRoute | null,
+  fixes: RidePoint[],
+  controlEvents: RideEvent[] = []
+) {
   const header = { rideId: 'ride', trackId: 'track', route };
-  const session = { userId: 'rider', header, preparedRoute: prepareRoute(route) };
-  return runSteps(buildRideRecords(session, fixes));
+  const preparedRoute = prepareRoute(route);
+  const events = [...controlEvents, ...fixes.map((fix): RideEvent => ({ type: 'fix', ...fix }))];
+  const getLiveSummary = () => selectRideSummary(preparedRoute, replayRide(preparedRoute, events));
+  return runSteps(
+    buildRideRecords({ userId: 'rider', header, preparedRoute, getLiveSummary }, fixes)
+  );
 }
 
 async function createRide(route: RiddenRoute | null, fixes: RidePoint[]) {
@@ -37,6 +52,31 @@ it('counts a waypoint whose fixes arrived late', async () => {
   ]);
 
   expect(ride?.waypointsHit).toBe(1);
+});
+
+it.each([
+  ['a route with a line', sampleRiddenRoute.geometry],
+  ['a roadbook-only route', []],
+])("has the server's figures after a counter correction on %s", async (_subject, geometry) => {
+  const speedZone = {
+    ...sampleRiddenRoute.speedZones[0],
+    startDistM: 100,
+    endDistM: 300,
+    limitKmh: 10,
+  };
+  const route = { ...sampleRiddenRoute, geometry, speedZones: [speedZone] };
+  const fixes = createFixes(0, 5000);
+  const { firstFixT, firstOnRouteT, lastOnRouteT, ...expectedFigures } = summarizeRide(
+    prepareRoute(route),
+    fixes
+  );
+
+  const records = await createRecords(route, fixes, [
+    { type: 'select_counter', counter: 'total', t: 0 },
+    { type: 'correct_counter', deltaM: 1000, t: 0 },
+  ]);
+
+  expect(records?.ride).toMatchObject(expectedFigures);
 });
 
 it('stores the points once each, in time order', async () => {

@@ -1,5 +1,9 @@
 import { MAX_RIDE_POINT_COUNT } from '@dustbook/core/limits';
-import { summarizeRideInSteps } from '@dustbook/core/navigation';
+import {
+  listAcceptedFixesInSteps,
+  summarizeRideInSteps,
+  type RideSummary,
+} from '@dustbook/core/navigation';
 import { loadUnsavedRide, type RiddenRoute, type RideSession } from '@/entities/ride';
 import type { Ride, RidePoint, Track } from '@/shared/api';
 import { runSteps, type Steps } from '@/shared/lib/steps';
@@ -12,6 +16,8 @@ export interface RideRecords {
   route: RiddenRoute | null;
 }
 
+type EndedRide = Pick<RideSession, 'userId' | 'header' | 'preparedRoute' | 'getLiveSummary'>;
+
 /** Sorts and deduplicates by time, and thins evenly to the number of points that the server accepts. */
 function selectRidePoints(fixes: readonly RidePoint[]): RidePoint[] {
   const uniqueFixes = [...new Map(fixes.map((fix) => [fix.t, fix])).values()];
@@ -22,20 +28,33 @@ function selectRidePoints(fixes: readonly RidePoint[]): RidePoint[] {
 }
 
 /**
- * Computes the figures from all logged fixes, as the server does, so that late ones count too.
- * Returns null when no fix is usable.
+ * Returns the figures that the server computes from `points`. Along a line, the session already has
+ * them when it received exactly these points. Without a line, counter corrections also affect it.
  */
+function* summarizePoints(
+  session: EndedRide,
+  fixes: readonly RidePoint[],
+  points: RidePoint[]
+): Steps<RideSummary> {
+  const hasSameFixes = fixes.every((fix, index) => fix === points[index]);
+  if (hasSameFixes && session.preparedRoute.kind === 'geometry') return session.getLiveSummary();
+  return yield* summarizeRideInSteps(session.preparedRoute, points);
+}
+
+/** `fixes` are the logged ones, in the order of arrival. Returns null when none is usable. */
 export function* buildRideRecords(
-  session: Pick<RideSession, 'userId' | 'header' | 'preparedRoute'>,
+  session: EndedRide,
   fixes: readonly RidePoint[]
 ): Steps<RideRecords | null> {
   const points = selectRidePoints(fixes);
-  const summary = yield* summarizeRideInSteps(session.preparedRoute, points);
-  const ride = buildRide(session, points, summary);
+  const acceptedPoints = yield* listAcceptedFixesInSteps(points);
+  const summary = yield* summarizePoints(session, fixes, points);
+  yield;
+  const ride = buildRide(session, points, acceptedPoints, summary);
   if (ride === null) return null;
   yield;
   const { trackId, route } = session.header;
-  return { ride, track: buildRecordedTrack(ride, trackId), route };
+  return { ride, track: yield* buildRecordedTrack(ride, acceptedPoints, trackId), route };
 }
 
 export async function loadRideRecords(userId: string): Promise<RideRecords | null> {

@@ -33,7 +33,7 @@ export function UnsavedRidePage({ navigation }: PageProps<'UnsavedRide'>): React
     <UnsavedRideScreen
       routeName={session.route?.name ?? null}
       readings={session.readings.getState()}
-      durationS={session.getRecordedDurationS()}
+      durationS={session.getLiveSummary().durationS}
       lastFixTimeMs={session.getLastFixTimeMs()}
       onBack={navigation.goBack}
       onResume={() => navigation.replace('Ride', { isResuming: true })}
