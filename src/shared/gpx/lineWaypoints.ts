@@ -13,6 +13,7 @@ export function* selectWaypointsOnLine(
   line: readonly Position[],
   createId: () => string
 ): Steps<Waypoint[]> {
+  if (waypoints.length === 0) return [];
   const path = measurePath(line);
   const selectedWaypoints: Omit<Waypoint, 'order'>[] = [];
   for (const waypoint of waypoints) {

@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
 import { getServices, type IncomingDocument } from '@/shared/platform';
 import { readDocument, type ImportFile, type ImportState } from './readDocument';
+
+/** A render after every time slice would take about a sixth of the reading time. */
+const PROGRESS_INTERVAL_MS = 200;
 
 interface DocumentReader {
   state: ImportState;
@@ -20,13 +24,16 @@ export function useDocumentReader(
   const { documents } = getServices();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
   const abortControllerRef = useRef<AbortController>(null);
+  const setThrottledState = useThrottledCallback(setState, PROGRESS_INTERVAL_MS, {
+    trailing: false,
+  });
 
   async function readWithProgress(document: IncomingDocument): Promise<void> {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    const onProgress = (progress: number): void =>
-      setState({ status: 'reading', fileName: document.name, progress });
-    onProgress(0);
+    const readingState = { status: 'reading', fileName: document.name, progress: 0 } as const;
+    const onProgress = (progress: number): void => setThrottledState({ ...readingState, progress });
+    setState(readingState);
     try {
       const nextState = await readDocument(document, { signal, onProgress });
       if (!signal.aborted) setState(nextState);
