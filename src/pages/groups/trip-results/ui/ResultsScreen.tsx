@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RefreshErrorBanner } from '@/entities/group';
@@ -68,6 +68,8 @@ function ResultsHeader(props: ResultsScreenProps): ReactElement {
 export function ResultsScreen(props: ResultsScreenProps): ReactElement {
   const { t } = useTranslation();
   const { results, onShare, onBack } = props;
+  // The table is half of the first render, so React adds it afterwards, in time slices.
+  const hasTable = useDeferredValue(true, false);
   return (
     <StackLayout
       isScrollable={false}
@@ -88,7 +90,7 @@ export function ResultsScreen(props: ResultsScreenProps): ReactElement {
           </View>
         )}
         ListHeaderComponent={<ResultsHeader {...props} />}
-        ListFooterComponent={<WaypointTable {...props} />}
+        ListFooterComponent={hasTable ? <WaypointTable {...props} /> : null}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: spacing['2xl'] }}
       />
