@@ -12,10 +12,15 @@ const translate = await createInstance().init({
   interpolation: { escapeValue: false },
 });
 
-/** Returns a translator with its own cache: a roadbook repeats a few phrases thousands of times. */
+/** These phrases hold a road's or a waypoint's name, so their number is unbounded. */
+const KEYS_WITH_NAMES: ReadonlySet<string> = new Set(['leaveRoad', 'eventAhead']);
+const sharedPhrases = new Map<string, string>();
+
+/** Returns a caching translator for one roadbook, which repeats a few phrases thousands of times. */
 export function createEnglishTranslator(): TranslateWording {
-  const phrases = new Map<string, string>();
+  const namedPhrases = new Map<string, string>();
   return (key, values) => {
+    const phrases = KEYS_WITH_NAMES.has(key) ? namedPhrases : sharedPhrases;
     const cacheKey = values ? `${key} ${Object.values(values).join()}` : key;
     const cachedPhrase = phrases.get(cacheKey);
     if (cachedPhrase !== undefined) return cachedPhrase;

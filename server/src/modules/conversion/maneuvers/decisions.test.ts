@@ -81,6 +81,14 @@ describe('junctions', () => {
     expect(listInnerTexts(await convertRide(ride, { ways }))).toEqual(['Keep left']);
   });
 
+  it('does not say "Keep left" when another way leads further left', async () => {
+    const ways = ['0,0 0,500 0,1000', '0,500 300,1000', '0,500 -500,650'].map((line) =>
+      buildWay(parseLine(line))
+    );
+
+    expect(listInnerTexts(await convertRide(northLine, { ways }))).toEqual(['Keep middle']);
+  });
+
   it('makes a note where the route crosses a larger road', async () => {
     const ride = parseLine('-500,500 0,500 500,500');
 

@@ -11,6 +11,7 @@ const LOWER_RANK_MARGIN_DEG = 15;
 const MIN_ROAD_CHANGE_TURN_DEG = 45;
 const MAX_FORK_TURN_DEG = 55;
 const MAX_FORK_SPREAD_DEG = 65;
+const MAX_SIDE_ROAD_TURN_DEG = 85;
 /** A road that crosses at a smaller angle could be taken for the way ahead, so it forms a fork. */
 const MIN_CROSSING_DEG = 30;
 const MIN_OPPOSITE_ARM_DEG = 150;
@@ -100,6 +101,22 @@ function isCrossingArm({ exitHeadingDeg, branches }: RouteJunction, bearingDeg: 
   );
 }
 
+/** With one way on each side, "keep left" would describe the one on the left too. */
+function isMiddleOfThree({ entryHeadingDeg, exitHeadingDeg, branches }: RouteJunction): boolean {
+  if (branches.length !== 2) return false;
+  const routeTurnDeg = measureTurnDeg(entryHeadingDeg, exitHeadingDeg);
+  const turnsDeg = branches.map(({ bearingDeg }) => measureTurnDeg(entryHeadingDeg, bearingDeg));
+  const hasLeftWay = turnsDeg.some(
+    (turnDeg) =>
+      turnDeg < routeTurnDeg && turnDeg >= Math.min(0, routeTurnDeg) - MAX_SIDE_ROAD_TURN_DEG
+  );
+  const hasRightWay = turnsDeg.some(
+    (turnDeg) =>
+      turnDeg > routeTurnDeg && turnDeg <= Math.max(0, routeTurnDeg) + MAX_SIDE_ROAD_TURN_DEG
+  );
+  return hasLeftWay && hasRightWay;
+}
+
 function classifyJunctionTurn(junction: RouteJunction): Turn {
   const { entryHeadingDeg, exitHeadingDeg, branches } = junction;
   const turn = classifyTurn(measureTurnDeg(entryHeadingDeg, exitHeadingDeg));
@@ -109,6 +126,7 @@ function classifyJunctionTurn(junction: RouteJunction): Turn {
     .map(({ bearingDeg }) => measureTurnDeg(exitHeadingDeg, bearingDeg))
     .filter((spreadDeg) => Math.abs(spreadDeg) <= MAX_FORK_SPREAD_DEG);
   if (Math.abs(turn.angleDeg) > MAX_FORK_TURN_DEG || spreadsDeg.length === 0) return turn;
+  if (isMiddleOfThree(junction)) return { ...turn, type: 'keep_middle' };
 
   // Where the whole fork leans to the other side, the lean counts as a curve of the approach, so
   // that "keep left" never has the angle of a right turn.

@@ -11,10 +11,10 @@ function listCorrections(line: RouteLine, startDistM: number, endDistM: number):
     findSegmentIndex(line, startDistM) + 1,
     findSegmentIndex(line, endDistM) + 1
   );
-  const points = [startDistM, ...innerDistancesM, endDistM].map((distM) => ({
-    ...getPlanePoint(line, distM),
-    distM: Math.floor(distM),
-  }));
+  const points = [startDistM, ...innerDistancesM, endDistM].map((distM) => {
+    const { x, y } = getPlanePoint(line, distM);
+    return { x, y, distM: Math.floor(distM) };
+  });
   const keptPoints = new Set(simplify(points, MAX_DEVIATION_M, true));
   const vertices = points.filter((point) => keptPoints.has(point));
   return vertices.slice(1, -1).map(({ distM }, previousIndex) => {

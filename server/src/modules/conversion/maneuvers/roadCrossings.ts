@@ -5,7 +5,7 @@ import {
   normalizeSignedDeg,
   type Position,
 } from '@dustbook/core/geometry';
-import type { WayAttributes } from '../../matching/matchedPath';
+import type { PathSpan, WayAttributes } from '../../matching/matchedPath';
 import { expandBounds } from '../../road-graph/corridor';
 import { buildEdgeIndex, type EdgeIndex } from '../../road-graph/edgeIndex';
 import { getVertexPosition, type RoadGraph } from '../../road-graph/roadGraph';
@@ -21,6 +21,7 @@ const MIN_CROSSING_DEG = 35;
 const MIN_WAY_DISTANCE_M = 30;
 /** Crossings within this distance are one, such as the two carriageways of a road. */
 const MAX_CROSSING_LENGTH_M = 30;
+const SEGMENTS_PER_SEARCH = 8;
 
 interface WaySegment {
   way: WayAttributes;
@@ -42,8 +43,10 @@ function measureCrossing(
   segmentIndex: number,
   { way, from, to }: WaySegment
 ): RouteJunction | null {
-  const [start, end] = [line.positions[segmentIndex], line.positions[segmentIndex + 1]];
-  const [startSide, endSide] = [measureSide(start, from, to), measureSide(end, from, to)];
+  const start = line.positions[segmentIndex];
+  const end = line.positions[segmentIndex + 1];
+  const startSide = measureSide(start, from, to);
+  const endSide = measureSide(end, from, to);
   if (startSide > 0 === endSide > 0) return null;
   if (measureSide(from, start, end) * measureSide(to, start, end) > 0) return null;
 
@@ -81,43 +84,42 @@ function listNearbySegments(
   { graph, chunks, searchChunks }: EdgeIndex,
   positions: readonly Position[]
 ): WaySegment[] {
-  const chunkIndexes = expandBounds(computeBounds(positions), 0).flatMap((bounds) =>
-    searchChunks(bounds)
-  );
-  return chunkIndexes.flatMap((chunkIndex) => {
-    const { edge, firstVertex, lastVertex } = chunks[chunkIndex];
-    return Array.from({ length: lastVertex - firstVertex }, (_, offset) => ({
-      way: edge.way,
-      from: getVertexPosition(graph, firstVertex + offset),
-      to: getVertexPosition(graph, firstVertex + offset + 1),
-    }));
-  });
+  const segments: WaySegment[] = [];
+  for (const bounds of expandBounds(computeBounds(positions), 0)) {
+    for (const chunkIndex of searchChunks(bounds)) {
+      const { edge, firstVertex, lastVertex } = chunks[chunkIndex];
+      for (let vertex = firstVertex; vertex < lastVertex; vertex++) {
+        const from = getVertexPosition(graph, vertex);
+        segments.push({ way: edge.way, from, to: getVertexPosition(graph, vertex + 1) });
+      }
+    }
+  }
+  return segments;
 }
 
-function listOffPisteSegmentIndexes({ spans }: RouteLine): number[] {
-  return spans
-    .filter(({ surface }) => surface === 'off_piste')
-    .flatMap(({ fromIdx, toIdx }) =>
-      Array.from({ length: toIdx - fromIdx }, (_, offset) => fromIdx + offset)
-    );
+function listSpanCrossings(line: RouteLine, edgeIndex: EdgeIndex, span: PathSpan): RouteJunction[] {
+  const crossings: RouteJunction[] = [];
+  for (let first = span.fromIdx; first < span.toIdx; first += SEGMENTS_PER_SEARCH) {
+    const last = Math.min(span.toIdx, first + SEGMENTS_PER_SEARCH);
+    for (const waySegment of listNearbySegments(edgeIndex, line.positions.slice(first, last + 1))) {
+      for (let segmentIndex = first; segmentIndex < last; segmentIndex++) {
+        const crossing = measureCrossing(line, segmentIndex, waySegment);
+        if (crossing && isDistinct(line, crossing)) crossings.push(crossing);
+      }
+    }
+  }
+  return crossings;
 }
 
 /** Returns the points, in route order, where an off-piste route crosses a road or a track. */
 export function findRoadCrossings(line: RouteLine, graph: RoadGraph): RouteJunction[] {
-  const segmentIndexes = listOffPisteSegmentIndexes(line);
-  if (segmentIndexes.length === 0) return [];
+  const spans = line.spans.filter(({ surface }) => surface === 'off_piste');
+  if (spans.length === 0) return [];
   const edges = graph.forwardEdges.filter(
     ({ way }) => way.surface !== 'trail' && !way.isBridge && !way.isTunnel
   );
   const edgeIndex = buildEdgeIndex(graph, edges);
-  const crossings = segmentIndexes
-    .flatMap((index) =>
-      listNearbySegments(edgeIndex, line.positions.slice(index, index + 2)).map((waySegment) =>
-        measureCrossing(line, index, waySegment)
-      )
-    )
-    .filter((crossing) => crossing !== null)
-    .filter((crossing) => isDistinct(line, crossing));
+  const crossings = spans.flatMap((span) => listSpanCrossings(line, edgeIndex, span));
   return sortByDistance(crossings).filter(
     ({ distM }, index, sorted) =>
       index === 0 || distM - sorted[index - 1].distM > MAX_CROSSING_LENGTH_M

@@ -20,6 +20,7 @@ export interface PositionedBranch {
   branch: MeasuredBranch;
   start: TulipPose;
   length: number;
+  isAtTurn: boolean;
   /** True for a way at a turn that a rider could take instead of the route. */
   isChoice: boolean;
 }
@@ -107,6 +108,7 @@ function positionJunctionBranches(
     branch,
     start: { x, y, headingDeg },
     length: isTurn ? turnLength : selectBranchLength(sketch, 'sideRoad'),
+    isAtTurn: isTurn,
     isChoice: isTurn && isPlausibleWay(junction, branch),
   }));
 }
@@ -116,6 +118,7 @@ export function positionBranches(
   sketch: RouteSketch,
   junctions: readonly RouteJunction[]
 ): PositionedBranch[] {
+  if (junctions.length === 0) return [];
   const turnCount = junctions.filter((junction) => hasTurn(sketch, junction)).length;
   const turnLength = selectBranchLength(sketch, turnCount > 1 ? 'severalTurns' : 'singleTurn');
   return junctions

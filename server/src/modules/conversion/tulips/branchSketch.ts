@@ -12,6 +12,8 @@ import {
 const MAX_CURVE_DEG = 35;
 const MIN_CURVE_DEG = 12;
 const MIN_CLEARANCE = 23;
+/** Less is enough at a turn, where a crossing without its rear arm would look like a fork. */
+const MIN_TURN_BRANCH_CLEARANCE = 16;
 
 /**
  * Tried until a branch touches no other line. `curve` and `length` are factors, and `extraTurnDeg`
@@ -24,21 +26,21 @@ const BRANCH_VARIANTS = [
   { curve: 0, extraTurnDeg: -40, length: 1 },
   { curve: 0, extraTurnDeg: 0, length: 0.75 },
 ];
-/** A way that the rider has to choose against is shortened rather than left out. */
-const CHOICE_VARIANTS = [
+/** A way at a turn is shortened rather than left out. */
+const TURN_BRANCH_VARIANTS = [
   ...BRANCH_VARIANTS,
   { curve: 0, extraTurnDeg: 0, length: 0.55 },
   { curve: 0, extraTurnDeg: 0, length: 0.4 },
 ];
 
 function sketchBranch(
-  { branch: { way, curveDeg }, start, length, isChoice }: PositionedBranch,
+  { branch: { way, curveDeg }, start, length, isAtTurn }: PositionedBranch,
   minClearance: number,
   obstacles: readonly PlanePoint[]
 ): { arc: SurfacedArc; clearance: number } {
   const isCurved = Math.abs(curveDeg) >= MIN_CURVE_DEG;
   const fullTurnDeg = isCurved ? Math.max(-MAX_CURVE_DEG, Math.min(MAX_CURVE_DEG, curveDeg)) : 0;
-  const variants = isChoice ? CHOICE_VARIANTS : BRANCH_VARIANTS;
+  const variants = isAtTurn ? TURN_BRANCH_VARIANTS : BRANCH_VARIANTS;
   return selectClearLayout(variants, minClearance, (variant) => {
     const turnDeg = variant.curve * fullTurnDeg + variant.extraTurnDeg;
     const arc = { start, length: variant.length * length, turnDeg, surface: way.surface };
@@ -63,7 +65,8 @@ export function sketchBranches(
   const arcs: SurfacedArc[] = [];
   for (const branch of branches) {
     const { arc, clearance } = sketchBranch(branch, minClearance, obstacles);
-    if (!branch.isChoice && clearance < minClearance) continue;
+    const requiredClearance = branch.isAtTurn ? MIN_TURN_BRANCH_CLEARANCE * lineUnit : minClearance;
+    if (!branch.isChoice && clearance < requiredClearance) continue;
     arcs.push(arc);
     obstacles.push(...sampleArcs([arc]));
   }

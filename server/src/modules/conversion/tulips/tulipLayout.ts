@@ -177,7 +177,7 @@ export function layOutTulip(
   const pinObstacles = obstacles.map((point) => projectPoint(fit, point));
   const tulip: Tulip = {
     route: encodeStrokes(fit, assignSurfaces(line, sketch, group)),
-    branches: branches.flatMap((branch) => encodeStrokes(fit, [branch])),
+    branches: branches.map((branch) => encodeStrokes(fit, [branch])[0]),
     arrow: projectPose(fit, arrowBase),
     pin: orientPin(pin, pinObstacles),
     landmarks: marks.map(({ kind, pose }) => ({ kind, ...projectPose(fit, pose) })),
