@@ -1,11 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { runSteps } from '@/shared/lib/steps';
 import type { PageProps, ScreenParams } from '@/shared/navigation';
 import { getServices } from '@/shared/platform';
 import { useSession, type ActiveSession } from '@/shared/session';
 import type { LocalStore } from '@/shared/sync';
 import type { Draft } from './draft/draft';
-import { createInitialDraft, type EditorSource } from './draft/initialDraft';
+import { createInitialDraftInSteps, type EditorSource } from './draft/initialDraft';
 import { createEditorState, type EditorStore } from './editorState';
 import { getDraftDirectoryPath } from './storage/draftDirectories';
 import { DraftFiles } from './storage/draftFiles';
@@ -49,7 +50,7 @@ async function openEditor(
   const source = await readEditorSource(store, params);
   if (recordId && !source.route && !source.track) return null;
 
-  const initialDraft = createInitialDraft(source);
+  const initialDraft = await runSteps(createInitialDraftInSteps(source));
   const directoryPath = getDraftDirectoryPath(userId, recordId);
   const draftFiles = new DraftFiles(getServices().fileStore, directoryPath, initialDraft);
   const { draft, draftNotice } = await restoreDraft(draftFiles);

@@ -2,8 +2,15 @@ import { measurePath, type Position } from '@dustbook/core/geometry';
 import type { Leg, TrackPoint } from '@dustbook/core/track';
 import { randomUUID } from 'expo-crypto';
 import type { Route, RoutePlan, Track } from '@/shared/api';
+import { completeSteps, type Steps } from '@/shared/lib/steps';
 import { createAnchorAtDistance, createAnchorAtPosition } from './anchors';
-import { EMPTY_DRAFT, type Anchor, type Draft } from './draft';
+import {
+  EMPTY_DRAFT,
+  type Anchor,
+  type Draft,
+  type DraftSpeedZone,
+  type DraftWaypoint,
+} from './draft';
 import { getLegStart, type DraftLeg } from './draftLeg';
 import { createLegLine } from './legLine';
 import { orderZoneEnds } from './planEdits';
@@ -39,49 +46,65 @@ function divideIntoLegs(points: readonly TrackPoint[]): Leg[] {
 }
 
 /** Line ids derive from `contentKey`, so that a stored draft can refer to these lines without a copy. */
-function createLegs(points: TrackPoint[], savedLegs: Leg[] | null, contentKey: string): DraftLeg[] {
-  const legs = savedLegs ?? divideIntoLegs(points);
-  return legs.map(({ toIdx, mode, requestedMode }, index) => {
-    const fromIdx = index === 0 ? 0 : legs[index - 1].toIdx;
+function* createLegs(
+  points: TrackPoint[],
+  savedLegs: Leg[] | null,
+  contentKey: string
+): Steps<DraftLeg[]> {
+  const legs: DraftLeg[] = [];
+  let fromIdx = 0;
+  for (const { toIdx, mode, requestedMode } of savedLegs ?? divideIntoLegs(points)) {
+    yield;
     const lineId = `${contentKey}-${fromIdx}-${toIdx}`;
     const line = createLegLine(points.slice(fromIdx, toIdx + 1), lineId);
     const status = requestedMode ? 'saved_straight' : 'complete';
-    return { id: randomUUID(), mode: requestedMode ?? mode, status, line, isReversed: false };
-  });
+    legs.push({ id: randomUUID(), mode: requestedMode ?? mode, status, line, isReversed: false });
+    fromIdx = toIdx;
+  }
+  return legs;
 }
 
-function createSourceLegs({ route, track }: EditorSource): DraftLeg[] {
-  if (track) return createLegs(track.points, track.legs, track.contentId);
+function* createSourceLegs({ route, track }: EditorSource): Steps<DraftLeg[]> {
+  if (track) return yield* createLegs(track.points, track.legs, track.contentId);
   if (!route) return [];
-  const points = route.geometry.map((point) => ({ ...point, t: null }));
-  return createLegs(points, null, `${route.id}-${route.version}`);
+  const points = route.geometry.map(({ lat, lon, ele }) => ({ lat, lon, ele, t: null }));
+  return yield* createLegs(points, null, `${route.id}-${route.version}`);
 }
 
-export function createInitialDraft(source: EditorSource): Draft {
-  const legs = createSourceLegs(source);
+/** Each anchor is a step, because it can need a search of whole legs. */
+function* createAnchor(legs: DraftLeg[], position: Position | null, distM: number): Steps<Anchor> {
+  yield;
+  return position
+    ? createAnchorAtPosition(legs, position, distM)
+    : createAnchorAtDistance(legs, distM);
+}
+
+export function* createInitialDraftInSteps(source: EditorSource): Steps<Draft> {
+  const legs = yield* createSourceLegs(source);
   if (legs.length === 0) return EMPTY_DRAFT;
-  const { waypoints, speedZones } = source.route?.plan ?? EMPTY_PLAN;
-  const createAnchor = (position: Position | null, distM: number): Anchor =>
-    position ? createAnchorAtPosition(legs, position, distM) : createAnchorAtDistance(legs, distM);
+  const plan = source.route?.plan ?? EMPTY_PLAN;
+
+  const waypoints: DraftWaypoint[] = [];
+  for (const { id, name, radiusM, mandatory, lat, lon, distM } of plan.waypoints) {
+    const anchor = yield* createAnchor(legs, { lat, lon }, distM);
+    waypoints.push({ id, name, radiusM, mandatory, anchor });
+  }
+  const speedZones: DraftSpeedZone[] = [];
+  for (const zone of plan.speedZones) {
+    const start = yield* createAnchor(legs, zone.start, zone.startDistM);
+    const end = yield* createAnchor(legs, zone.end, zone.endDistM);
+    speedZones.push(orderZoneEnds({ id: zone.id, limitKmh: zone.limitKmh, start, end }));
+  }
   return {
     start: getLegStart(legs[0]),
     legs,
-    waypoints: waypoints.map(({ id, name, radiusM, mandatory, lat, lon, distM }) => ({
-      id,
-      name,
-      radiusM,
-      mandatory,
-      anchor: createAnchor({ lat, lon }, distM),
-    })),
-    speedZones: speedZones.map(({ id, limitKmh, start, end, startDistM, endDistM }) =>
-      orderZoneEnds({
-        id,
-        limitKmh,
-        start: createAnchor(start, startDistM),
-        end: createAnchor(end, endDistM),
-      })
-    ),
+    waypoints,
+    speedZones,
     isLineEdited: false,
     initialItemIds: [...waypoints, ...speedZones].map(({ id }) => id),
   };
+}
+
+export function createInitialDraft(source: EditorSource): Draft {
+  return completeSteps(createInitialDraftInSteps(source));
 }
