@@ -75,7 +75,11 @@ function selectExcessSymbols(marks: RowMark[]): RowMark[] {
 function renderTulipCell(note: RoadbookNote, symbols: RowMark[]): string {
   const symbolPitch = MAX_MARK_SIZE + SYMBOL_GAP;
   const width = TULIP_WIDTH - (symbols.length > 0 ? symbolPitch : 0);
-  const symbolBox = { x: DISTANCE_WIDTH + width, width: MAX_MARK_SIZE, height: MAX_MARK_SIZE };
+  const symbolBox = {
+    x: DISTANCE_WIDTH + width + SYMBOL_GAP / 2,
+    width: MAX_MARK_SIZE,
+    height: MAX_MARK_SIZE,
+  };
   return [
     renderTulip(note, insetBox({ ...TULIP_BOX, width }, 1)),
     ...symbols.map((symbol, index) =>
