@@ -56,7 +56,7 @@ function resolveEdit(notes: StoredNote[], edit: NoteEdit, path: MeasuredPath): E
   return { addedNote: createStandaloneNote(note, location, path) };
 }
 
-/** Applies `edits`, which were made on earlier lines, to the notes of `path`. See docs/roadbook-rules.md. */
+/** Applies `edits`, which were made on earlier lines, to the notes of `path`. See docs/note-editing.md. */
 export function mergeNoteEdits(
   currentNotes: StoredNote[],
   edits: NoteEdit[],
