@@ -45,12 +45,12 @@ function convertWithoutRoadData(route: Route, points: Route['geometry']): Route 
 }
 
 export function createRouteHandlers(records: MemoryRecords): RequestHandlers {
-  function saveRouteContent(route: Route): void {
+  function saveRouteContent(route: Route, contentId: string = randomUUID()): void {
     records.saveRecord('route', {
       ...route,
       ...computeRouteStatistics(route),
       noteCount: route.notes.length,
-      contentId: randomUUID(),
+      contentId,
     });
   }
 
@@ -75,16 +75,21 @@ export function createRouteHandlers(records: MemoryRecords): RequestHandlers {
     },
     'PUT /routes/:id': ({ params: { id }, query, body }) =>
       records.applyEdit(id, query, () => {
-        const { name, trackId, roadbook } = RouteInput.parse(body);
+        const { name, trackId, roadbook, storedDraft } = RouteInput.parse(body);
         const track = trackId === null ? null : records.getRecord('track', trackId);
         const existing = records.findRecord('route', id, true);
         if (existing && existing.version > 0)
           return records.saveRecord('route', { ...existing, name, trackId });
         const initialRoadbook = existing ? { ...existing.plan, notes: [] } : roadbook;
-        saveRouteContent({
-          ...buildRoute({ ownerId: records.user.id, name, track, roadbook: initialRoadbook }),
-          id,
+        const route = buildRoute({
+          ownerId: records.user.id,
+          name,
+          track,
+          roadbook: initialRoadbook,
         });
+        const isStoredDraft =
+          !existing && route.version === 0 && storedDraft?.trackContentId === track?.contentId;
+        saveRouteContent({ ...route, id }, isStoredDraft ? storedDraft?.contentId : undefined);
       }),
     'POST /routes/:id/convert': ({ params, query }) =>
       records.applyOnce(query, () => {

@@ -42,6 +42,26 @@ async function createRoute(sendRequest: SendRequest): Promise<string> {
   return path;
 }
 
+/** Puts a draft that the phone has built from a track with `trackContentId`. */
+function defineStoredDraft(
+  title: string,
+  { trackContentId, isExisting }: { trackContentId: string; isExisting: boolean },
+  isContentIdKept: boolean
+): ContractCase {
+  return {
+    title,
+    expected: { isContentIdKept },
+    async runRequests(sendRequest) {
+      const path = isExisting ? await createRoute(sendRequest) : `/routes/${randomUUID()}`;
+      const trackId = (await createTrack(sendRequest)).id;
+      const storedDraft = { contentId: randomUUID(), trackContentId };
+      await sendRequest('put', path, { name: 'Route', trackId, storedDraft });
+      const { body } = await sendRequest('get', path);
+      return { isContentIdKept: body.contentId === storedDraft.contentId };
+    },
+  };
+}
+
 type TrackEdit = [method: 'patch' | 'delete', minute: number];
 
 /** The edits arrive in array order. A rename sets the name to its minute. */
@@ -172,6 +192,21 @@ const feedCases: ContractCase[] = [
     },
     expected: { body: { tracks: [{ name: 'Second', contentId: CONTENT_ID }] } },
   },
+  defineStoredDraft(
+    "keeps the phone's content id for a new draft",
+    { trackContentId: CONTENT_ID, isExisting: false },
+    true
+  ),
+  defineStoredDraft(
+    'renews the content id of a new draft whose track has changed',
+    { trackContentId: randomUUID(), isExisting: false },
+    false
+  ),
+  defineStoredDraft(
+    'renews the content id of an existing draft',
+    { trackContentId: CONTENT_ID, isExisting: true },
+    false
+  ),
   {
     title: 'lists a deletion instead of the record',
     async runRequests(sendRequest) {

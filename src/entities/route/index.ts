@@ -1,4 +1,4 @@
-export { buildRoute } from './model/buildRoute';
+export { buildRoute, buildRouteInSteps } from './model/buildRoute';
 export { createRouteLines, createRouteMarkers } from './model/routeOverlays';
 export { AccessNotices } from './ui/AccessNotices';
 export { RouteCard } from './ui/RouteCard';

@@ -1,5 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import type { ProfileInput, RouteSummary, SpeedZone, UploadFileParams, Waypoint } from '../api';
+import type {
+  ProfileInput,
+  Route,
+  RouteSummary,
+  SpeedZone,
+  StoredDraft,
+  Track,
+  UploadFileParams,
+  Waypoint,
+} from '../api';
 import {
   extractSummary,
   getContentId,
@@ -10,7 +19,7 @@ import {
 } from './records';
 
 type RecordChange =
-  | (RecordKey & { kind: 'put'; summary: Summary })
+  | (RecordKey & { kind: 'put'; summary: Summary; storedDraft?: StoredDraft })
   | (RecordKey & { kind: 'delete' })
   | { recordType: 'track' | 'route' | 'ride'; recordId: string; kind: 'rename'; name: string };
 
@@ -69,7 +78,7 @@ export interface QueueEntry {
 export function createPutChange<Type extends RecordType>(
   recordType: Type,
   record: Records[Type]
-): Change {
+): Change & { kind: 'put' } {
   const summary = extractSummary(recordType, record);
   return {
     kind: 'put',
@@ -78,6 +87,16 @@ export function createPutChange<Type extends RecordType>(
     summary,
     contentId: getContentId(summary),
     content: record,
+  };
+}
+
+/** `route` was built from `track`. The server builds the same draft, so the phone keeps its file. */
+export function createNewRouteChange(route: Route, track: Track | null): Change {
+  const change = createPutChange('route', route);
+  if (track === null) return change;
+  return {
+    ...change,
+    storedDraft: { contentId: route.contentId, trackContentId: track.contentId },
   };
 }
 

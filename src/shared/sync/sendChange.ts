@@ -31,7 +31,7 @@ async function putStoredJson(
 }
 
 async function sendRecord(
-  { recordType, recordId, summary, contentId }: Extract<QueuedChange, { kind: 'put' }>,
+  { recordType, recordId, summary, contentId, storedDraft }: Extract<QueuedChange, { kind: 'put' }>,
   context: SendContext
 ): Promise<void> {
   const { files, edit, options } = context;
@@ -44,7 +44,7 @@ async function sendRecord(
   const { notes, waypoints, speedZones } = await files.readJson<api.Route>(contentId);
   return api.putRoute(
     recordId,
-    { name, trackId, roadbook: { notes, waypoints, speedZones } },
+    { name, trackId, roadbook: { notes, waypoints, speedZones }, storedDraft },
     edit,
     options
   );

@@ -9,7 +9,8 @@ import {
 } from '@test/sync/recordFactory';
 import { failOperation } from '@test/sync/serverFailures';
 import { createTestPhone, type TestPhone } from '@test/sync/testPhone';
-import { createPutChange } from './changes';
+import { buildRoute } from '@/entities/route';
+import { createNewRouteChange, createPutChange } from './changes';
 import { MAX_SERVER_FAULT_COUNT } from './pushChanges';
 
 const MINUTE_MS = 60_000;
@@ -166,6 +167,16 @@ describe('pull', () => {
 
     expect(phone.listNames('track')).toEqual(['Erg']);
     expect(phone.network.requestLines).toEqual(['GET /sync/changes?cursor=1']);
+  });
+
+  it('does not download a draft that the phone has uploaded', async () => {
+    const route = buildRoute({ ownerId: track.ownerId, name: 'Dunes', track });
+    await phone.saveChanges(putTrack, createNewRouteChange(route, track));
+
+    await phone.runSync();
+
+    expect(phone.listQueueEntries()).toEqual([]);
+    expect(phone.network.requestLines).not.toContainEqual(expect.stringMatching(/^GET \/routes/));
   });
 
   it('downloads the newest route first', async () => {

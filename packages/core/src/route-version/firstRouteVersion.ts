@@ -1,13 +1,13 @@
 import type { RoadbookNote } from '../roadbook';
 import type { RoutePoint, RouteSegment, SpeedZone, Waypoint } from '../route';
 
-interface Roadbook {
+export interface Roadbook {
   notes: RoadbookNote[];
   waypoints: Waypoint[];
   speedZones: SpeedZone[];
 }
 
-interface FirstRouteVersion extends Roadbook {
+export interface FirstRouteVersion extends Roadbook {
   version: number;
   geometry: RoutePoint[];
   segments: RouteSegment[];

@@ -1,1 +1,2 @@
 export { buildFirstRouteVersion } from './firstRouteVersion';
+export { buildTrackRouteVersion } from './trackRouteVersion';

@@ -45,7 +45,7 @@ export async function listRouteSummariesByIds(
 export type NewRoute = Pick<
   RouteSummary,
   'id' | 'ownerId' | 'trackId' | 'name' | 'sourceShareId' | 'createdAt'
->;
+> & { contentId?: string };
 
 /** Returns false when the id exists. */
 export async function insertRoute(
@@ -54,8 +54,9 @@ export async function insertRoute(
 ): Promise<boolean> {
   const { rowCount } = await transaction.query(
     `INSERT INTO routes (id, owner_id, track_id, name, status, roadbook_only, version,
-                         source_share_id, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT (id) DO NOTHING`,
+                         source_share_id, created_at, content_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, coalesce($10, gen_random_uuid()))
+     ON CONFLICT (id) DO NOTHING`,
     [
       route.id,
       route.ownerId,
@@ -66,6 +67,7 @@ export async function insertRoute(
       route.version,
       route.sourceShareId,
       route.createdAt,
+      route.contentId,
     ]
   );
   return rowCount === 1;

@@ -29,11 +29,18 @@ const roadbookInputSchema = z
   })
   .meta({ id: 'RoadbookInput' });
 
+const storedDraftSchema = z.object({ contentId: idSchema, trackContentId: idSchema }).meta({
+  id: 'StoredDraft',
+  description:
+    "The caller's copy of a new draft. The draft takes `contentId` if its track has `trackContentId`.",
+});
+
 export const routeInputSchema = z
   .object({
     name: nameSchema,
     trackId: idSchema.or(z.null()).meta({ description: 'Null creates a roadbook-only route.' }),
     roadbook: roadbookInputSchema.optional(),
+    storedDraft: storedDraftSchema.optional(),
   })
   .meta({
     id: 'RouteInput',

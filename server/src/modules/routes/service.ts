@@ -1,8 +1,9 @@
-import { buildFirstRouteVersion } from '@dustbook/core/route-version';
+import { buildTrackRouteVersion } from '@dustbook/core/route-version';
+import { completeSteps } from '@dustbook/core/steps';
 import { enforceCountLimit } from '../../common/count-limits/countLimits';
 import type { Database, Queryable, Transaction } from '../../common/database/database';
 import { ConflictError, NotFoundError } from '../../common/errors';
-import { simplifyLine } from '../../common/lineSimplification';
+import { simplifyLineInSteps } from '../../common/lineSimplification';
 import { applyEdit, applyOnce, type RecordEdit } from '../../common/sync/edits';
 import { markRecordChanged } from '../../common/sync/repository';
 import { copyHiddenEdits } from '../notes/hiddenEditsRepository';
@@ -22,8 +23,6 @@ import {
   type NewRoute,
 } from './repository';
 import type { Route, RouteInput, RouteSummary } from './schemas';
-
-const DRAFT_TOLERANCE_M = 2;
 
 export async function getRouteSummary(
   database: Queryable,
@@ -97,9 +96,7 @@ function buildVersionFromTrack(
   track: Track | null,
   roadbook: RouteInput['roadbook']
 ): RouteVersion {
-  const firstVersion = buildFirstRouteVersion(track?.points ?? [], roadbook);
-  if (firstVersion.version > 0) return firstVersion;
-  return { ...firstVersion, geometry: simplifyLine(firstVersion.geometry, DRAFT_TOLERANCE_M) };
+  return completeSteps(buildTrackRouteVersion(track?.points ?? [], roadbook, simplifyLineInSteps));
 }
 
 /** A converted route keeps its line until the next conversion. A draft follows its track at once. */
@@ -127,7 +124,7 @@ async function replaceRouteTrack(
 export function putRoute(
   database: Database,
   edit: RecordEdit,
-  { name, trackId, roadbook }: RouteInput
+  { name, trackId, roadbook, storedDraft }: RouteInput
 ): Promise<void> {
   const { ownerId, recordId: id } = edit;
   return applyEdit(database, { ...edit, recordType: 'route' }, async (transaction, editedAt) => {
@@ -136,6 +133,9 @@ export function putRoute(
     if (trackId && !track) throw new NotFoundError('Track', trackId);
     const isExistingRoute = await updateRouteName(transaction, ownerId, id, name);
     if (!isExistingRoute) {
+      const firstVersion = buildVersionFromTrack(track, roadbook);
+      const isStoredDraft =
+        firstVersion.version === 0 && storedDraft?.trackContentId === track?.contentId;
       const route = {
         id,
         ownerId,
@@ -143,8 +143,9 @@ export function putRoute(
         name,
         sourceShareId: track?.sourceShareId ?? null,
         createdAt: editedAt,
+        contentId: isStoredDraft ? storedDraft?.contentId : undefined,
       };
-      await createRoute(transaction, route, buildVersionFromTrack(track, roadbook));
+      await createRoute(transaction, route, firstVersion);
     } else if (track) {
       await replaceRouteTrack(transaction, await getRouteSummary(transaction, ownerId, id), track);
     }

@@ -1,7 +1,9 @@
 import { computeRouteStatistics } from '@dustbook/core/route';
-import { buildFirstRouteVersion } from '@dustbook/core/route-version';
+import { buildTrackRouteVersion } from '@dustbook/core/route-version';
 import { randomUUID } from 'expo-crypto';
 import type { RoadbookInput, Route, Track } from '@/shared/api';
+import { simplifyLineInSteps } from '@/shared/lib/lines';
+import { completeSteps, type Steps } from '@/shared/lib/steps';
 
 interface RouteFields {
   ownerId: string;
@@ -12,8 +14,9 @@ interface RouteFields {
 }
 
 /** Returns a new route as the server will create it. */
-export function buildRoute({ ownerId, name, track, roadbook }: RouteFields): Route {
-  const firstVersion = buildFirstRouteVersion(track?.points ?? [], roadbook);
+export function* buildRouteInSteps({ ownerId, name, track, roadbook }: RouteFields): Steps<Route> {
+  const points = track?.points ?? [];
+  const firstVersion = yield* buildTrackRouteVersion(points, roadbook, simplifyLineInSteps);
   const createdAt = new Date().toISOString();
   return {
     ...firstVersion,
@@ -39,4 +42,9 @@ export function buildRoute({ ownerId, name, track, roadbook }: RouteFields): Rou
     createdAt,
     updatedAt: createdAt,
   };
+}
+
+/** Use it only without a long track, since it does not pause. */
+export function buildRoute(fields: RouteFields): Route {
+  return completeSteps(buildRouteInSteps(fields));
 }

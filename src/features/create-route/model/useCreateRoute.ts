@@ -1,8 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { buildRoute } from '@/entities/route';
+import { buildRouteInSteps } from '@/entities/route';
+import { runSteps } from '@/shared/lib/steps';
 import { useSaveChanges, useSession } from '@/shared/session';
-import { createPutChange } from '@/shared/sync';
+import { createNewRouteChange } from '@/shared/sync';
 
 interface RouteRequest {
   name: string;
@@ -19,8 +20,8 @@ export function useCreateRoute(): UseMutationResult<string, Error, RouteRequest>
     async mutationFn({ name, trackId }: RouteRequest) {
       const track = trackId === null ? null : await store.readRecord('track', trackId);
       if (trackId !== null && !track) throw new Error(`Track ${trackId} does not exist`);
-      const route = buildRoute({ ownerId: userId, name, track });
-      await saveChanges([createPutChange('route', route)]);
+      const route = await runSteps(buildRouteInSteps({ ownerId: userId, name, track }));
+      await saveChanges([createNewRouteChange(route, track)]);
       return route.id;
     },
     onSuccess: (routeId) => navigation.dispatch(StackActions.replace('RouteDetail', { routeId })),

@@ -1,10 +1,15 @@
 import { buildFileName } from '@dustbook/core/file-name';
 import { randomUUID } from 'expo-crypto';
-import { buildRoute } from '@/entities/route';
+import { buildRoute, buildRouteInSteps } from '@/entities/route';
 import { buildTrack } from '@/entities/track';
 import { selectWaypointsOnLine } from '@/shared/gpx';
 import type { Steps } from '@/shared/lib/steps';
-import { createPutChange, createUploadChange, type Change } from '@/shared/sync';
+import {
+  createNewRouteChange,
+  createPutChange,
+  createUploadChange,
+  type Change,
+} from '@/shared/sync';
 import { isSingleRoute, type ImportPlan } from './importPlan';
 import type { ImportFile } from './readDocument';
 
@@ -30,9 +35,8 @@ export function* buildImportChanges(
       waypoints: yield* selectWaypointsOnLine(plan.routeWaypoints, points, randomUUID),
       speedZones: [],
     };
-    yield;
-    const route = buildRoute({ ownerId, name, track, roadbook });
-    changes.push(createPutChange('track', track), createPutChange('route', route));
+    const route = yield* buildRouteInSteps({ ownerId, name, track, roadbook });
+    changes.push(createPutChange('track', track), createNewRouteChange(route, track));
     yield;
   }
   if (content.roadbook && plan.tracks.length === 0) {

@@ -109,10 +109,10 @@ describe('saving', () => {
 
     await pressControl('button', 'Save track');
 
-    const expectedGeometry = [...buildLine({ start: NORTH_START }), ...buildLine()];
+    const expectedPoints = [...buildLine({ start: NORTH_START }), ...buildLine()];
     await waitFor(() =>
-      expect(server.records.listRecords('route')).toMatchObject([
-        { name: 'North', geometry: expectedGeometry },
+      expect(server.records.listRecords('track')).toMatchObject([
+        { name: 'North', points: expectedPoints },
       ])
     );
   });

@@ -8,6 +8,7 @@ import {
 } from '@test/draftFactory';
 import { buildRoute } from '@/entities/route';
 import { Track, type Route, type Waypoint } from '@/shared/api';
+import { completeSteps } from '@/shared/lib/steps';
 import type { Draft } from '../draft/draft';
 import { createInitialDraft } from '../draft/initialDraft';
 import { appendPoint, movePoint, reverseDraft } from '../draft/lineEdits';
@@ -44,9 +45,11 @@ function createRequest(
 }
 
 const listChangeNames = (request: SaveRequest) =>
-  buildDraftChanges(request).changes.map(({ kind, recordType }) => `${recordType}.${kind}`);
+  completeSteps(buildDraftChanges(request)).changes.map(
+    ({ kind, recordType }) => `${recordType}.${kind}`
+  );
 const getSavedTrack = (request: SaveRequest) =>
-  Track.parse(buildDraftChanges(request).changes[0].content);
+  Track.parse(completeSteps(buildDraftChanges(request)).changes[0].content);
 
 describe('the changes of a save', () => {
   it('end with a conversion for a ready route', () => {

@@ -1,8 +1,9 @@
 import type { Leg, TrackPoint } from '@dustbook/core/track';
-import { buildRoute } from '@/entities/route';
+import { buildRouteInSteps } from '@/entities/route';
 import { buildTrack } from '@/entities/track';
 import type { Route, RouteSummary, Track } from '@/shared/api';
-import { createPutChange, type Change } from '@/shared/sync';
+import type { Steps } from '@/shared/lib/steps';
+import { createNewRouteChange, createPutChange, type Change } from '@/shared/sync';
 import type { Draft } from '../draft/draft';
 import { isRoadMode, isStraightLeg, listLegPoints, type DraftLeg } from '../draft/draftLeg';
 import type { EditorSource } from '../draft/initialDraft';
@@ -57,12 +58,12 @@ function buildEditedTrack(request: SaveRequest): Track {
 }
 
 /** A converted route keeps its line until its conversion succeeds. A draft follows its track. */
-function buildRouteWithTrack({ route, ownerId, name }: SaveRequest, track: Track): Route {
-  if (!route) return buildRoute({ ownerId, name, track });
+function* buildRouteWithTrack({ route, ownerId, name }: SaveRequest, track: Track): Steps<Route> {
+  if (!route) return yield* buildRouteInSteps({ ownerId, name, track });
   if (route.version > 0) return { ...route, trackId: track.id };
   const { id, createdAt, status, junctionsOnly, hasConversionFailed } = route;
   return {
-    ...buildRoute({ ownerId, name, track, roadbook: { ...route.plan, notes: [] } }),
+    ...(yield* buildRouteInSteps({ ownerId, name, track, roadbook: { ...route.plan, notes: [] } })),
     id,
     createdAt,
     status,
@@ -71,19 +72,25 @@ function buildRouteWithTrack({ route, ownerId, name }: SaveRequest, track: Track
   };
 }
 
-function buildLineChanges(request: SaveRequest): { route: Route; changes: Change[] } {
+function* buildLineChanges(request: SaveRequest): Steps<{ route: Route; changes: Change[] }> {
   const { isLineEdited } = request.draft;
   if (!isLineEdited && request.route) return { route: request.route, changes: [] };
   const unchangedTrack = isLineEdited ? null : request.track;
   const track = unchangedTrack ?? buildEditedTrack(request);
-  const route = buildRouteWithTrack(request, track);
+  yield;
+  const route = yield* buildRouteWithTrack(request, track);
   const trackChanges = unchangedTrack ? [] : [createPutChange('track', track)];
-  return { route, changes: [...trackChanges, createPutChange('route', route)] };
+  const routeChange = request.route
+    ? createPutChange('route', route)
+    : createNewRouteChange(route, track);
+  return { route, changes: [...trackChanges, routeChange] };
 }
 
 /** Returns everything that one save stores, in the order in which the server must receive it. */
-export function buildDraftChanges(request: SaveRequest): { routeId: string; changes: Change[] } {
-  const { route, changes: lineChanges } = buildLineChanges(request);
+export function* buildDraftChanges(
+  request: SaveRequest
+): Steps<{ routeId: string; changes: Change[] }> {
+  const { route, changes: lineChanges } = yield* buildLineChanges(request);
   const changes = [...lineChanges, ...listPlanChanges(route, request.draft)];
   const needsConversion = route.version > 0 || route.status === 'converting';
   if (changes.length > 0 && needsConversion) {

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { runSteps } from '@/shared/lib/steps';
 import { useSaveChanges, useSession } from '@/shared/session';
 import { readEditorSource, type OpenedEditor } from '../useOpenedEditor';
 import { buildDraftChanges } from './draftChanges';
@@ -18,7 +19,7 @@ export function useSaveDraft({
         routeId: source.route?.id,
         trackId: source.track?.id,
       });
-      const { routeId, changes } = buildDraftChanges({
+      const saveSteps = buildDraftChanges({
         route,
         track,
         draft: editorStore.getState().draft,
@@ -26,6 +27,7 @@ export function useSaveDraft({
         name: route?.name ?? newRouteName,
         allRoutes: store.listSummaries('route'),
       });
+      const { routeId, changes } = await runSteps(saveSteps);
       if (changes.length > 0) await saveChanges(changes);
       await draftFiles.deleteDraft();
       return routeId;
