@@ -1,8 +1,20 @@
-import { movePosition, slicePath, type MeasuredPath, type Position } from '@dustbook/core/geometry';
+import {
+  computeBounds,
+  measurePath,
+  movePosition,
+  slicePath,
+  type Position,
+} from '@dustbook/core/geometry';
 import { MIN_SHARED_LENGTH_M } from '@dustbook/core/limits';
 import { computeTrimmedRange } from '@dustbook/core/trimming';
 import { mapColors } from '@/shared/config';
-import { createCasedLines, createEndMarkers, type MapLine, type MapMarker } from '@/shared/map';
+import type { Steps } from '@/shared/lib/steps';
+import {
+  createCasedLinesInSteps,
+  createEndMarkers,
+  type MapLine,
+  type MapViewProps,
+} from '@/shared/map';
 
 const CIRCLE_SEGMENT_COUNT = 36;
 const CIRCLE_LINE_WIDTH = 1.5;
@@ -15,28 +27,31 @@ function createCircleLine(id: string, center: Position, radiusM: number): MapLin
 }
 
 /** Draws the whole line in grey, the hidden radii as circles, and the shared part in the accent colour. */
-export function createTrimOverlays(
-  path: MeasuredPath,
-  radiusM: number
-): { lines: MapLine[]; markers: MapMarker[] } {
-  const { positions } = path;
-  if (radiusM === 0) {
-    return {
-      lines: createCasedLines('whole', positions, mapColors.accent),
-      markers: createEndMarkers(positions),
-    };
-  }
+function* createTrimLines(positions: readonly Position[], radiusM: number): Steps<MapLine[]> {
+  if (radiusM === 0) return yield* createCasedLinesInSteps('whole', positions, mapColors.accent);
 
   const lines = [
-    ...createCasedLines('hidden', positions, mapColors.secondary),
+    ...(yield* createCasedLinesInSteps('hidden', positions, mapColors.secondary)),
     createCircleLine('start-radius', positions[0], radiusM),
     createCircleLine('end-radius', positions[positions.length - 1], radiusM),
   ];
+  const path = measurePath(positions);
   const { startDistM, endDistM } = computeTrimmedRange(path, { startM: radiusM, endM: radiusM });
   if (endDistM - startDistM >= MIN_SHARED_LENGTH_M) {
-    lines.push(
-      ...createCasedLines('shared', slicePath(path, startDistM, endDistM), mapColors.accent)
-    );
+    const sharedPositions = slicePath(path, startDistM, endDistM);
+    lines.push(...(yield* createCasedLinesInSteps('shared', sharedPositions, mapColors.accent)));
   }
-  return { lines, markers: [] };
+  return lines;
+}
+
+export function* createTrimMapProps(
+  positions: readonly Position[],
+  radiusM: number
+): Steps<MapViewProps> {
+  const lines = yield* createTrimLines(positions, radiusM);
+  return {
+    camera: { bounds: computeBounds(lines.flatMap((line) => line.positions)) },
+    lines,
+    markers: radiusM === 0 ? createEndMarkers(positions) : [],
+  };
 }

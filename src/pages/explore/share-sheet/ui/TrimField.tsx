@@ -1,13 +1,14 @@
-import { computeBounds, measurePath, type Position } from '@dustbook/core/geometry';
-import { useMemo, type ReactElement } from 'react';
+import type { Position } from '@dustbook/core/geometry';
+import { useCallback, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnitFormatter } from '@/shared/i18n';
+import { useStepsResult } from '@/shared/lib/steps';
 import { MapView } from '@/shared/map';
 import { Card, SegmentedControl, SwitchRow } from '@/shared/ui';
 import { listTrimRadiiM, type ShareValues } from '../model/shareForm';
-import { createTrimOverlays } from '../model/trimOverlays';
+import { createTrimMapProps } from '../model/trimOverlays';
 
 function TrimMap({
   positions,
@@ -17,11 +18,9 @@ function TrimMap({
   radiusM: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const overlays = useMemo(
-    () => createTrimOverlays(measurePath(positions), radiusM),
-    [positions, radiusM]
+  const mapProps = useStepsResult(
+    useCallback(() => createTrimMapProps(positions, radiusM), [positions, radiusM])
   );
-  const bounds = computeBounds(overlays.lines.flatMap((line) => line.positions));
 
   return (
     <View
@@ -31,7 +30,7 @@ function TrimMap({
       pointerEvents="none"
       className="h-thumbnail bg-sand"
     >
-      <MapView {...overlays} camera={{ bounds }} isInteractive={false} />
+      {mapProps && <MapView {...mapProps} isInteractive={false} />}
     </View>
   );
 }
