@@ -1,5 +1,6 @@
 export {
   useCurrentUser,
+  useIsOffline,
   useLastSyncTimeMs,
   useRecord,
   useSaveChanges,

@@ -17,7 +17,7 @@ interface SyncState {
 }
 
 /** Subscribes to a value that the store holds in memory, so it has no loading state. */
-function useStoreValue<Value extends object>(key: string, readValue: () => Value): Value {
+function useStoreValue<Value extends object | boolean>(key: string, readValue: () => Value): Value {
   const { userId } = useSession();
   const { data } = useQuery({
     queryKey: [LOCAL_QUERY_KEY, userId, key],
@@ -51,6 +51,12 @@ export function useSyncState(): SyncState {
       refusedEntries: entries.filter(({ state }) => state === 'refused'),
     };
   });
+}
+
+/** Unlike `useSyncState`, it does not render the page at each change of the queue. */
+export function useIsOffline(): boolean {
+  const { scheduler } = useSession();
+  return useStoreValue('isOffline', () => scheduler.getStatus() === 'offline');
 }
 
 /** Returns null before the first sync. It changes at each sync, so it is apart from `useSyncState`. */

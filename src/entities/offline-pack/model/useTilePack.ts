@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { TilePack } from '@/shared/map';
-import { useSession, useSyncState } from '@/shared/session';
+import { useIsOffline, useSession } from '@/shared/session';
 import { getPackDirectoryPath } from './packStore';
 import { useRoutePacks } from './useRoutePacks';
 
@@ -11,7 +11,7 @@ import { useRoutePacks } from './useRoutePacks';
  */
 export function useTilePack(routeId: string | null): TilePack | null {
   const { userId } = useSession();
-  const isOffline = useSyncState().status === 'offline';
+  const isOffline = useIsOffline();
   const routePack = useRoutePacks().data?.find(({ route }) => route.id === routeId);
   const pack = routePack && (isOffline || !routePack.isOutdated) ? routePack.completePack : null;
   return useMemo(

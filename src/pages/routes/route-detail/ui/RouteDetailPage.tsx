@@ -6,7 +6,7 @@ import { useRecordActions } from '@/features/manage-record';
 import { usePremiumGate } from '@/features/require-premium';
 import { getLoadState } from '@/shared/lib/load-state';
 import type { PageProps } from '@/shared/navigation';
-import { useRecord, useSaveChanges, useSyncState } from '@/shared/session';
+import { useIsOffline, useRecord, useSaveChanges } from '@/shared/session';
 import { PendingScreen, useToast } from '@/shared/ui';
 import { RouteDetailScreen } from './RouteDetailScreen';
 
@@ -19,7 +19,7 @@ export function RouteDetailPage({
   const toast = useToast();
   const routeQuery = useRecord('route', routeId);
   const tilePack = useTilePack(routeId);
-  const isOffline = useSyncState().status === 'offline';
+  const isOffline = useIsOffline();
   const recordActions = useRecordActions('route', routeId);
   const { isLocked, runWithPremium } = usePremiumGate();
   const { mutate: saveChanges } = useMutation({ mutationFn: useSaveChanges() });

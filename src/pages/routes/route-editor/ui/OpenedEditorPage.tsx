@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useTilePack } from '@/entities/offline-pack';
 import { useDiscardGuard, type PageProps } from '@/shared/navigation';
-import { useSyncState } from '@/shared/session';
+import { useIsOffline } from '@/shared/session';
 import { ConfirmDialog, NameDialog, useToast } from '@/shared/ui';
 import { createEditorState } from '../model/editorState';
 import { useEditorCamera } from '../model/map/useEditorCamera';
@@ -27,7 +27,7 @@ export function OpenedEditorPage({ editor, navigation }: OpenedEditorPageProps):
   const state = useStore(editorStore);
   const cameraControl = useEditorCamera(editorStore);
   const tilePack = useTilePack(route?.id ?? null);
-  const isOffline = useSyncState().status === 'offline';
+  const isOffline = useIsOffline();
   const { mutate: saveDraft, isPending: isSaving } = useSaveDraft(editor);
   const [dialog, setDialog] = useState<EditorDialog | null>(editor.draftNotice);
   const closeDialog = (): void => setDialog(null);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { getLoadState } from '@/shared/lib/load-state';
 import type { PageProps } from '@/shared/navigation';
-import { useRecord, useSyncState } from '@/shared/session';
+import { useIsOffline, useRecord } from '@/shared/session';
 import { useRouteExport } from '../model/useRouteExport';
 import { ExportSheet } from './ExportSheet';
 
 export function ExportPage({ navigation, route: { params } }: PageProps<'Export'>): ReactElement {
   const routeQuery = useRecord('route', params.routeId);
-  const isOffline = useSyncState().status === 'offline';
+  const isOffline = useIsOffline();
   const routeExport = useRouteExport();
   return (
     <ExportSheet
