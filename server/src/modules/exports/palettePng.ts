@@ -1,9 +1,7 @@
-import { crc32, deflateSync } from 'node:zlib';
 import { PRINT_PALETTE } from '@dustbook/core/drawing';
+import { encode } from 'fast-png';
 
-const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const BIT_DEPTH = 4;
-const INDEXED_COLOR_TYPE = 3;
 const OPAQUE_WHITE = 0xffffffff;
 /** A colour is looked up by the upper bits of its channels. */
 const CHANNEL_BIT_COUNT = 5;
@@ -50,31 +48,20 @@ function getPaletteIndex(red: number, green: number, blue: number): number {
   return cachedPaletteIndexes[key];
 }
 
-/** Each scanline is the filter type 0, then two pixels in each byte. */
+/** Each byte holds the palette indexes of two pixels. */
 function buildScanlines(rgba: Uint8Array, width: number, height: number): Uint8Array {
   const pixels = new Uint32Array(rgba.buffer, rgba.byteOffset, width * height);
-  const scanlineLength = 1 + Math.ceil(width / 2);
+  const scanlineLength = Math.ceil(width / 2);
   const scanlines = new Uint8Array(scanlineLength * height);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       if (pixels[y * width + x] === OPAQUE_WHITE) continue;
       const offset = 4 * (y * width + x);
       const index = getPaletteIndex(rgba[offset], rgba[offset + 1], rgba[offset + 2]);
-      scanlines[y * scanlineLength + 1 + (x >> 1)] |= x % 2 === 0 ? index << BIT_DEPTH : index;
+      scanlines[y * scanlineLength + (x >> 1)] |= x % 2 === 0 ? index << BIT_DEPTH : index;
     }
   }
   return scanlines;
-}
-
-function encodeUint32(value: number): Buffer {
-  const bytes = Buffer.alloc(4);
-  bytes.writeUInt32BE(value);
-  return bytes;
-}
-
-function encodeChunk(type: string, ...data: Uint8Array[]): Buffer {
-  const body = Buffer.concat([Buffer.from(type), ...data]);
-  return Buffer.concat([encodeUint32(body.length - type.length), body, encodeUint32(crc32(body))]);
 }
 
 /**
@@ -82,13 +69,8 @@ function encodeChunk(type: string, ...data: Uint8Array[]): Buffer {
  * its search for one takes most of the time of an export.
  */
 export function encodePalettePng(rgba: Uint8Array, width: number, height: number): Buffer {
-  const format = Uint8Array.of(BIT_DEPTH, INDEXED_COLOR_TYPE, 0, 0, 0);
-  const scanlines = buildScanlines(rgba, width, height);
-  return Buffer.concat([
-    PNG_SIGNATURE,
-    encodeChunk('IHDR', encodeUint32(width), encodeUint32(height), format),
-    encodeChunk('PLTE', Uint8Array.from(PALETTE.flat())),
-    encodeChunk('IDAT', deflateSync(scanlines)),
-    encodeChunk('IEND'),
-  ]);
+  const data = buildScanlines(rgba, width, height);
+  return Buffer.from(
+    encode({ width, height, data, depth: BIT_DEPTH, channels: 1, palette: PALETTE })
+  );
 }
