@@ -23,6 +23,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
   -webkit-tap-highlight-color: transparent;
 }
 
@@ -102,11 +103,19 @@ footer a {
 }
 
 .hero {
-  height: 208px;
-  padding: 16px;
+  height: 228px;
+  padding: 16px 16px 40px;
   overflow: hidden;
   background: var(--hero);
   color: var(--on-hero);
+}
+
+.hero + main {
+  position: relative;
+  margin-top: -24px;
+  border-radius: 24px 24px 0 0;
+  background: var(--background);
+  box-shadow: 0 -16px 20px -8px rgb(0 0 0 / 40%);
 }
 
 .hero-image {
@@ -121,12 +130,6 @@ footer a {
   }
   .hero-image {
     display: none;
-  }
-}
-
-@media (min-width: 481px) {
-  .hero {
-    border-radius: 0 0 24px 24px;
   }
 }
 
@@ -207,9 +210,8 @@ a.card {
   display: block;
   margin-top: 4px;
   font:
-    800 min(1.375rem, 5.4vw)/1.4 Inter,
-    system-ui,
-    sans-serif;
+    700 min(1.375rem, 5.4vw)/1.4 ui-monospace,
+    monospace;
   -webkit-user-select: all;
   user-select: all;
 }
