@@ -18,16 +18,24 @@ const scaledTextStyles = Object.entries(typeScale)
   )
   .join('\n');
 
+const scaledInputStyles = `input, textarea {
+  font-size: calc(${typeScale.button[0]}px * var(--font-scale)) !important;
+}`;
+
 /** Runs in the page. react-native-web drops a text's scaling props, so they are read from its fiber. */
 function observeTextElements(systemScale: number): void {
   const observer = new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[class*="text-"]')) {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      '[class*="text-"], input, textarea'
+    )) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
       let fiber: ReactFiber | null = fiberKey ? Reflect.get(element, fiberKey) : null;
       while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
       const { allowFontScaling = true, maxFontSizeMultiplier } = fiber?.memoizedProps ?? {};
       const scale = allowFontScaling ? Math.min(systemScale, maxFontSizeMultiplier ?? Infinity) : 1;
       element.style.setProperty('--font-scale', String(scale));
+      // A size that the component computes is an inline style, which overrides the classes.
+      if (element.style.fontSize) element.style.zoom = String(scale);
     }
   });
   observer.observe(document.body, { childList: true, subtree: true });
@@ -35,6 +43,6 @@ function observeTextElements(systemScale: number): void {
 
 /** Scales text as a phone does, within each text's `allowFontScaling` and `maxFontSizeMultiplier`. */
 export async function emulateLargeText(page: Page): Promise<void> {
-  await page.addStyleTag({ content: scaledTextStyles });
+  await page.addStyleTag({ content: `${scaledTextStyles}\n${scaledInputStyles}` });
   await page.evaluate(observeTextElements, SYSTEM_FONT_SCALE);
 }

@@ -6,6 +6,11 @@ export default defineConfig({
   testDir: '.',
   testMatch: 'captureStates.ts',
   outputDir: '../../../build/test-results',
+  use: {
+    ...endToEndConfig.use,
+    // A phone does not round glyph widths, so hinted text would wrap at other words.
+    launchOptions: { ...endToEndConfig.use?.launchOptions, args: ['--font-render-hinting=none'] },
+  },
   projects: [
     { name: 'light' },
     { name: 'dark', use: { colorScheme: 'dark' } },
