@@ -37,7 +37,8 @@ test('a 1,000-point file converts to segments and a roadbook', async ({ page, cr
   await saveAndConvert(page);
 
   await expect(getVisibleText(page, /^Ready$/)).toBeVisible();
-  await expect(getVisibleText(page, /Tarmac\s[\d.]+\skm.*Track\s[\d.]+\skm/)).toBeVisible();
+  await expect(getVisibleText(page, /Tarmac\s[\d.]+\skm/)).toBeVisible();
+  await expect(getVisibleText(page, /Track\s[\d.]+\skm/)).toBeVisible();
   await getButton(page, 'Roadbook').click();
   await expect(page.getByLabel(/^Note 2, at/)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ConversionScreen } from '@/pages/routes/conversion/ui/ConversionScreen';
 import type { RouteSummary } from '@/shared/api';
 import type { SyncStatus } from '@/shared/sync';
-import { sampleDraftRoute, sampleRoute } from '../../fixtures/sampleRecords';
+import { LONG_NAME, sampleDraftRoute, sampleRoute } from '../../fixtures/sampleRecords';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 
 function Conversion({
@@ -15,6 +15,7 @@ function Conversion({
   return (
     <ConversionScreen
       route={route}
+      roadbook={sampleRoute}
       sync={{ status: syncStatus, waitingCount: 1, refusedCount: 0, onPress: ignoreEvent }}
       onBack={ignoreEvent}
       onRetry={ignoreEvent}
@@ -35,4 +36,9 @@ export default {
   ),
   ready: () => <Conversion route={sampleRoute} />,
   failed: () => <Conversion route={{ ...sampleRoute, hasConversionFailed: true }} />,
+  'first-failure': () => (
+    <Conversion
+      route={{ ...sampleDraftRoute, name: LONG_NAME, status: 'failed', hasConversionFailed: true }}
+    />
+  ),
 } satisfies GalleryStates;

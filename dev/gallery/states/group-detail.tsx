@@ -7,6 +7,7 @@ import { GroupDialog } from '@/pages/groups/group-detail/ui/GroupDialog';
 import { ApiError } from '@/shared/api';
 import { PendingScreen } from '@/shared/ui';
 import { sampleGroup, sampleMemberId, sampleOrganiserId } from '../../fixtures/sampleGroups';
+import { LONG_NAME } from '../../fixtures/sampleRecords';
 import { samplePlaceShare, sampleTrackShare } from '../../fixtures/sampleShares';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 
@@ -52,6 +53,12 @@ export default {
   ),
   'no-shares': () => <GroupDetail section="shares" />,
   'no-trips': () => <GroupDetail group={{ ...sampleGroup, trips: [] }} />,
+  'no-scores-long-name': () => (
+    <GroupDetail
+      section="leaderboard"
+      group={{ ...sampleGroup, name: LONG_NAME, leaderboard: [] }}
+    />
+  ),
   offline: () => <GroupDetail viewerId={sampleMemberId} refreshError={{ code: 'offline' }} />,
   menu: () => (
     <>

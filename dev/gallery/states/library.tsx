@@ -8,6 +8,7 @@ import {
   sampleRoute,
   sampleTrack,
 } from '../../fixtures/sampleRecords';
+import { createSampleRide, sampleRiddenRoute } from '../../fixtures/sampleRides';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 import { TabFrame } from '../TabFrame';
 
@@ -59,5 +60,23 @@ export default {
       listState={{ status: 'ready', data: [{ recordType: 'place', summary: samplePlace }] }}
     />
   ),
+  rides: () => {
+    const rides = [
+      createSampleRide(sampleRiddenRoute, 19_000),
+      { ...createSampleRide(sampleRiddenRoute, 9000), name: LONG_NAME },
+      createSampleRide(null, 14_000),
+    ];
+    return (
+      <Library
+        filter="ride"
+        listState={{
+          status: 'ready',
+          data: rides.map((summary) => ({ recordType: 'ride', summary })),
+        }}
+      />
+    );
+  },
+  'no-tracks': () => <Library filter="track" listState={{ status: 'ready', data: [] }} />,
+  'no-places': () => <Library filter="place" listState={{ status: 'ready', data: [] }} />,
   'no-rides': () => <Library filter="ride" listState={{ status: 'ready', data: [] }} />,
 } satisfies GalleryStates;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { RouteDetailScreen } from '@/pages/routes/route-detail/ui/RouteDetailScreen';
+import { RouteDialog, type RouteDialogName } from '@/pages/routes/route-detail/ui/RouteDialog';
 import type { Route } from '@/shared/api';
 import { PendingScreen } from '@/shared/ui';
 import {
@@ -45,6 +46,24 @@ const routeWithNotices: Route = {
   accessWarnings: [{ startDistM: 4200, endDistM: 4900, restriction: 'private' }],
 };
 
+function WithDialog({ name }: { name: RouteDialogName }): ReactElement {
+  const route = { ...sampleRoute, name: LONG_NAME, version: 2 };
+  return (
+    <>
+      <RouteDetail route={route} />
+      <RouteDialog
+        name={name}
+        route={route}
+        onChangeDialog={ignoreEvent}
+        onConvert={ignoreEvent}
+        onRestorePreviousVersion={ignoreEvent}
+        onRename={ignoreEvent}
+        onDelete={ignoreEvent}
+      />
+    </>
+  );
+}
+
 export default {
   ready: () => <RouteDetail route={sampleRoute} />,
   locked: () => <RouteDetail route={sampleRoute} isPremiumLocked />,
@@ -55,6 +74,10 @@ export default {
   'roadbook-only-empty': () => (
     <RouteDetail route={{ ...sampleRoadbookOnlyRoute, notes: [], noteCount: 0, distanceM: 0 }} />
   ),
+  menu: () => <WithDialog name="menu" />,
+  'convert-again': () => <WithDialog name="convert" />,
+  rename: () => <WithDialog name="rename" />,
+  delete: () => <WithDialog name="delete" />,
   loading: () => <PendingScreen title="Route" state={{ status: 'loading' }} onBack={ignoreEvent} />,
   deleted: () => (
     <PendingScreen title="Route" state={{ status: 'ready', data: null }} onBack={ignoreEvent} />

@@ -1,11 +1,13 @@
+import type { ReactElement } from 'react';
 import { TrackDetailScreen } from '@/pages/routes/track-detail/ui/TrackDetailScreen';
-import { sampleRoute, sampleTrack } from '../../fixtures/sampleRecords';
+import type { Track } from '@/shared/api';
+import { LONG_NAME, sampleRoute, sampleTrack } from '../../fixtures/sampleRecords';
 import { ignoreEvent, type GalleryStates } from '../galleryStates';
 
-export default {
-  ready: () => (
+function TrackDetail({ track }: { track: Track }): ReactElement {
+  return (
     <TrackDetailScreen
-      track={sampleTrack}
+      track={track}
       routes={[sampleRoute]}
       isCreatingRoute={false}
       onBack={ignoreEvent}
@@ -16,5 +18,12 @@ export default {
       onRename={ignoreEvent}
       onDelete={ignoreEvent}
     />
+  );
+}
+
+export default {
+  ready: () => <TrackDetail track={sampleTrack} />,
+  'long-name': () => (
+    <TrackDetail track={{ ...sampleTrack, name: LONG_NAME, source: 'recorded' }} />
   ),
 } satisfies GalleryStates;

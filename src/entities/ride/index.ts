@@ -21,3 +21,4 @@ export {
 } from './model/remoteKeys';
 export { RideOverview } from './ui/RideOverview';
 export { RideStatistics } from './ui/RideStatistics';
+export { ScoreRing } from './ui/ScoreRing';

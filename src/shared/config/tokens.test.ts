@@ -5,11 +5,12 @@ const TEXT_COLORS_BY_BACKGROUND: Partial<Record<ColorName, ColorName[]>> = {
   background: ['text', 'secondary', 'accent', 'success', 'danger'],
   surface: ['text', 'secondary', 'accent', 'success', 'danger'],
   muted: ['text', 'secondary'],
+  raised: ['text'],
   sand: ['text', 'secondary'],
   text: ['background'],
   accent: ['onAccent'],
   danger: ['onAccent'],
-  accentTint: ['onAccentTint'],
+  accentTint: ['onAccentTint', 'secondary'],
   successTint: ['success'],
   warningTint: ['warning'],
   dangerTint: ['danger'],
@@ -23,5 +24,9 @@ const colorPairs = Object.entries(TEXT_COLORS_BY_BACKGROUND).flatMap(([backgroun
 describe.each(Object.entries(colorsByScheme))('the %s theme', (_scheme, colors) => {
   it.each(colorPairs)('gives %s on %s a contrast of at least 4.5', (text, background) => {
     expect(measureContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it('gives an unselected switch or radio button a contrast of at least 3', () => {
+    expect(measureContrast(colors.outline, colors.surface)).toBeGreaterThanOrEqual(3);
   });
 });

@@ -6,10 +6,12 @@ const lightColors = {
   background: '#FFFFFF',
   surface: '#FFFFFF',
   muted: '#F4F4F4',
+  raised: '#FFFFFF',
   text: '#222222',
   secondary: '#6A6A6A',
   divider: '#EDEDED',
   border: '#DDDDDD',
+  outline: '#8E8E8E',
   success: '#0B6E63',
   successTint: '#E4F5F1',
   warning: '#7A4B00',
@@ -43,10 +45,12 @@ const darkColors: Colors = {
   background: '#121212',
   surface: '#1E1E1E',
   muted: '#2A2A2A',
+  raised: '#484848',
   text: '#F5F5F5',
   secondary: '#A3A3A3',
   divider: '#2E2E2E',
   border: '#444444',
+  outline: '#757575',
   success: '#5FD4C4',
   successTint: '#10302C',
   warning: '#FFD479',
@@ -71,9 +75,10 @@ const darkColors: Colors = {
 export const colorsByScheme: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
 /** Base maps are light in both themes, so whatever is drawn on them uses the light colours. */
-export const mapColors = lightColors;
+export const MAP_SCHEME: ColorScheme = 'light';
+export const mapColors = colorsByScheme[MAP_SCHEME];
 
-/** Colours that no theme changes: road signs, and the black instrument panel of the riding screens. */
+/** Colours that no theme changes: road signs, map overlays, and the black instrument panel of the riding screens. */
 export const fixedColors = {
   transparent: 'transparent',
   black: '#000000',
@@ -81,6 +86,7 @@ export const fixedColors = {
   signRed: '#C8102E',
   panelYellow: '#FFE500',
   recording: '#FF453A',
+  routeBand: '#22222247',
 };
 
 /** One pair per rider: a line on the map, and the background of the avatar. */
@@ -121,6 +127,7 @@ export const sizes = {
   secondaryAction: 140,
   thumbnail: 150,
   inlineMap: 212,
+  message: 328,
   dialog: 420,
 };
 
@@ -131,6 +138,7 @@ export const radii = { none: 0, small: 8, control: 12, card: 16, sheet: 24, pill
 export const shadows = {
   card: '0 1px 4px rgba(0, 0, 0, 0.06)',
   floating: '0 2px 12px rgba(0, 0, 0, 0.16)',
+  upward: '0 -16px 20px -8px rgba(0, 0, 0, 0.4)',
 };
 
 export const fontFamilies = {

@@ -25,7 +25,7 @@ export function OutlineRow({
 }: OutlineRowProps): ReactElement {
   return (
     <Card onPress={onPress} className="flex-row items-center gap-md p-md">
-      <View className="h-preview w-preview items-center justify-center rounded-control bg-sand">
+      <View className="h-preview w-preview items-center justify-center rounded-control bg-sand p-xs">
         {outline ? (
           <OutlinePreview outline={outline} width={sizes.preview} height={sizes.preview} />
         ) : (

@@ -1,4 +1,4 @@
-export { AppText } from './content/AppText';
+export { AppText, REDUCED_MAX_FONT_SCALE } from './content/AppText';
 export { Avatar } from './content/Avatar';
 export { Card } from './content/Card';
 export { ElevationProfile } from './content/ElevationProfile';
@@ -7,6 +7,7 @@ export { ListRow } from './content/ListRow';
 export { ListSection } from './content/ListSection';
 export { Pill } from './content/Pill';
 export { SearchableSection } from './content/SearchableSection';
+export { SectionRow } from './content/SectionRow';
 export { Statistic } from './content/Statistic';
 export type { Tone } from './content/tones';
 export { ActionTile } from './controls/ActionTile';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Rider } from '@/shared/api';
-import { Avatar } from '@/shared/ui';
+import { AppText, Avatar } from '@/shared/ui';
 
 const MAX_AVATAR_COUNT = 3;
 
 export function MemberAvatars({ members }: { members: Rider[] }): ReactElement {
+  const hiddenCount = members.length - MAX_AVATAR_COUNT;
   return (
     <View className="flex-row pl-md">
       {members.slice(0, MAX_AVATAR_COUNT).map(({ userId, displayName }, index) => (
@@ -13,6 +14,14 @@ export function MemberAvatars({ members }: { members: Rider[] }): ReactElement {
           <Avatar name={displayName} colorIndex={index} />
         </View>
       ))}
+      {hiddenCount > 0 && (
+        <AppText
+          aria-hidden
+          variant="label"
+          color="secondary"
+          className="self-center pl-2xs"
+        >{`+${hiddenCount}`}</AppText>
+      )}
     </View>
   );
 }

@@ -10,13 +10,12 @@ import { RideStatistics } from './RideStatistics';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreRing } from './ScoreRing';
 
-const SCORED_SHEET_HEIGHT = 408;
-const RECORDING_SHEET_HEIGHT = 228;
-
 interface RideOverviewProps extends Pick<RiddenLineMapProps, 'routeGeometry' | 'tilePack'> {
   ride: Ride;
   title: string;
   notice?: ReactNode;
+  /** Floating icon buttons. */
+  actions?: ReactNode;
   /** An `ActionBar`. */
   footer: ReactNode;
   onBack: () => void;
@@ -27,6 +26,7 @@ export function RideOverview({
   ride,
   title,
   notice,
+  actions,
   footer,
   onBack,
   ...mapProps
@@ -37,7 +37,8 @@ export function RideOverview({
   const startTime = formatDateTime(ride.startedAt);
   return (
     <MapLayout
-      sheetHeight={isScored ? SCORED_SHEET_HEIGHT : RECORDING_SHEET_HEIGHT}
+      actions={actions}
+      details={<ElevationProfile points={points} />}
       onBack={onBack}
       footer={footer}
       renderMap={(coveredInsets) =>
@@ -52,7 +53,7 @@ export function RideOverview({
       }
     >
       <View className="flex-row items-center gap-lg">
-        {isScored && <ScoreRing score={ride.score} />}
+        {isScored && <ScoreRing size="large" score={ride.score} />}
         <View className="flex-1">
           <AppText role="heading" variant="headline" numberOfLines={2}>
             {title}
@@ -65,7 +66,6 @@ export function RideOverview({
       <RideStatistics {...ride} />
       {isScored && <ScoreBreakdown ride={ride} />}
       {notice}
-      <ElevationProfile points={points} />
     </MapLayout>
   );
 }

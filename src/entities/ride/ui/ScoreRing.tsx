@@ -5,35 +5,45 @@ import Svg, { Circle } from 'react-native-svg';
 import { sizes, spacing } from '@/shared/config';
 import { AppText, useColors } from '@/shared/ui';
 
-const DIAMETER = sizes.illustration;
-const CENTER = DIAMETER / 2;
-const RADIUS = CENTER - spacing.sm / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: spacing.sm, fill: 'none' };
+const RING_SIZES = {
+  small: { diameter: sizes.touch, strokeWidth: spacing.xs, textVariant: 'button' },
+  large: { diameter: sizes.illustration, strokeWidth: spacing.sm, textVariant: 'noteTotal' },
+} as const;
 
-export function ScoreRing({ score }: { score: number }): ReactElement {
+interface ScoreRingProps {
+  score: number;
+  size: keyof typeof RING_SIZES;
+}
+
+export function ScoreRing({ score, size }: ScoreRingProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { diameter, strokeWidth, textVariant } = RING_SIZES[size];
+  const center = diameter / 2;
+  const radius = center - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
   return (
     <View
       accessible
       role="img"
       aria-label={t('riding.summary.score', { score })}
-      className="h-illustration w-illustration items-center justify-center"
+      className="items-center justify-center"
+      style={{ width: diameter, height: diameter }}
     >
-      <Svg width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
-        <Circle {...CIRCLE_PROPS} stroke={colors.divider} />
+      <Svg width={diameter} height={diameter} style={StyleSheet.absoluteFill}>
+        <Circle {...circleProps} stroke={colors.divider} />
         {score > 0 && (
           <Circle
-            {...CIRCLE_PROPS}
+            {...circleProps}
             stroke={colors.accent}
             strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
-            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+            strokeDasharray={[(circumference * score) / 100, circumference]}
+            transform={`rotate(-90 ${center} ${center})`}
           />
         )}
       </Svg>
-      <AppText variant="noteTotal" allowFontScaling={false}>
+      <AppText variant={textVariant} allowFontScaling={false}>
         {score}
       </AppText>
     </View>

@@ -40,12 +40,6 @@ function countLines(text: string, lineLength: number): number {
   return lineCount;
 }
 
-/** Keeps a number and its unit on one line. */
-export function bindUnits({ title, detail }: NoteWording): NoteWording {
-  const bindText = (text: string): string => text.replace(/(\d) (m|yd|km\/h|mph)\b/g, '$1\u00A0$2');
-  return { title: bindText(title), detail: bindText(detail) };
-}
-
 export function getFullSizeText(scale: number): TextLayout {
   const titleFontSize = TITLE_FONT_SIZE * scale;
   return { titleFontSize, detailFontSize: titleFontSize * DETAIL_TO_TITLE_RATIO, isSmall: false };

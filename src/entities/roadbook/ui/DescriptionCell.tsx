@@ -68,6 +68,10 @@ export function DescriptionCell({
   const hasText = descriptionImage === null || (note.edited && note.text !== '');
   return (
     <View className="flex-1 overflow-hidden">
+      {/* In a row of fixed height, this margin takes only the space that the text leaves. */}
+      {hasText && layout.text.maxDetailLineCount !== undefined && (
+        <View className="max-h-xs grow" />
+      )}
       {hasText && <NoteText wording={wording} layout={layout.text} />}
       {descriptionImage === null ? (
         <View className="grow" />

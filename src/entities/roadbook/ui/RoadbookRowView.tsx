@@ -1,11 +1,11 @@
 import type { RoadbookRow } from '@dustbook/core/roadbook';
+import { insertNoBreakSpaces } from '@dustbook/core/wording';
 import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View, useWindowDimensions } from 'react-native';
 import { useUnitFormatter } from '@/shared/i18n';
 import { formatRowLabel, getNoteWording } from '../model/noteWording';
 import { RULE_WIDTH, layOutRow } from '../model/rowLayout';
 import { listRowMarks } from '../model/rowMarks';
-import { bindUnits } from '../model/textLayout';
 import { DescriptionCell } from './DescriptionCell';
 import { DistanceCell } from './DistanceCell';
 import { RowFrames } from './RowFrames';
@@ -36,7 +36,10 @@ export const RoadbookRowView = memo(function RoadbookRowView({
 
   const { note } = row;
   const plainWording = getNoteWording(note, formatter.units);
-  const wording = bindUnits(plainWording);
+  const wording = {
+    title: insertNoBreakSpaces(plainWording.title),
+    detail: insertNoBreakSpaces(plainWording.detail),
+  };
   const marks = listRowMarks(row, formatter.units);
   const layout = layOutRow({ width, height, wording, markCount: marks.length });
   const label = formatRowLabel(row, plainWording, formatter);

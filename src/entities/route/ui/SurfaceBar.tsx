@@ -37,15 +37,18 @@ export function SurfaceBar({
         ))}
       </View>
       {hasLegend && surfaces.length > 0 && (
-        <AppText variant="metadata" color="secondary">
-          {surfaces
-            .map((surface) =>
-              t(`routes.surfaces.${surface}`, {
-                distance: formatShortDistance(distancesM[surface]).text,
-              })
-            )
-            .join(' · ')}
-        </AppText>
+        <View accessible className="flex-row flex-wrap gap-x-md">
+          {surfaces.map((surface) => (
+            <View key={surface} className="flex-row items-center gap-xs">
+              <View className={`h-bar w-bar rounded-pill ${SURFACE_CLASSES[surface]}`} />
+              <AppText variant="metadata" color="secondary">
+                {t(`routes.surfaces.${surface}`, {
+                  distance: formatShortDistance(distancesM[surface]).text,
+                })}
+              </AppText>
+            </View>
+          ))}
+        </View>
       )}
     </View>
   );

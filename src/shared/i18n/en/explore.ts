@@ -33,6 +33,7 @@ export const explore = {
     outdated: 'Not up to date.',
     offlineTitle: 'Explore needs a connection',
     offlineMessage: 'Your own routes, tracks and places still work in the Routes tab.',
+    showAll: 'Show everything',
     noMatchTitle: 'Nothing found',
     noMatchMessage: 'Try fewer words, or another filter.',
     emptyTitles: {
@@ -41,7 +42,7 @@ export const explore = {
       places: 'No places shared yet',
       groups: 'Nothing from your groups yet',
     },
-    emptyMessage: 'Know a good piste, a camp or a fuel stop? Be the first.',
+    emptyMessage: 'Know a good piste, a camp or a fuel stop?\nBe the first to share one.',
     shareFirst: 'Share one of yours',
   },
   map: {

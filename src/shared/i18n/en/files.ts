@@ -6,8 +6,8 @@ import {
   MAX_TRACK_POINT_COUNT,
 } from '@dustbook/core/limits';
 
-const maxFileSize = `${MAX_FILE_SIZE_BYTES / 1024 ** 2} MB`;
-const maxStoredSize = `${MAX_STORED_BYTES_PER_USER / 1024 ** 3} GB`;
+const maxFileSize = `${MAX_FILE_SIZE_BYTES / 1024 ** 2}\u00A0MB`;
+const maxStoredSize = `${MAX_STORED_BYTES_PER_USER / 1024 ** 3}\u00A0GB`;
 const maxPointCount = MAX_TRACK_POINT_COUNT.toLocaleString('en');
 const unreadableTitle = 'Could not read file';
 
@@ -43,7 +43,7 @@ export const files = {
     savePlaces: 'Keep as places',
     savePlacesDescription: 'All of them, in your Places list',
     waypointsOnly: 'This file has waypoints but no track. You can keep them as places.',
-    roadbookReady: 'This file has its own roadbook. It is ready to ride without Convert.',
+    roadbookReady: 'This file has a roadbook, ready to ride.',
     roadbookOnly: 'This file has no track. You ride it by its notes and the tripmaster.',
     firstNotes: 'First notes',
     saveTracks_zero: 'Pick a track',
@@ -168,7 +168,7 @@ export const files = {
   },
   stored: {
     title: 'Stored files',
-    description: `Files that you imported and PDFs that you exported, up to ${maxStoredSize}. Tap one to save or send it.`,
+    description: `Your imported files and exported PDFs, up to ${maxStoredSize}. Tap one to save or send it.`,
     emptyTitle: 'No files yet',
     emptyMessage: 'Files that you import and PDFs that you export are kept here.',
     deleteLabel: 'Delete {{name}}',

@@ -3,6 +3,7 @@ export const riding = {
   recordTitle: 'Record a ride',
   recordingName: 'Ride on {{date}}',
   yourPosition: 'Your position',
+  roadbookEnd: 'End of the roadbook',
   notification: {
     title: 'Recording your ride',
     body: 'Open Dustbook to navigate or to end the ride.',
@@ -95,7 +96,7 @@ export const riding = {
   },
   menu: {
     modes: { roadbook: 'Roadbook mode', offRoad: 'Off-road mode' },
-    stepNotes: 'Step notes, set total',
+    stepNotes: 'Step notes, set\u00A0total',
     automaticAdvance: 'Auto advance',
     display: 'Display',
     displays: { auto: 'Auto', light: 'Day', dark: 'Night' },
@@ -109,6 +110,7 @@ export const riding = {
   end: {
     title: 'End this ride?',
     message: 'You can save it on the next screen.',
+    distance: 'Ridden {{unit}}',
     confirm: 'End ride',
     cancel: 'Keep riding',
   },
@@ -147,7 +149,8 @@ export const riding = {
     discardMessage: 'Everything recorded on it is deleted. This cannot be undone.',
     discarded: 'Ride discarded',
     emptyTitle: 'Nothing was recorded',
-    emptyMessage: 'Your phone found no accurate GPS position during this ride.',
+    emptyMessage:
+      'Your phone found no accurate GPS position during this ride. Next time, wait for GPS before you set off.',
   },
   detail: {
     title: 'Ride',

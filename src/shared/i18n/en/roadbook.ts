@@ -40,8 +40,8 @@ const symbols: Record<SymbolName, string> = {
 export const roadbook = {
   symbols,
   title: 'Roadbook',
-  caption_one: '{{distance}} · 1 note',
-  caption_other: '{{distance}} · {{count, number}} notes',
+  titleWithCount_one: 'Roadbook · 1 note',
+  titleWithCount_other: 'Roadbook · {{count, number}} notes',
   showMap: 'Show map',
   hideMap: 'Hide map',
   export: 'Export',
@@ -54,7 +54,7 @@ export const roadbook = {
     map: 'Shows the note on the map',
   },
   noPosition: 'Note {{noteNumber}} has no position on the map.',
-  locked: 'Edit, insert and delete notes with Premium.',
+  locked: 'Edit and insert notes with Premium.',
   empty: {
     title: 'No notes yet',
     message: 'Write your roadbook note by note: a distance, a turn and what to look out for.',

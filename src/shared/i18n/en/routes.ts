@@ -24,7 +24,7 @@ export const routes = {
     newRoute: 'New route',
     recordRide: 'Record a ride',
     addPlace: 'Add a place',
-    score: 'Score {{score}}',
+
     duration: '{{duration}}\u00A0h',
     emptyTitles: {
       route: 'No routes yet – import or draw one',
@@ -42,9 +42,9 @@ export const routes = {
   newRoute: {
     title: 'New route',
     draw: 'Draw on the map',
-    drawDescription: 'Tap points, on roads or cross-country',
+    drawDescription: 'Follow roads or go cross-country',
     import: 'Import a file',
-    importDescription: 'GPX or OpenRally',
+    importDescription: 'A GPX track or an OpenRally roadbook',
     roadbookOnly: 'Write a roadbook',
     roadbookOnlyDescription: 'Notes only, with no track',
     create: 'Create',
@@ -74,7 +74,7 @@ export const routes = {
     roadbook: 'Roadbook',
     navigate: 'Navigate',
     junctionsOnly: 'Junctions only',
-    junctionsOnlyDescription: 'Leaves out gentle bends on mapped ways',
+    junctionsOnlyDescription: 'Skips gentle bends on mapped ways',
     convertAgainTitle: 'Convert again?',
     convertAgainMessage: 'Your own waypoints, speed zones and edited notes are kept.',
     convertImportedMessage:
@@ -88,7 +88,7 @@ export const routes = {
     deletionMessage:
       'Its roadbook, waypoints, speed zones and offline map are deleted too. Your rides and the track stay.',
     converting: 'The roadbook is being made.',
-    conversionWaiting: 'Convert is waiting for a connection.',
+    conversionWaiting: 'It converts as soon as you have signal.',
     firstConversionFailed: 'The conversion failed. Your track is safe.',
     updateFailed: 'The update failed. You can still ride the previous version.',
     detachedTitle: 'No longer on the route:',

@@ -23,10 +23,15 @@ const VARIANT_CLASSES = {
   instrumentHuge: 'font-extrabold text-instrumentHuge',
 };
 
+type TextVariant = keyof typeof VARIANT_CLASSES;
+
 export const MAX_FONT_SCALE = 1.6;
+/** For text that is large already, or whose row cannot wrap. */
+export const REDUCED_MAX_FONT_SCALE = 1.2;
+const TITLE_VARIANTS: TextVariant[] = ['tabTitle', 'headline', 'appBar'];
 
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: TextVariant;
   color?: ColorName;
   /** Gives all digits the same width, so that a changing number does not move. */
   isTabular?: boolean;
@@ -43,7 +48,9 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        TITLE_VARIANTS.includes(variant) ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE
+      }
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colors[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...textProps}

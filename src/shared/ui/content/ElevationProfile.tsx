@@ -60,7 +60,7 @@ export function ElevationProfile({
   );
   const linePath = `M${coordinates.join('L')}`;
   return (
-    <View accessible className="gap-sm pt-2xl">
+    <View accessible className="gap-sm pt-sm">
       <View className="flex-row flex-wrap items-baseline justify-between">
         <AppText variant="cardTitle">{t('common.elevation')}</AppText>
         <AppText variant="metadata" color="secondary">

@@ -15,6 +15,8 @@ interface ListRowProps {
   /** Replaces the chevron of a pressable row. Null shows nothing. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Dims the title only, since the description gives the reason. */
+  isUnavailable?: boolean;
   onPress?: () => void;
 }
 
@@ -25,9 +27,11 @@ export function ListRow({
   leading,
   trailing,
   isDestructive = false,
+  isUnavailable = false,
   onPress,
 }: ListRowProps): ReactElement {
-  const color = isDestructive ? 'danger' : 'text';
+  const regularColor = isUnavailable ? 'secondary' : 'text';
+  const color = isDestructive ? 'danger' : regularColor;
   const content = (
     <>
       {icon ? <Icon icon={icon} color={color} /> : leading}

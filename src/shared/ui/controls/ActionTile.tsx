@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../content/AppText';
+import { AppText, REDUCED_MAX_FONT_SCALE } from '../content/AppText';
 import { Icon } from '../content/Icon';
 
 interface ActionTileProps {
@@ -35,7 +35,12 @@ export function ActionTile({
           </View>
         )}
       </View>
-      <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="label"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Pressable>

@@ -6,13 +6,14 @@ import { AppText } from '../content/AppText';
 import { Icon } from '../content/Icon';
 import { Spinner } from '../feedback/Spinner';
 
-type ButtonVariant = 'accent' | 'outlined' | 'destructive' | 'plain';
+type ButtonVariant = 'accent' | 'outlined' | 'destructive' | 'plain' | 'plainDestructive';
 
 const BUTTON_STYLES: Record<ButtonVariant, { classes: string; color: ColorName }> = {
   accent: { classes: 'bg-accent', color: 'onAccent' },
   outlined: { classes: 'border border-border bg-surface', color: 'text' },
   destructive: { classes: 'bg-danger', color: 'onAccent' },
   plain: { classes: '', color: 'text' },
+  plainDestructive: { classes: '', color: 'danger' },
 };
 
 export interface ButtonProps {

@@ -1,7 +1,11 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { sizes } from '../../config';
 import { AppText } from '../content/AppText';
 import type { ChoiceProps } from './choice';
+
+/** The width that stays visible to the left of the selected chip. */
+const SCROLL_MARGIN = sizes.secondaryAction;
 
 /** Extends over the gutter of its parent, so that the chips scroll to the screen edge. */
 export function FilterChips<Value extends string>({
@@ -9,8 +13,17 @@ export function FilterChips<Value extends string>({
   selectedValue,
   onSelect,
 }: ChoiceProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetsByValue = useRef(new Map<Value, number>());
+
+  function scrollToChip(value: Value, { animated }: { animated: boolean }): void {
+    const offset = offsetsByValue.current.get(value) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN), animated });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -25,7 +38,14 @@ export function FilterChips<Value extends string>({
             key={value}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onSelect(value)}
+            onLayout={({ nativeEvent }) => {
+              offsetsByValue.current.set(value, nativeEvent.layout.x);
+              if (isSelected) scrollToChip(value, { animated: false });
+            }}
+            onPress={() => {
+              scrollToChip(value, { animated: true });
+              onSelect(value);
+            }}
             className="min-h-touch justify-center active:opacity-70"
           >
             <View

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../content/AppText';
+import { AppText, REDUCED_MAX_FONT_SCALE } from '../content/AppText';
 import type { ChoiceProps } from './choice';
 
 export function SegmentedControl<Value extends string | number>({
@@ -22,11 +22,12 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-touch flex-auto p-xs active:opacity-70"
           >
             <View
-              className={`grow items-center justify-center rounded-small border px-xs ${isSelected ? 'border-border bg-surface' : 'border-muted bg-muted'}`}
+              className={`grow items-center justify-center rounded-small border px-xs ${isSelected ? 'border-border bg-raised' : 'border-muted bg-muted'}`}
             >
               <AppText
                 variant="bodyStrong"
                 color={isSelected ? 'text' : 'secondary'}
+                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
                 className="text-center"
               >
                 {option.label}

@@ -27,13 +27,14 @@ export function SwitchRow({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      className={`active:opacity-70 ${isDisabled ? 'opacity-50' : ''}`}
+      className="active:opacity-70"
     >
       <ListRow
         {...rowProps}
+        isUnavailable={isDisabled}
         trailing={
           <View
-            className={`w-touch rounded-pill p-2xs ${isOn ? 'items-end bg-accent' : 'items-start bg-border'}`}
+            className={`w-touch rounded-pill p-2xs ${isOn ? 'items-end bg-accent' : 'items-start bg-outline'} ${isDisabled ? 'opacity-40' : ''}`}
           >
             <View className="h-2xl w-2xl rounded-pill bg-white" />
           </View>

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import {
   useController,
   type Control,
@@ -19,6 +19,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   errorMessage?: string;
   /** Shown at the right of the label, such as a character count. */
   hint?: string;
+  /** Shows a short code in large, spaced characters. */
+  isCode?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -32,16 +34,28 @@ const styles = StyleSheet.create({
     fontSize: typeScale.button[0],
   },
   multiline: { minHeight: sizes.illustration, textAlignVertical: 'top' },
+  code: {
+    minHeight: sizes.preview,
+    fontFamily: fontFamilies.extrabold,
+    fontSize: typeScale.tabTitle[0],
+    letterSpacing: spacing.sm,
+    textAlign: 'center',
+  },
 });
 
 export function TextField({
   label,
   errorMessage,
   hint,
+  isCode = false,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const appearance = useInputAppearance();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.text : colors.border;
   // A sheet moves above the keyboard only for its own input component.
   const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
   return (
@@ -60,12 +74,21 @@ export function TextField({
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
+          isCode && styles.code,
           {
             color: colors.text,
             backgroundColor: colors.surface,
-            borderColor: errorMessage ? colors.danger : colors.border,
+            borderColor: errorMessage ? colors.danger : validBorderColor,
           },
         ]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
         {...inputProps}
       />
       <FieldError message={errorMessage} />

@@ -13,6 +13,19 @@ function TextLines(): ReactElement {
 }
 
 const SHAPES = {
+  detail: (
+    <View className="gap-xl">
+      <View className="h-inlineMap rounded-card bg-muted" />
+      <TextLines />
+      <View className="flex-row">
+        <TextLines />
+        <TextLines />
+        <TextLines />
+      </View>
+      <View className="h-preview rounded-card bg-muted" />
+      <View className="h-preview rounded-card bg-muted" />
+    </View>
+  ),
   card: (
     <Card>
       <View className="h-thumbnail bg-muted" />

@@ -7,19 +7,27 @@ import { IconButton } from '../controls/IconButton';
 
 export interface AppBarProps {
   title: string;
+  subtitle?: string;
   onBack: () => void;
   /** Icon buttons. */
   actions?: ReactNode;
 }
 
-export function AppBar({ title, onBack, actions }: AppBarProps): ReactElement {
+export function AppBar({ title, subtitle, onBack, actions }: AppBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="min-h-appBar flex-row items-center px-xs">
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
-      <AppText role="heading" variant="appBar" numberOfLines={1} className="flex-1 pr-sm">
-        {title}
-      </AppText>
+      <View className="flex-1">
+        <AppText role="heading" variant="appBar" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="metadata" color="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       {actions}
     </View>
   );

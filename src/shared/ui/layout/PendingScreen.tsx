@@ -19,7 +19,7 @@ interface PendingScreenProps {
 
 function PendingContent({ state, onBack }: PendingScreenProps): ReactElement {
   const { t } = useTranslation();
-  if (state.status === 'loading') return <Skeleton shape="card" itemCount={1} />;
+  if (state.status === 'loading') return <Skeleton shape="detail" itemCount={1} />;
   if (state.status === 'error' && !isRefusal(state.error))
     return <ErrorState error={state.error} onRetry={state.onRetry} />;
   return (

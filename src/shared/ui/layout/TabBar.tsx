@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radii, shadows } from '../../config';
-import { AppText } from '../content/AppText';
+import { AppText, REDUCED_MAX_FONT_SCALE } from '../content/AppText';
 import { Icon } from '../content/Icon';
 import { useThemeScheme } from '../theme/ThemeScope';
 import { useTabBarBottomOffset } from './TabLayout';
@@ -27,7 +27,10 @@ export function TabBar<Name extends string>({
       style={{ bottom, boxShadow: shadows.floating }}
     >
       <BlurView tint={scheme} style={[StyleSheet.absoluteFill, { borderRadius: radii.pill }]} />
-      <View role="tablist" className="flex-1 flex-row bg-glass px-sm">
+      <View
+        role="tablist"
+        className="flex-1 flex-row rounded-pill border border-border bg-glass px-sm"
+      >
         {tabs.map(({ name, label, icon }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? 'accent' : 'secondary';
@@ -41,7 +44,12 @@ export function TabBar<Name extends string>({
               className="flex-1 items-center justify-center gap-2xs active:opacity-60"
             >
               <Icon icon={icon} size="lg" color={color} />
-              <AppText variant={isSelected ? 'badge' : 'tabLabel'} color={color} numberOfLines={1}>
+              <AppText
+                variant={isSelected ? 'badge' : 'tabLabel'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+              >
                 {label}
               </AppText>
             </Pressable>

@@ -44,7 +44,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
             <View
               role="dialog"
               aria-label={title}
-              className="shrink overflow-hidden rounded-sheet bg-surface"
+              className="shrink overflow-hidden rounded-sheet border border-divider bg-surface"
             >
               <ScrollView
                 keyboardShouldPersistTaps="handled"

@@ -72,7 +72,7 @@ export function Sheet({
             }}
           >
             <View className="-mb-sm -mr-md flex-row items-center">
-              <AppText role="heading" variant="headline" numberOfLines={2} className="flex-1">
+              <AppText role="heading" variant="headline" numberOfLines={2} className="flex-1 py-xs">
                 {title}
               </AppText>
               <IconButton icon={X} label={t('common.close')} onPress={onClose} />

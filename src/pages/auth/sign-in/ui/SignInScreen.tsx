@@ -10,7 +10,8 @@ import { AppText, Banner, Button } from '@/shared/ui';
 import { DesertScene } from './DesertScene';
 import { LogoMark } from './LogoMark';
 
-const MIN_SCENE_HEIGHT_FRACTION = 0.5;
+/** In a lower scene the sun would be behind the app name. */
+const MIN_SCENE_HEIGHT_FRACTION = 0.55;
 /** In a lower window the sample would cover the rider. */
 const MIN_WINDOW_HEIGHT_WITH_SAMPLE = 740;
 
@@ -59,7 +60,7 @@ export function SignInScreen({ isBusy, error, onSignIn }: SignInScreenProps): Re
         <Hero />
         <View className="gap-sm px-2xl pb-sm pt-3xl">
           <AppText variant="tabTitle">{t('account.signIn.headline')}</AppText>
-          <AppText color="secondary">{t('account.signIn.summary')}</AppText>
+          {!error && <AppText color="secondary">{t('account.signIn.summary')}</AppText>}
         </View>
       </ScrollView>
       <View className="gap-md px-2xl py-lg">

@@ -2,6 +2,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BlockedUser } from '@/shared/api';
+import { spacing } from '@/shared/config';
 import type { LoadState } from '@/shared/lib/load-state';
 import {
   AppText,
@@ -11,6 +12,7 @@ import {
   ErrorState,
   ListRow,
   RecyclingList,
+  SectionRow,
   Skeleton,
   StackLayout,
 } from '@/shared/ui';
@@ -49,24 +51,27 @@ export function BlockedRidersScreen({
           data={state.data}
           keyExtractor={(rider) => rider.id}
           renderItem={({ item: { id, displayName }, index }) => (
-            <ListRow
-              leading={<Avatar name={displayName} colorIndex={index} />}
-              title={displayName}
-              trailing={
-                <Button
-                  variant="outlined"
-                  label={t('explore.blocking.unblock')}
-                  isBusy={id === unblockingRiderId}
-                  onPress={() => onUnblock(id)}
-                />
-              }
-            />
+            <SectionRow index={index} rowCount={state.data.length}>
+              <ListRow
+                leading={<Avatar name={displayName} colorIndex={index} />}
+                title={displayName}
+                trailing={
+                  <Button
+                    variant="outlined"
+                    label={t('explore.blocking.unblock')}
+                    isBusy={id === unblockingRiderId}
+                    onPress={() => onUnblock(id)}
+                  />
+                }
+              />
+            </SectionRow>
           )}
           ListHeaderComponent={
-            <AppText color="secondary" className="px-lg pb-sm">
+            <AppText color="secondary" className="pb-lg">
               {t('explore.blocking.description')}
             </AppText>
           }
+          contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: spacing['2xl'] }}
           onEndReached={onEndReached}
         />
       )}

@@ -12,7 +12,7 @@ import { SearchField } from './SearchField';
 
 export interface ExploreScreenProps extends ResultListProps, ResultMapProps {
   isMapOpen: boolean;
-  onChangeSearchText: (text: string) => void;
+
   onSelectFilter: (filter: ExploreFilter) => void;
   onToggleMap: () => void;
 }

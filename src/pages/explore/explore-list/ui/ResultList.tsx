@@ -33,6 +33,7 @@ export interface ResultListProps {
   isRefreshing: boolean;
   onRefresh: () => void;
   onCreateShare: () => void;
+  onChangeSearchText: (text: string) => void;
 }
 
 function ListPlaceholder({
@@ -40,6 +41,7 @@ function ListPlaceholder({
   filter,
   results: { state, error },
   onCreateShare,
+  onChangeSearchText,
 }: ResultListProps): ReactElement {
   const { t } = useTranslation();
   if (state.status === 'loading') return <Skeleton shape="card" />;
@@ -63,7 +65,13 @@ function ListPlaceholder({
         tone="neutral"
         title={t('explore.list.noMatchTitle')}
         message={t('explore.list.noMatchMessage')}
-      />
+      >
+        <Button
+          variant="outlined"
+          label={t('explore.list.showAll')}
+          onPress={() => onChangeSearchText('')}
+        />
+      </EmptyState>
     );
   }
   return (

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { ShareCard, type ShareActions, type ShareList } from '@/entities/share';
 import { LocateButton, type RiderPosition } from '@/features/locate-rider';
 import type { ExploreItem } from '@/shared/api';
-import { mapColors, sizes } from '@/shared/config';
+import { MAP_SCHEME, mapColors, sizes } from '@/shared/config';
 import { i18n, getErrorMessage } from '@/shared/i18n';
 import { decodeOutline } from '@/shared/lib/lines';
 import { createCasedLines, MapView, type MapCamera, type MapMarker } from '@/shared/map';
-import { Banner, Pill, useTabContentStyle } from '@/shared/ui';
+import { Banner, Pill, ThemeScope, useTabContentStyle } from '@/shared/ui';
 import { getNextSelectedId, listOverlappingIds } from '../model/markerSelection';
 
 const RIDER_ZOOM = 11;
@@ -58,7 +58,9 @@ function MapStatus({ results, overlapCount }: MapStatusProps): ReactElement {
   }
   return (
     <View pointerEvents="none" className="self-start">
-      <Pill tone="strong" label={getLabel()} />
+      <ThemeScope scheme={MAP_SCHEME} className="">
+        <Pill tone="strong" label={getLabel()} />
+      </ThemeScope>
     </View>
   );
 }

@@ -7,8 +7,6 @@ import type { Place } from '@/shared/api';
 import { formatDate, useUnitFormatter } from '@/shared/i18n';
 import { ActionBar, AppText, ConfirmDialog, ListRow, ListSection, MapLayout } from '@/shared/ui';
 
-const SHEET_HEIGHT = 268;
-
 export interface PlaceDetailScreenProps {
   place: Place;
   /** Null without the rider's position. */
@@ -41,7 +39,6 @@ export function PlaceDetailScreen({
 
   return (
     <MapLayout
-      sheetHeight={SHEET_HEIGHT}
       onBack={onBack}
       renderMap={(coveredInsets) => (
         <PlaceMap position={place} name={place.name} coveredInsets={coveredInsets} />

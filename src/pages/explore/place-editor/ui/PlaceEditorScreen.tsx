@@ -10,8 +10,6 @@ import { MapView, type MapCamera } from '@/shared/map';
 import { ActionBar, AppText, FormTextField, MapLayout } from '@/shared/ui';
 import type { PlaceValues, ValidPlaceValues } from '../model/usePlaceForm';
 
-const SHEET_HEIGHT = 304;
-
 interface PlaceEditorScreenProps {
   isNew: boolean;
   control: Control<PlaceValues, unknown, ValidPlaceValues>;
@@ -46,7 +44,7 @@ export function PlaceEditorScreen({
 
   return (
     <MapLayout
-      sheetHeight={SHEET_HEIGHT}
+      isSheetHeightFixed
       onBack={onBack}
       renderMap={(coveredInsets) => (
         <MapView

@@ -4,8 +4,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CoordinatesRow, PlaceMap } from '@/entities/place';
-import { RouteMap } from '@/entities/route';
-import { getShareStatus } from '@/entities/share';
+import { RoadbookWarning, RouteMap } from '@/entities/route';
+import { getShareStatus, RiderCapacity } from '@/entities/share';
 import type { ShareDetail } from '@/shared/api';
 import type { MapInsets } from '@/shared/map';
 import {
@@ -20,8 +20,6 @@ import type { ShareDialogControl } from '../model/useShareDialog';
 import { RoadbookPreview } from './RoadbookPreview';
 import { ShareDialog } from './ShareDialog';
 import { ShareOverview } from './ShareOverview';
-
-const SHEET_HEIGHTS = { track: 332, place: 268 };
 
 export interface ShareDetailScreenProps {
   share: ShareDetail;
@@ -47,18 +45,25 @@ function ShareActionBar({
 }: ShareDetailScreenProps): ReactElement {
   const { t } = useTranslation();
   const status = getShareStatus(share, viewerId);
+  const capacity = <RiderCapacity share={share} />;
 
   if (status === 'own')
-    return <ActionBar primary={{ label: t('explore.detail.edit'), onPress: onEdit }} />;
+    return (
+      <ActionBar notice={capacity} primary={{ label: t('explore.detail.edit'), onPress: onEdit }} />
+    );
   if (status !== 'joined') {
     const label = t(`explore.share.join.${share.kind}`);
     return (
-      <ActionBar primary={{ label, isBusy, isDisabled: status === 'full', onPress: onJoin }} />
+      <ActionBar
+        notice={capacity}
+        primary={{ label, isBusy, isDisabled: status === 'full', onPress: onJoin }}
+      />
     );
   }
   if (share.kind === 'place') {
     return (
       <ActionBar
+        notice={capacity}
         primary={{
           variant: 'outlined',
           label: t('explore.detail.notGoing'),
@@ -70,6 +75,7 @@ function ShareActionBar({
   }
   return (
     <ActionBar
+      notice={capacity}
       secondary={{
         label: t('explore.detail.leave'),
         onPress: () => dialog.onChangeDialog('leave'),
@@ -114,9 +120,17 @@ function ShareContent({
           <CoordinatesRow position={share.position} onCopy={onCopyCoordinates} />
         </ListSection>
       )}
+      {share.noteCount > 0 && <RoadbookWarning />}
+      <ShareDialog share={share} {...dialog} />
+    </>
+  );
+}
+
+function ShareDetails({ share }: { share: ShareDetail }): ReactElement {
+  return (
+    <>
       {share.noteCount > 0 && <RoadbookPreview share={share} />}
       <ElevationProfile points={share.geometry} />
-      <ShareDialog share={share} {...dialog} />
     </>
   );
 }
@@ -145,12 +159,13 @@ export function ShareDetailScreen(props: ShareDetailScreenProps): ReactElement {
         onBack={onBack}
       >
         <ShareContent {...props} />
+        <ShareDetails share={share} />
       </StackLayout>
     );
   }
   return (
     <MapLayout
-      sheetHeight={SHEET_HEIGHTS[share.kind]}
+      details={<ShareDetails share={share} />}
       renderMap={renderMap}
       actions={actions}
       footer={footer}

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccessNotices, SurfaceBar } from '@/entities/route';
-import { RiderCapacity, SharePills } from '@/entities/share';
+import { SharePills } from '@/entities/share';
 import type { ShareDetail } from '@/shared/api';
 import { useUnitFormatter } from '@/shared/i18n';
 import { AppText, Statistic } from '@/shared/ui';
@@ -46,7 +46,7 @@ export function ShareOverview({
   return (
     <>
       <View>
-        <View className="flex-row items-center gap-xs">
+        <View className="flex-row items-start gap-xs">
           <AppText role="heading" variant="headline" className="flex-1">
             {share.name}
           </AppText>
@@ -58,7 +58,7 @@ export function ShareOverview({
       </View>
       {share.kind === 'track' && <TrackStatistics share={share} />}
       {share.note !== '' && <AppText selectable>{share.note}</AppText>}
-      <RiderCapacity share={share} />
+
       <AccessNotices warnings={share.accessWarnings} />
     </>
   );

@@ -49,8 +49,8 @@ function GroupHeader({
   const { t } = useTranslation();
   return (
     <View className="gap-sm pb-sm">
-      <View className="flex-row items-center gap-md pb-xs">
-        <View className="flex-1 gap-2xs">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-md gap-y-xs pb-xs">
+        <View className="max-w-full gap-2xs">
           <AppText role="heading" variant="headline">
             {group.name}
           </AppText>
@@ -144,7 +144,7 @@ export function GroupDetailScreen(props: GroupDetailScreenProps): ReactElement {
         keyExtractor={({ type, id }) => `${type}/${id}`}
         getItemType={({ type }) => type}
         renderItem={({ item }) => (
-          <View className="pb-md">
+          <View className={item.type === 'member' ? '' : 'pb-md'}>
             <SectionItemView item={item} {...props} />
           </View>
         )}

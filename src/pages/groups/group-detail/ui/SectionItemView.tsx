@@ -5,7 +5,7 @@ import { RiderRow, ScoreCard } from '@/entities/group';
 import { ShareCard, type ShareActions } from '@/entities/share';
 import { TripCard } from '@/entities/trip';
 import type { Group, Rider } from '@/shared/api';
-import { AppText, Card, IconButton } from '@/shared/ui';
+import { AppText, IconButton, SectionRow } from '@/shared/ui';
 import type { SectionItem } from '../model/sectionItems';
 
 export interface SectionItemContext {
@@ -54,7 +54,10 @@ export function SectionItemView({
       );
     case 'member':
       return (
-        <Card>
+        <SectionRow
+          index={group.members.findIndex(({ userId }) => userId === item.id)}
+          rowCount={group.members.length}
+        >
           <RiderRow
             rider={item.member}
             colorIndex={group.memberIds.indexOf(item.id)}
@@ -70,7 +73,7 @@ export function SectionItemView({
               )
             }
           />
-        </Card>
+        </SectionRow>
       );
     case 'share':
       return <ShareCard share={item.share} {...shareActions} />;

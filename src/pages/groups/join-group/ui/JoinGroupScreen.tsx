@@ -64,6 +64,8 @@ export function JoinGroupScreen({
       <FormTextField
         control={control}
         name="inviteCode"
+        isCode
+
         label={t('groups.join.codeLabel')}
         errorMessage={formState.errors.inviteCode?.message ?? getJoinErrorMessage(joinError)}
         autoFocus={!linkCode}

@@ -19,11 +19,11 @@ import {
   ActionBar,
   AppText,
   Banner,
-  Card,
   IconButton,
   ListRow,
   ListSection,
   RecyclingList,
+  SectionRow,
   StackLayout,
   type Tone,
 } from '@/shared/ui';
@@ -105,7 +105,7 @@ function TripHeader(props: TripDetailScreenProps): ReactElement {
   const canHaveMap = isParticipant && props.routeAvailability.canNavigate && !trip.roadbookOnly;
   const hasDownloadFailed = routeStatus === 'stale' || routeStatus === 'missing';
   return (
-    <View className="gap-lg pt-xs">
+    <View className="gap-lg pb-sm pt-xs">
       <View className="gap-2xs">
         <AppText role="heading" variant="headline">
           {trip.name}
@@ -191,16 +191,14 @@ export function TripDetailScreen(props: TripDetailScreenProps): ReactElement {
         data={trip.participants}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item, index }) => (
-          <View className="pt-sm">
-            <Card>
-              <RiderRow
-                rider={item}
-                colorIndex={index}
-                viewerId={viewerId}
-                organiserId={trip.organiserId}
-              />
-            </Card>
-          </View>
+          <SectionRow index={index} rowCount={trip.participants.length}>
+            <RiderRow
+              rider={item}
+              colorIndex={index}
+              viewerId={viewerId}
+              organiserId={trip.organiserId}
+            />
+          </SectionRow>
         )}
         ListHeaderComponent={<TripHeader {...props} />}
         ListFooterComponent={<TripFooter {...props} />}

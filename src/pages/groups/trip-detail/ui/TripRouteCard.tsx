@@ -1,3 +1,5 @@
+import Route from 'lucide-react-native/icons/route';
+import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +23,11 @@ export function TripRouteCard({ trip }: { trip: Trip }): ReactElement {
           <LineMap positions={positions} isInteractive={false} />
         </View>
       )}
-      <ListRow title={trip.routeName} description={facts.join(' · ')} />
+      <ListRow
+        icon={trip.roadbookOnly ? Rows3 : Route}
+        title={trip.routeName}
+        description={facts.join(' · ')}
+      />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Route from 'lucide-react-native/icons/route';
+import Rows3 from 'lucide-react-native/icons/rows-3';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
@@ -40,11 +40,12 @@ export function RoutePickerSheet({
         aria-checked={isSelected}
         disabled={restriction !== null}
         onPress={() => onSelect(route)}
-        className={`active:opacity-60 ${restriction ? 'opacity-60' : ''}`}
+        className="active:opacity-60"
       >
         <ListRow
-          icon={route.roadbookOnly ? BookOpen : Route}
+          icon={route.roadbookOnly ? Rows3 : Route}
           title={route.name}
+          isUnavailable={restriction !== null}
           description={`${formatDistance(route.distanceM).text} · ${detail}`}
           trailing={isSelected && <Icon icon={Check} color="accent" />}
         />

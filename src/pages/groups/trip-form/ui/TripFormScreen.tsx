@@ -60,6 +60,7 @@ export function TripFormScreen({
           control={control}
           name="name"
           label={t('common.name')}
+          placeholder={t('groups.form.namePlaceholder')}
           returnKeyType="done"
         />
         <View className="gap-xs">

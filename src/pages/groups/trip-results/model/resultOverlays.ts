@@ -1,12 +1,12 @@
 import { createRouteLines, createRouteMarkers } from '@/entities/route';
 import type { RiderResult, RouteOverview, RouteVersion, TripRide } from '@/shared/api';
-import { riderColors } from '@/shared/config';
+import { fixedColors, riderColors } from '@/shared/config';
 import { decodeOutline } from '@/shared/lib/lines';
 import { createCasingLine, createEndMarkers, type MapLine, type MapMarker } from '@/shared/map';
 import { i18n } from '@/shared/i18n';
 
 /** Keeps the route visible on both sides of the riders' lines. */
-const ROUTE_EXTRA_WIDTH = 4;
+const ROUTE_BAND_WIDTH = 13;
 const RIDER_LINE_WIDTH = 3;
 const RIDER_CASING_WIDTH = 5;
 /** Applies to hit and missed waypoints separately. Each marker is a native view. */
@@ -29,12 +29,16 @@ export function decodeRoute({ sections, waypoints }: RouteOverview): DecodedRout
   return route;
 }
 
-export function createWideRouteLines({ geometry, segments }: DecodedRoute): MapLine[] {
+/** Below riders' lines the route is a translucent band, which cannot be mistaken for one of them. */
+export function createResultRouteLines(
+  { geometry, segments }: DecodedRoute,
+  hasRiderLines: boolean
+): MapLine[] {
   if (geometry.length === 0) return [];
-  return createRouteLines(geometry, segments).map((line) => ({
-    ...line,
-    width: line.width + ROUTE_EXTRA_WIDTH,
-  }));
+  if (!hasRiderLines) return createRouteLines(geometry, segments);
+  return [
+    { id: 'route', positions: geometry, color: fixedColors.routeBand, width: ROUTE_BAND_WIDTH },
+  ];
 }
 
 /** Returns one line for each compared ride that touched the route. Its `id` is the rider's user id. */

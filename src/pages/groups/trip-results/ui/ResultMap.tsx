@@ -4,8 +4,8 @@ import { MapView, type MapViewProps } from '@/shared/map';
 import { listComparedRiders } from '../model/comparedRiders';
 import {
   createResultMarkers,
+  createResultRouteLines,
   createRiderLines,
-  createWideRouteLines,
   decodeRoute,
   raiseSelectedLine,
 } from '../model/resultOverlays';
@@ -22,7 +22,11 @@ export function ResultMap({
   isInteractive,
 }: ResultMapProps): ReactElement {
   const route = useMemo(() => decodeRoute(results.route), [results.route]);
-  const routeLines = useMemo(() => createWideRouteLines(route), [route]);
+  const hasRiderLines = results.riders.some(({ ride }) => ride?.line);
+  const routeLines = useMemo(
+    () => createResultRouteLines(route, hasRiderLines),
+    [route, hasRiderLines]
+  );
   const lines = useMemo(() => {
     const comparedRiders = listComparedRiders(results.riders, viewerId, selectedRider);
     const riderLines = createRiderLines(results.riders, comparedRiders);

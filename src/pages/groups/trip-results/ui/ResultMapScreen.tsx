@@ -7,7 +7,8 @@ import { ResultMap } from './ResultMap';
 import type { ResultViewProps } from './resultViewProps';
 import { RiderResultCard } from './RiderResultCard';
 
-const SHEET_HEIGHT = 260;
+/** The map is the subject of this screen, so the list of riders scrolls. */
+const MAX_SHEET_FRACTION = 1 / 3;
 
 export function ResultMapScreen({
   onBack,
@@ -17,7 +18,7 @@ export function ResultMapScreen({
   const { results, viewerId, selectedRider } = viewProps;
   return (
     <MapLayout
-      sheetHeight={SHEET_HEIGHT}
+      maxSheetFraction={MAX_SHEET_FRACTION}
       onBack={onBack}
       renderMap={(coveredInsets) => <ResultMap {...viewProps} coveredInsets={coveredInsets} />}
       footer={

@@ -19,8 +19,6 @@ import { PackActionBar, type PackActions } from './PackActionBar';
 import { PackNotices } from './PackNotices';
 import { PackStatusPill } from './PackStatusPill';
 
-const SHEET_HEIGHT = 264;
-
 interface OfflinePackScreenProps extends PackActions {
   route: PackRoute;
   pack: RoutePack | null;
@@ -61,7 +59,6 @@ export function OfflinePackScreen(props: OfflinePackScreenProps): ReactElement {
   return (
     <>
       <MapLayout
-        sheetHeight={SHEET_HEIGHT}
         renderMap={(coveredInsets) => (
           <RouteMap route={route} tilePack={tilePack} coveredInsets={coveredInsets} />
         )}

@@ -7,6 +7,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ServerPagePath } from '@/features/open-server-page';
 import { SampleRoadbook } from '@/features/preview-roadbook';
+import { shadows } from '@/shared/config';
 import { formatDate } from '@/shared/i18n';
 import { AppText, Banner, Button, IconButton, ThemeScope } from '@/shared/ui';
 import type { Checkout } from '../model/useCheckout';
@@ -26,7 +27,7 @@ function Hero(): ReactElement {
   return (
     <ThemeScope scheme="dark" className="min-h-thumbnail grow">
       <View className="grow overflow-hidden bg-surface">
-        <View className="absolute -right-3xl left-appBar top-ridingTouch">
+        <View className="absolute -right-3xl left-preview top-button">
           <SampleRoadbook rowCount={3} rotationDeg={-6} />
         </View>
       </View>
@@ -66,7 +67,10 @@ export function PaywallScreen(props: PaywallScreenProps): ReactElement {
       </ThemeScope>
       <ScrollView bounces={false} contentContainerClassName="grow">
         <Hero />
-        <View className="gap-lg px-lg pt-xl">
+        <View
+          className="-mt-2xl gap-lg rounded-t-sheet bg-background px-lg pt-xl"
+          style={{ boxShadow: shadows.upward }}
+        >
           <AppText role="heading" variant="tabTitle">
             {t('account.paywall.title')}
           </AppText>

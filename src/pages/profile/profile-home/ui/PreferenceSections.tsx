@@ -32,7 +32,7 @@ function ChoiceRow<Value extends string | number>({
   return (
     <View>
       <ListRow {...rowProps} />
-      <View className="px-lg pb-lg">
+      <View className="-mt-xs px-lg pb-lg">
         <SegmentedControl
           label={rowProps.title}
           options={values.map((value) => ({ value, label: formatValue(value) }))}

@@ -1,5 +1,4 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RideOverview } from '@/entities/ride';
 import { RecordDialog, type RecordActions } from '@/features/manage-record';
 import type { Ride } from '@/shared/api';
-import { ActionBar, Banner, Card, ListRow } from '@/shared/ui';
+import { ActionBar, Banner, IconButton } from '@/shared/ui';
 
 interface RideDetailScreenProps extends RecordActions {
   ride: Ride;
@@ -25,42 +24,39 @@ export function RideDetailScreen({
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const { tripId } = ride;
   const isScoreUnconfirmed = ride.routeName !== null && ride.scoredBy === 'phone';
+  const renameAction = { label: t('common.rename'), onPress: () => setDialog('rename') };
   return (
     <>
       <RideOverview
         ride={ride}
         title={ride.name}
         onBack={onBack}
+        actions={
+          <IconButton
+            isFloating
+            icon={Trash}
+            label={t('common.delete')}
+            onPress={() => setDialog('delete')}
+          />
+        }
         notice={
-          <>
-            {tripId && (
-              <Card>
-                <ListRow
-                  icon={Trophy}
-                  title={t('riding.detail.results')}
-                  onPress={() => onOpenResults(tripId)}
-                />
-              </Card>
-            )}
-            {isScoreUnconfirmed && (
-              <Banner icon={Smartphone} message={t('riding.detail.unconfirmedScore')} />
-            )}
-          </>
+          isScoreUnconfirmed && (
+            <Banner icon={Smartphone} message={t('riding.detail.unconfirmedScore')} />
+          )
         }
         footer={
-          <ActionBar
-            secondary={{
-              label: t('common.delete'),
-              icon: Trash,
-              onPress: () => setDialog('delete'),
-            }}
-            primary={{
-              variant: 'outlined',
-              label: t('common.rename'),
-              icon: TextCursorInput,
-              onPress: () => setDialog('rename'),
-            }}
-          />
+          tripId ? (
+            <ActionBar
+              secondary={renameAction}
+              primary={{
+                icon: Trophy,
+                label: t('riding.detail.results'),
+                onPress: () => onOpenResults(tripId),
+              }}
+            />
+          ) : (
+            <ActionBar primary={{ ...renameAction, variant: 'outlined' }} />
+          )
         }
       />
       {dialog && (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSyncBannerProps } from '@/entities/sync-queue';
 import type { PageProps } from '@/shared/navigation';
-import { useSaveChanges, useSummaries } from '@/shared/session';
+import { useRecord, useSaveChanges, useSummaries } from '@/shared/session';
 import { PendingScreen } from '@/shared/ui';
 import { ConversionScreen } from './ConversionScreen';
 
@@ -14,6 +14,7 @@ export function ConversionPage({
   const { t } = useTranslation();
   const { routeId } = params;
   const route = useSummaries('route').find(({ id }) => id === routeId);
+  const roadbook = useRecord('route', routeId).data ?? null;
   const sync = useSyncBannerProps();
   const { mutate: saveChanges } = useMutation({ mutationFn: useSaveChanges() });
 
@@ -28,6 +29,7 @@ export function ConversionPage({
   return (
     <ConversionScreen
       route={route}
+      roadbook={roadbook}
       sync={sync}
       onBack={navigation.goBack}
       onRetry={() =>

@@ -2,15 +2,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RoadbookExcerpt } from '@/entities/roadbook';
 import { RouteCard } from '@/entities/route';
 import { SyncBanner, type SyncBannerProps } from '@/entities/sync-queue';
-import type { RouteSummary } from '@/shared/api';
+import type { Route, RouteSummary } from '@/shared/api';
 import { ActionBar, AppText, Banner, StackLayout } from '@/shared/ui';
 import { getConversionState, type ConversionState } from '../model/conversionState';
 import { ConversionSteps } from './ConversionSteps';
 
 interface ConversionScreenProps {
   route: RouteSummary;
+  /** Null until the record has loaded. */
+  roadbook: Route | null;
   sync: SyncBannerProps;
   onBack: () => void;
   onRetry: () => void;
@@ -44,7 +47,7 @@ function ConversionActions({
 
 export function ConversionScreen(props: ConversionScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { route, sync } = props;
+  const { route, roadbook, sync } = props;
   const state = getConversionState(route, sync.status);
   const failureKey = route.version === 0 ? 'firstFailureMessage' : 'laterFailureMessage';
   return (
@@ -65,7 +68,9 @@ export function ConversionScreen(props: ConversionScreenProps): ReactElement {
       {(state === 'working' || state === 'failed') && <SyncBanner {...sync} />}
       <RouteCard hasLegend route={route} />
       {state === 'working' && <ConversionSteps currentStep={route.conversionStep ?? 'sending'} />}
-      {state === 'ready' && <ConversionSteps currentStep={null} />}
+      {state === 'ready' && roadbook?.version === route.version && (
+        <RoadbookExcerpt {...roadbook} />
+      )}
     </StackLayout>
   );
 }

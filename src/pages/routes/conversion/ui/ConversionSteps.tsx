@@ -13,21 +13,20 @@ const STEPS = [
   'writing_notes',
 ] as const;
 
-/** A null `currentStep` shows every step as finished. */
 export function ConversionSteps({
   currentStep,
 }: {
-  currentStep: (typeof STEPS)[number] | null;
+  currentStep: (typeof STEPS)[number];
 }): ReactElement {
   const { t } = useTranslation();
-  const currentIndex = currentStep === null ? STEPS.length : STEPS.indexOf(currentStep);
+  const currentIndex = STEPS.indexOf(currentStep);
   return (
-    <View aria-label={t('routes.conversion.progress')} className="gap-lg px-xs pt-sm">
+    <View aria-label={t('routes.conversion.progress')} className="gap-md px-xs">
       {STEPS.map((step, index) => (
         <View key={step} className="flex-row items-center gap-md">
           {index < currentIndex && <Icon icon={CircleCheck} size="lg" color="success" />}
           {index === currentIndex && <Spinner />}
-          {index > currentIndex && <Icon icon={Circle} size="lg" color="border" />}
+          {index > currentIndex && <Icon icon={Circle} size="lg" color="outline" />}
           <AppText
             variant={index === currentIndex ? 'bodyStrong' : 'body'}
             color={index > currentIndex ? 'secondary' : 'text'}

@@ -47,36 +47,36 @@ export function PreviewFooter({
   }
 
   return (
-    <>
-      {plan.exceededLimit && (
-        <View className="px-lg py-sm">
-          <Banner
-            icon={TriangleAlert}
-            tone="danger"
-            message={t(`files.import.limits.${plan.exceededLimit}`, {
-              maxLength: formatDistance(MAX_ROUTE_LENGTH_M, 0).text,
-            })}
-          />
-        </View>
-      )}
-      {content.tracks.length > 1 && selection.indexes.length > 1 && (
-        <View className="border-t border-divider bg-surface">
-          <SwitchRow
-            title={t('files.import.join')}
-            description={getJoinDescription()}
-            isOn={selection.isJoined}
-            onChange={(isJoined) => onChangeSelection({ isJoined })}
-          />
-        </View>
-      )}
-      <ActionBar
-        primary={{
-          label: getSaveLabel(),
-          isBusy: isSaving,
-          isDisabled: isEmpty || plan.exceededLimit !== null,
-          onPress: onSave,
-        }}
-      />
-    </>
+    <ActionBar
+      notice={
+        <>
+          {plan.exceededLimit && (
+            <Banner
+              icon={TriangleAlert}
+              tone="danger"
+              message={t(`files.import.limits.${plan.exceededLimit}`, {
+                maxLength: formatDistance(MAX_ROUTE_LENGTH_M, 0).text,
+              })}
+            />
+          )}
+          {content.tracks.length > 1 && selection.indexes.length > 1 && (
+            <View className="rounded-control bg-muted">
+              <SwitchRow
+                title={t('files.import.join')}
+                description={getJoinDescription()}
+                isOn={selection.isJoined}
+                onChange={(isJoined) => onChangeSelection({ isJoined })}
+              />
+            </View>
+          )}
+        </>
+      }
+      primary={{
+        label: getSaveLabel(),
+        isBusy: isSaving,
+        isDisabled: isEmpty || plan.exceededLimit !== null,
+        onPress: onSave,
+      }}
+    />
   );
 }

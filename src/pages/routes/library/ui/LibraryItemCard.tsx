@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScoreRing } from '@/entities/ride';
 import { RouteCard } from '@/entities/route';
 import { TrackRow } from '@/entities/track';
 import type { RideSummary } from '@/shared/api';
 import { formatDate, formatDuration, useUnitFormatter } from '@/shared/i18n';
 import { OutlineRow } from '@/shared/map';
-import { AppText } from '@/shared/ui';
 import type { LibraryItem } from '../model/libraryItems';
 
 function RideRow({ ride, onPress }: { ride: RideSummary; onPress: () => void }): ReactElement {
@@ -16,17 +16,13 @@ function RideRow({ ride, onPress }: { ride: RideSummary; onPress: () => void }):
     formatDistance(ride.distanceM).text,
     t('routes.library.duration', { duration: formatDuration(ride.durationS) }),
   ];
-  const score = (
-    <AppText variant="headline" aria-label={t('routes.library.score', { score: ride.score })}>
-      {ride.score}
-    </AppText>
-  );
+
   return (
     <OutlineRow
       outline={ride.outline}
       title={ride.name}
       facts={facts}
-      trailing={ride.routeVersion === null ? null : score}
+      trailing={ride.routeVersion === null ? null : <ScoreRing size="small" score={ride.score} />}
       onPress={onPress}
     />
   );

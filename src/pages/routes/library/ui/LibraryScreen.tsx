@@ -3,7 +3,6 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import Route from 'lucide-react-native/icons/route';
 import Spline from 'lucide-react-native/icons/spline';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,10 +21,11 @@ import {
   useTabContentStyle,
 } from '@/shared/ui';
 import type { LibraryItem } from '../model/libraryItems';
+import { ConversionIllustration } from './ConversionIllustration';
 import { LibraryItemCard } from './LibraryItemCard';
 
 const FILTERS = ['route', 'track', 'ride', 'place'] as const;
-const EMPTY_ICONS = { route: Route, track: Spline, ride: Flag, place: MapPin };
+const EMPTY_ICONS = { track: Spline, ride: Flag, place: MapPin };
 
 export interface LibraryScreenProps {
   filter: RecordType;
@@ -80,9 +80,13 @@ function LibraryPlaceholder({ filter, listState }: LibraryScreenProps): ReactEle
     return <Skeleton shape={filter === 'route' ? 'card' : 'row'} />;
   if (listState.status === 'error')
     return <ErrorState error={listState.error} onRetry={listState.onRetry} />;
+  const picture =
+    filter === 'route'
+      ? { illustration: <ConversionIllustration /> }
+      : { icon: EMPTY_ICONS[filter] };
   return (
     <EmptyState
-      icon={EMPTY_ICONS[filter]}
+      {...picture}
       title={t(`routes.library.emptyTitles.${filter}`)}
       message={t(`routes.library.emptyMessages.${filter}`)}
     />

@@ -4,9 +4,11 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RouteSketch } from '@/entities/route';
 import { TrackRow } from '@/entities/track';
 import type { TrackSummary } from '@/shared/api';
-import { AppText, ListRow, ListSection, Pill, RecyclingList, StackLayout } from '@/shared/ui';
+import { AppText, Pill, RecyclingList, StackLayout } from '@/shared/ui';
+import { SourceCard } from './SourceCard';
 
 interface NewRouteScreenProps {
   tracks: TrackSummary[];
@@ -40,31 +42,30 @@ export function NewRouteScreen({
         )}
         ListHeaderComponent={
           <View className="gap-2xl px-lg pb-md pt-xs">
-            <ListSection>
-              <ListRow
+            <View className="gap-md">
+              <SourceCard
+                illustration={<RouteSketch />}
                 icon={PenLine}
                 title={t('routes.newRoute.draw')}
                 description={t('routes.newRoute.drawDescription')}
                 onPress={onDraw}
               />
-              <ListRow
+              <SourceCard
                 icon={FileUp}
                 title={t('routes.newRoute.import')}
                 description={t('routes.newRoute.importDescription')}
                 onPress={onImport}
               />
-              <ListRow
+              <SourceCard
                 icon={Rows3}
                 title={t('routes.newRoute.roadbookOnly')}
                 description={t('routes.newRoute.roadbookOnlyDescription')}
-                trailing={
-                  isPremiumLocked ? (
-                    <Pill tone="accent" label={t('routes.newRoute.premium')} />
-                  ) : undefined
+                badge={
+                  isPremiumLocked && <Pill tone="accent" label={t('routes.newRoute.premium')} />
                 }
                 onPress={onWriteRoadbook}
               />
-            </ListSection>
+            </View>
             <AppText role="heading" variant="cardTitle">
               {t('routes.newRoute.fromTrack')}
             </AppText>

@@ -9,13 +9,13 @@ import { ScrollView, View } from 'react-native';
 import { RoadbookRowView } from '@/entities/roadbook';
 import type { SyncBannerProps } from '@/entities/sync-queue';
 import type { RoadbookNote, Route } from '@/shared/api';
+import { useUnitFormatter } from '@/shared/i18n';
 import type { TilePack } from '@/shared/map';
 import { ActionBar, IconButton, RecyclingList, StackLayout } from '@/shared/ui';
 import type { NoteEdit } from '../model/noteEdit';
 import { useRowViewport } from '../model/useRowViewport';
 import { EmptyRoadbook } from './EmptyRoadbook';
 import { NoteMap } from './NoteMap';
-import { RoadbookCaption } from './RoadbookCaption';
 import { RoadbookNotices } from './RoadbookNotices';
 import { UndoBar } from './UndoBar';
 
@@ -45,6 +45,7 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
   const { route, isPremiumLocked, lastEdit, mapNoteIndex, onShowOnMap, onEditNote, onInsertNote } =
     props;
   const { t } = useTranslation();
+  const { formatDistance } = useUnitFormatter();
   const { notes, waypoints, speedZones } = route;
   const rows = useMemo(
     () => buildRoadbookRows({ notes, waypoints, speedZones }),
@@ -69,7 +70,7 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
     return (
       <StackLayout title={t('roadbook.title')} onBack={props.onBack} isScrollable={false}>
         {notices}
-        <ScrollView contentContainerClassName="grow">
+        <ScrollView contentContainerClassName="grow px-lg">
           <EmptyRoadbook
             isDraft={route.version === 0}
             isPremiumLocked={isPremiumLocked}
@@ -103,7 +104,9 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
 
   return (
     <StackLayout
-      title={t('roadbook.title')}
+      title={t('roadbook.titleWithCount', { count: rows.length })}
+      // The length also gives the unit of the rows, which print none.
+      subtitle={`${formatDistance(route.distanceM).text} · ${route.name}`}
       onBack={props.onBack}
       isScrollable={false}
       actions={
@@ -136,7 +139,6 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
         />
       }
     >
-      <RoadbookCaption route={route} />
       {notices}
       {mapRow && (
         <NoteMap

@@ -1,9 +1,8 @@
-import { buildRoadbookRows } from '@dustbook/core/roadbook';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RoadbookRowView } from '@/entities/roadbook';
+import { RoadbookExcerpt } from '@/entities/roadbook';
 import type { Route } from '@/shared/api';
 import { shadows } from '@/shared/config';
 import type { MapInsets } from '@/shared/map';
@@ -20,8 +19,8 @@ interface RoadbookCoverProps {
 /** The first rows of a roadbook-only route, which has no line to show on a map. */
 export function RoadbookCover({ route, coveredInsets }: RoadbookCoverProps): ReactElement {
   const { t } = useTranslation();
-  const rows = useMemo(() => buildRoadbookRows(route).slice(0, COVER_ROW_COUNT), [route]);
-  if (rows.length === 0) {
+
+  if (route.notes.length === 0) {
     return (
       <View
         className="flex-1 items-center justify-center gap-md"
@@ -36,13 +35,8 @@ export function RoadbookCover({ route, coveredInsets }: RoadbookCoverProps): Rea
   }
   return (
     <View aria-hidden style={{ paddingTop: coveredInsets.top }}>
-      <View
-        className="mx-2xl mt-md overflow-hidden rounded-small border-2 border-b-0 border-rule"
-        style={{ boxShadow: shadows.floating }}
-      >
-        {rows.map((row) => (
-          <RoadbookRowView key={row.note.id} row={row} />
-        ))}
+      <View className="mx-2xl mt-md" style={{ boxShadow: shadows.floating }}>
+        <RoadbookExcerpt {...route} rowCount={COVER_ROW_COUNT} />
       </View>
     </View>
   );

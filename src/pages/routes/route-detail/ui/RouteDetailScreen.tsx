@@ -20,8 +20,6 @@ import { RouteActionBar } from './RouteActionBar';
 import { RouteDialog, type RouteDialogActions, type RouteDialogName } from './RouteDialog';
 import { RouteOverview } from './RouteOverview';
 
-const SHEET_HEIGHT = 368;
-
 interface RouteDetailScreenProps extends RouteDialogActions {
   route: Route;
   tilePack: TilePack | null;
@@ -52,7 +50,7 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
   return (
     <>
       <MapLayout
-        sheetHeight={SHEET_HEIGHT}
+        details={<ElevationProfile points={route.geometry} />}
         renderMap={renderMap}
         onBack={props.onBack}
         actions={
@@ -77,6 +75,7 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
       >
         <RouteOverview route={route} />
         <RoadbookWarning />
+        <AccessNotices warnings={route.accessWarnings} />
         <ConversionNotices {...props} />
         {route.status === 'draft' && (
           <JunctionsOnlySwitch isOn={isJunctionsOnly} onChange={setIsJunctionsOnly} />
@@ -108,8 +107,6 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
           />
           <ActionTile icon={Trash} label={t('common.delete')} onPress={() => setDialog('delete')} />
         </View>
-        <AccessNotices warnings={route.accessWarnings} />
-        <ElevationProfile points={route.geometry} />
       </MapLayout>
       {dialog && <RouteDialog {...props} name={dialog} onChangeDialog={setDialog} />}
     </>

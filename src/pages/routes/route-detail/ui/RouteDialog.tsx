@@ -40,12 +40,14 @@ export function RouteDialog({
           <ListRow
             icon={TextCursorInput}
             title={t('common.rename')}
+            trailing={null}
             onPress={() => onChangeDialog('rename')}
           />
           {route.version > 1 && (
             <ListRow
               icon={RotateCcw}
               title={t('routes.detail.restore')}
+              trailing={null}
               onPress={() => onChangeDialog('restore')}
             />
           )}

@@ -9,13 +9,14 @@ import { AppText, Statistic } from '@/shared/ui';
 export function RouteOverview({ route }: { route: Route }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatElevation } = useUnitFormatter();
+  const isEmptyRoadbook = route.roadbookOnly && route.noteCount === 0;
   return (
     <>
       <View className="flex-row items-center gap-sm">
         <AppText role="heading" variant="headline" numberOfLines={2} className="flex-1">
           {route.name}
         </AppText>
-        <RouteStatusPill status={route.status} />
+        {!isEmptyRoadbook && <RouteStatusPill status={route.status} />}
       </View>
       <View className="flex-row flex-wrap gap-sm">
         <Statistic label={t('common.distance')} {...formatDistance(route.distanceM)} />

@@ -58,7 +58,11 @@ export function LeaveDialog({ onStay, onKeepDraft, onDiscard }: LeaveDialogProps
       <View className="gap-sm">
         <Button label={t('common.keepEditing')} onPress={onStay} />
         <Button variant="outlined" label={t('editor.leaving.keepDraft')} onPress={onKeepDraft} />
-        <Button variant="plain" label={t('editor.leaving.discard')} onPress={onDiscard} />
+        <Button
+          variant="plainDestructive"
+          label={t('editor.leaving.discard')}
+          onPress={onDiscard}
+        />
       </View>
     </Dialog>
   );

@@ -16,6 +16,7 @@ import {
 } from '../model/editorState';
 import type { CameraControl } from '../model/map/useEditorCamera';
 import { findDraftError } from '../model/saving/draftError';
+import { DistancePill } from './map/DistancePill';
 import { EditorMap } from './map/EditorMap';
 import { MapControls } from './map/MapControls';
 import { SpeedZoneForm } from './plan/SpeedZoneForm';
@@ -24,9 +25,6 @@ import { WaypointForm } from './plan/WaypointForm';
 import { WaypointsPanel } from './plan/WaypointsPanel';
 import { PointsPanel } from './PointsPanel';
 import { SelectionToolbar } from './SelectionToolbar';
-
-/** The same for every tool, since a new height would move the camera. */
-const SHEET_HEIGHT = 204;
 
 interface RouteEditorScreenProps extends EditorProps, CameraControl {
   tilePack: TilePack | null;
@@ -41,11 +39,12 @@ export function RouteEditorScreen(props: RouteEditorScreenProps): ReactElement {
   const { draft, tool, selection } = state;
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const editorProps = { state, onUpdate };
-  const hasLine = measureLegsM(draft.legs) >= MIN_LEG_LENGTH_M;
+  const distanceM = measureLegsM(draft.legs);
+  const hasLine = distanceM >= MIN_LEG_LENGTH_M;
   return (
     <>
       <MapLayout
-        sheetHeight={SHEET_HEIGHT}
+        isSheetHeightFixed
         onBack={props.onBack}
         renderMap={(coveredInsets) => (
           <>
@@ -58,6 +57,7 @@ export function RouteEditorScreen(props: RouteEditorScreenProps): ReactElement {
             <MapControls {...props} coveredInsets={coveredInsets} viewport={viewport} />
           </>
         )}
+        status={<DistancePill distanceM={distanceM} />}
         actions={
           <>
             <IconButton

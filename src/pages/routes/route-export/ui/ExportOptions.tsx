@@ -57,7 +57,8 @@ export function ExportOptions({
           requirement ? `files.export.${requirement}` : `files.export.descriptions.${kind}`
         )}
         isSelected={canExport && kind === selectedKind}
-        isDisabled={isExporting || requirement !== null}
+        isUnavailable={requirement !== null}
+        isDisabled={isExporting}
         onSelect={() => {
           setSelectedKind(kind);
           onClearError();

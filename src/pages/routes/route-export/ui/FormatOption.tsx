@@ -16,6 +16,8 @@ interface FormatOptionProps {
   kind: FileKind;
   description: string;
   isSelected: boolean;
+  /** The route cannot be exported in this format. */
+  isUnavailable: boolean;
   isDisabled: boolean;
   onSelect: () => void;
 }
@@ -24,20 +26,21 @@ export function FormatOption({
   kind,
   description,
   isSelected,
+  isUnavailable,
   isDisabled,
   onSelect,
 }: FormatOptionProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`files.kinds.${kind}`);
-  // The description of a disabled option gives the reason, so it keeps its contrast.
-  const unselectedClasses = isDisabled ? 'border-muted bg-muted' : 'border-border bg-surface';
-  const unselectedIcon = isDisabled ? Ban : Circle;
+  // The description of an unavailable option gives the reason, so it keeps its contrast.
+  const unselectedClasses = isUnavailable ? 'border-muted bg-muted' : 'border-border bg-surface';
+  const unselectedIcon = isUnavailable ? Ban : Circle;
   return (
     <Pressable
       role="radio"
       aria-label={`${title}, ${description}`}
       aria-checked={isSelected}
-      disabled={isDisabled}
+      disabled={isDisabled || isUnavailable}
       onPress={onSelect}
       className={`rounded-card border active:opacity-70 ${isSelected ? 'border-accent bg-accentTint' : unselectedClasses}`}
     >
@@ -49,7 +52,7 @@ export function FormatOption({
           <Icon
             icon={isSelected ? CircleCheck : unselectedIcon}
             size="lg"
-            color={isSelected ? 'accent' : 'border'}
+            color={isSelected ? 'accent' : 'outline'}
           />
         }
       />

@@ -28,7 +28,7 @@ export function StoredFileRow({
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center pr-xs">
-      <View className="flex-1">
+      <View className="-mr-md flex-1">
         <ListRow
           leading={
             <View className="h-touch w-touch items-center justify-center rounded-control bg-sand">

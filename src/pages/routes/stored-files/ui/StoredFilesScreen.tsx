@@ -2,6 +2,7 @@ import Files from 'lucide-react-native/icons/files';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StoredFile } from '@/shared/api';
+import { spacing } from '@/shared/config';
 import type { LoadState } from '@/shared/lib/load-state';
 import {
   AppText,
@@ -10,6 +11,7 @@ import {
   EmptyState,
   ErrorState,
   RecyclingList,
+  SectionRow,
   Skeleton,
   StackLayout,
 } from '@/shared/ui';
@@ -55,19 +57,22 @@ export function StoredFilesScreen({
         <RecyclingList
           data={filesState.data}
           extraData={busyFileId}
+          contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: spacing['2xl'] }}
           keyExtractor={(file) => file.id}
           ListHeaderComponent={
-            <AppText color="secondary" className="px-lg pb-md">
+            <AppText color="secondary" className="pb-lg">
               {t('files.stored.description')}
             </AppText>
           }
-          renderItem={({ item }) => (
-            <StoredFileRow
-              file={item}
-              isBusy={item.id === busyFileId}
-              onShare={() => onShare(item)}
-              onDelete={() => setFileToDelete(item)}
-            />
+          renderItem={({ item, index }) => (
+            <SectionRow index={index} rowCount={filesState.data.length}>
+              <StoredFileRow
+                file={item}
+                isBusy={item.id === busyFileId}
+                onShare={() => onShare(item)}
+                onDelete={() => setFileToDelete(item)}
+              />
+            </SectionRow>
           )}
         />
       )}

@@ -22,8 +22,6 @@ import {
   Statistic,
 } from '@/shared/ui';
 
-const SHEET_HEIGHT = 216;
-
 interface TrackDetailScreenProps extends RecordActions {
   track: Track;
   routes: RouteSummary[];
@@ -52,7 +50,23 @@ export function TrackDetailScreen({
   const climbM = useMemo(() => computeClimbM(track.points), [track.points]);
   return (
     <MapLayout
-      sheetHeight={SHEET_HEIGHT}
+      details={
+        <>
+          <ElevationProfile points={track.points} />
+          {routes.length > 0 && (
+            <ListSection title={t('routes.track.routes')}>
+              {routes.map((route) => (
+                <ListRow
+                  key={route.id}
+                  title={route.name}
+                  trailing={<RouteStatusPill status={route.status} />}
+                  onPress={() => onOpenRoute(route.id)}
+                />
+              ))}
+            </ListSection>
+          )}
+        </>
+      }
       onBack={onBack}
       renderMap={(coveredInsets) => (
         <LineMap positions={track.points} coveredInsets={coveredInsets} />
@@ -93,19 +107,7 @@ export function TrackDetailScreen({
         />
         <ActionTile icon={Trash} label={t('common.delete')} onPress={() => setDialog('delete')} />
       </View>
-      <ElevationProfile points={track.points} />
-      {routes.length > 0 && (
-        <ListSection title={t('routes.track.routes')}>
-          {routes.map((route) => (
-            <ListRow
-              key={route.id}
-              title={route.name}
-              trailing={<RouteStatusPill status={route.status} />}
-              onPress={() => onOpenRoute(route.id)}
-            />
-          ))}
-        </ListSection>
-      )}
+
       {dialog && (
         <RecordDialog
           {...recordActions}

@@ -8,8 +8,9 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAP_SCHEME } from '@/shared/config';
 import { useUnitFormatter } from '@/shared/i18n';
-import { Banner } from '@/shared/ui';
+import { Banner, ThemeScope } from '@/shared/ui';
 import { getFallbackReason, type FallbackReason } from '../../model/draft/draftLeg';
 import { getSelectedLegIndex, type EditorProps, type EditorState } from '../../model/editorState';
 import { getLegName } from '../../model/itemNames';
@@ -38,7 +39,11 @@ export function EditorNotice({ state, onUpdate }: EditorProps): ReactElement | n
   if (draft.legs.length === 0) {
     if (tool !== 'points') return null;
     const message = t(draft.start ? 'editor.hints.nextPoint' : 'editor.hints.firstPoint');
-    return <Banner tone="strong" icon={Pointer} message={message} />;
+    return (
+      <ThemeScope scheme={MAP_SCHEME} className="">
+        <Banner tone="strong" icon={Pointer} message={message} />
+      </ThemeScope>
+    );
   }
 
   if (gestureError) {

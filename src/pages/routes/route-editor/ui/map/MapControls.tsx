@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LocateButton } from '@/features/locate-rider';
-import { shadows, sizes } from '@/shared/config';
-import { useUnitFormatter } from '@/shared/i18n';
+import { spacing } from '@/shared/config';
 import type { MapInsets, MapViewport } from '@/shared/map';
-import { AppText, IconButton } from '@/shared/ui';
-import { listControlPoints, measureLegsM } from '../../model/draft/draft';
+import { IconButton } from '@/shared/ui';
+import { listControlPoints } from '../../model/draft/draft';
 import type { EditorProps, EditorState } from '../../model/editorState';
 import type { CameraControl } from '../../model/map/useEditorCamera';
 import { EditorNotice } from './EditorNotice';
@@ -30,26 +29,6 @@ function isSelectionInLowerHalf(state: EditorState, viewport: MapViewport | null
   return position.lat < getBoundsCenter(viewport.bounds).lat;
 }
 
-function DistancePill({ distanceM }: { distanceM: number }): ReactElement {
-  const { t } = useTranslation();
-  const distance = useUnitFormatter().formatDistance(distanceM).text;
-  return (
-    <View
-      className="ml-appBar h-touch justify-center self-start rounded-pill bg-surface px-lg"
-      style={{ boxShadow: shadows.floating }}
-    >
-      <AppText
-        isTabular
-        variant="cardTitle"
-        aria-label={t('editor.distance', { distance })}
-        maxFontSizeMultiplier={1.2}
-      >
-        {distance}
-      </AppText>
-    </View>
-  );
-}
-
 /** Everything that floats over the uncovered part of the map. */
 export function MapControls({
   state,
@@ -68,10 +47,9 @@ export function MapControls({
     <View
       pointerEvents="box-none"
       className={`absolute inset-x-lg gap-sm pb-2xl ${isCardAtTop ? 'justify-start' : 'justify-between'}`}
-      style={{ top: top - sizes.touch, bottom }}
+      style={{ top: top + spacing.sm, bottom }}
     >
-      <View pointerEvents="box-none" className="gap-sm">
-        <DistancePill distanceM={measureLegsM(draft.legs)} />
+      <View pointerEvents="box-none">
         <EditorNotice state={state} onUpdate={onUpdate} />
       </View>
       {selection ? (
