@@ -1,8 +1,9 @@
+import X from 'lucide-react-native/icons/x';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { RoadbookWarning } from '@/entities/route';
-import { ThemeScope, useThemeScheme } from '@/shared/ui';
+import { Icon, ThemeScope, useThemeScheme } from '@/shared/ui';
 import { resolveModes } from '../model/rideView';
 import { useMapZoom } from '../model/useMapZoom';
 import { ControlBar } from './controls/ControlBar';
@@ -68,9 +69,12 @@ export function RideScreen(props: RideScreenProps): ReactElement {
           role="button"
           accessibilityHint={t('common.dismiss')}
           onPress={() => onViewChange({ isWarningShown: false })}
-          className="absolute inset-x-sm bottom-sm rounded-control border border-warning active:opacity-70"
+          className="absolute inset-x-sm bottom-sm min-h-ridingTouch flex-row items-center rounded-control border border-warning bg-warningTint pr-md active:opacity-70"
         >
-          <RoadbookWarning />
+          <View className="flex-1">
+            <RoadbookWarning />
+          </View>
+          <Icon icon={X} size="lg" color="warning" />
         </Pressable>
       )}
     </ThemeScope>
@@ -78,7 +82,11 @@ export function RideScreen(props: RideScreenProps): ReactElement {
   const overlays = {
     menu: <RideMenu {...props} />,
     endConfirmation: (
-      <EndConfirmation onConfirm={onEnd} onCancel={() => onViewChange({ overlay: null })} />
+      <EndConfirmation
+        readings={readings}
+        onConfirm={onEnd}
+        onCancel={() => onViewChange({ overlay: null })}
+      />
     ),
   };
   return (

@@ -6,6 +6,7 @@ import type { ReadingsStore, RiddenRoute } from '@/entities/ride';
 import { RoadbookRowView } from '@/entities/roadbook';
 import { useViewSize } from '@/shared/map';
 import { useReadings } from '../model/useReadings';
+import { RoadbookEnd } from './RoadbookEnd';
 
 const VISIBLE_ROW_COUNT = 3;
 
@@ -33,6 +34,7 @@ export function UpcomingNotes({ route, readings, onPress }: UpcomingNotesProps):
           onPress={onPress}
         />
       ))}
+      {rows.length - currentIndex < VISIBLE_ROW_COUNT && <RoadbookEnd />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { AppText, Icon } from '@/shared/ui';
+import { AppText, Icon, REDUCED_MAX_FONT_SCALE } from '@/shared/ui';
 import { useWindowShape } from '../../model/useWindowShape';
 
 interface MenuTileProps {
@@ -30,14 +30,23 @@ export function MenuTile({
         role="button"
         aria-label={value === undefined ? label : t('riding.instruments.reading', { label, value })}
         onPress={onPress}
-        className={`grow items-center justify-center gap-xs rounded-control px-sm active:opacity-60 ${isCompact ? 'py-md' : 'py-2xl'} ${isDestructive ? 'bg-dangerTint' : 'bg-muted'}`}
+        className={`grow items-center justify-center gap-xs rounded-control px-sm active:opacity-60 ${value === undefined && !isLandscape ? 'py-xl' : 'py-sm'} ${isDestructive ? 'bg-dangerTint' : 'bg-muted'}`}
       >
-        <Icon icon={icon} size="lg" color={color} />
-        <AppText variant="cardTitle" color={color} className="text-center">
+        <Icon icon={icon} size={isCompact ? 'lg' : 'xl'} color={color} />
+        <AppText
+          variant="cardTitle"
+          color={color}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          className="text-center"
+        >
           {label}
         </AppText>
         {value !== undefined && (
-          <AppText variant="bodyStrong" color="accent">
+          <AppText
+            variant="bodyStrong"
+            color="accent"
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          >
             {value}
           </AppText>
         )}

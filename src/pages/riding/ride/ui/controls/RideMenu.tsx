@@ -106,6 +106,7 @@ export function RideMenu(props: RideScreenProps): ReactElement {
       </ScrollView>
       <View className="flex-row">
         <PanelButton
+          isAccented
           label={t('riding.menu.close')}
           onPress={() => onViewChange({ overlay: null })}
         />

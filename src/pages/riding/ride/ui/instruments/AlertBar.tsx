@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { ReadingsStore } from '@/entities/ride';
-import { colorsByScheme, fixedColors, iconSizes } from '@/shared/config';
+import { colorsByScheme, fixedColors, iconSizes, sizes } from '@/shared/config';
 import { useUnitFormatter } from '@/shared/i18n';
 import { AppText } from '@/shared/ui';
 import { selectAlert, type RideAlert } from '../../model/rideAlert';
@@ -92,6 +92,7 @@ export function AlertBar({ readings, hasRoute, onFinishPress }: AlertBarProps): 
     <Pressable
       role="button"
       aria-label={text}
+      hitSlop={{ top: sizes.ridingTouch - sizes.avatar }}
       onPress={onFinishPress}
       className="active:opacity-70"
     >

@@ -56,31 +56,34 @@ export function GuidancePanel({ readings }: { readings: ReadingsStore }): ReactE
   );
   const distance = formatter.formatShortDistance(distanceM);
   return (
-    <View className="overflow-hidden px-md py-sm" style={{ flex: PANEL_FLEX }}>
-      <View className={`flex-1 items-center ${isLandscape ? 'flex-row' : ''}`}>
-        <GuidanceSymbol {...symbolProps} />
+    <View
+      className={`items-center overflow-hidden px-md py-sm ${isLandscape ? 'flex-row' : ''}`}
+      style={{ flex: PANEL_FLEX }}
+    >
+      <GuidanceSymbol {...symbolProps} />
+      <View className={isLandscape ? 'w-2/3' : 'w-full'}>
         <AppText
           isTabular
           variant={isCompact ? 'instrumentLarge' : 'instrumentHuge'}
           allowFontScaling={false}
           adjustsFontSizeToFit
           numberOfLines={1}
-          className={`text-center ${isLandscape ? 'w-2/3' : ''}`}
+          className="text-center"
         >
           {distance.value}
           <AppText variant="noteTotal" allowFontScaling={false}>{` ${distance.unit}`}</AppText>
         </AppText>
+        <AppText
+          variant={isLandscape ? 'button' : 'appBar'}
+          color="secondary"
+          allowFontScaling={false}
+          adjustsFontSizeToFit
+          numberOfLines={isLandscape ? 2 : 1}
+          className="text-center"
+        >
+          {caption}
+        </AppText>
       </View>
-      <AppText
-        variant="appBar"
-        color="secondary"
-        allowFontScaling={false}
-        adjustsFontSizeToFit
-        numberOfLines={1}
-        className="text-center"
-      >
-        {caption}
-      </AppText>
     </View>
   );
 }
