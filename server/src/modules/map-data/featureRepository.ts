@@ -1,4 +1,5 @@
 import type { Transaction } from '../../common/database/database';
+import { PEDESTRIAN_HIGHWAYS } from '../road-graph/footways';
 import { AREA_MIN_ZOOMS, LABEL_MIN_ZOOMS, LINE_MIN_ZOOMS } from './mapKinds';
 import { getMetersPerPixel } from './webMercator';
 
@@ -40,11 +41,11 @@ async function buildLines(transaction: Transaction): Promise<void> {
                 ELSE 'minor_road'
               END,
               ST_Transform(geom, 3857)
-       FROM osm_staging.ways
+       FROM osm_staging.ways WHERE NOT (highway = ANY ($2) AND surface = 'paved')
      )
      INSERT INTO osm_staging.features (kind, min_zoom, geom)
      SELECT kind, value::int, geom FROM lines JOIN json_each_text($1) ON key = kind ORDER BY geom`,
-    [LINE_MIN_ZOOMS]
+    [LINE_MIN_ZOOMS, PEDESTRIAN_HIGHWAYS]
   );
 }
 

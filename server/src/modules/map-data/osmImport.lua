@@ -9,7 +9,7 @@ end
 local ROAD_HIGHWAYS = create_set([[motorway motorway_link trunk trunk_link primary primary_link
   secondary secondary_link tertiary tertiary_link unclassified residential living_street service
   road raceway cycleway]])
-local TRAIL_HIGHWAYS = create_set('path bridleway footway')
+local TRAIL_HIGHWAYS = create_set('path bridleway')
 local PEDESTRIAN_HIGHWAYS = create_set('footway pedestrian steps')
 local PAVED_SURFACES = create_set([[paved asphalt chipseal concrete concrete:lanes concrete:plates
   paving_stones sett cobblestone unhewn_cobblestone bricks]])
@@ -82,16 +82,18 @@ local function get_label_text(tags)
   end
 end
 
--- Urban footways are left out: they run beside roads, where they attract wrong matches.
 local function is_matchable_way(tags)
   if tags.area == 'yes' then return false end
-  if tags.highway == 'footway' then return UNPAVED_SURFACES[tags.surface] or tags.sac_scale end
-  return ROAD_HIGHWAYS[tags.highway] or TRAIL_HIGHWAYS[tags.highway] or tags.highway == 'track'
+  return ROAD_HIGHWAYS[tags.highway] or tags.highway == 'track' or TRAIL_HIGHWAYS[tags.highway]
+    or PEDESTRIAN_HIGHWAYS[tags.highway]
 end
 
 local function get_surface(tags)
   if PAVED_SURFACES[tags.surface] then return 'paved' end
   if TRAIL_HIGHWAYS[tags.highway] then return 'trail' end
+  if PEDESTRIAN_HIGHWAYS[tags.highway] then
+    return (UNPAVED_SURFACES[tags.surface] or tags.sac_scale) and 'trail' or 'paved'
+  end
   if UNPAVED_SURFACES[tags.surface] then return tags.highway == 'cycleway' and 'trail' or 'track' end
   if tags.tracktype then return tags.tracktype == 'grade1' and 'paved' or 'track' end
   return tags.highway == 'track' and 'track' or 'paved'
@@ -99,7 +101,8 @@ end
 
 local function get_motor_access(tags)
   local motor_access = tags.motorcycle or tags.motor_vehicle
-  local is_path = TRAIL_HIGHWAYS[tags.highway] or tags.highway == 'cycleway'
+  local is_path = TRAIL_HIGHWAYS[tags.highway] or PEDESTRIAN_HIGHWAYS[tags.highway]
+    or tags.highway == 'cycleway'
   if is_path and not motor_access then return 'no_motor_vehicles' end
   local access = motor_access or tags.vehicle or tags.access
   if DENIED_ACCESS[access] then return 'no_motor_vehicles' end
@@ -136,7 +139,6 @@ local function get_line_kind(tags)
   if waterway_kind then return tags.intermittent == 'yes' and 'wadi' or waterway_kind end
   if tags.railway == 'rail' or tags.railway == 'narrow_gauge' then return 'railway' end
   if tags.natural == 'cliff' or tags.natural == 'coastline' then return tags.natural end
-  if PEDESTRIAN_HIGHWAYS[tags.highway] and not tags.footway then return 'footway' end
 end
 
 local function get_area_kind(tags)
@@ -161,6 +163,16 @@ local function insert_way(object)
     node_ids = '{' .. table.concat(object.nodes, ',') .. '}',
     geom = object:as_linestring(),
   })
+end
+
+-- buildLines in featureRepository.ts derives the line of every way except a paved footway.
+local function insert_way_features(object)
+  local tags = object.tags
+  if PEDESTRIAN_HIGHWAYS[tags.highway] and get_surface(tags) == 'paved' then
+    -- The footway tag marks a sidewalk or a crossing.
+    if tags.footway or is_enabled(tags.tunnel) then return end
+    features:insert({ kind = 'footway', geom = object:as_linestring() })
+  end
   local name = get_label_text(tags)
   if name then features:insert({ kind = 'road_name', name = name, geom = object:as_linestring() }) end
   if tags.ref and ROAD_HIGHWAYS[tags.highway] and is_covered_by_font(tags.ref) then
@@ -186,6 +198,7 @@ function osm2pgsql.process_way(object)
   local area_kind = object.is_closed and get_area_kind(tags)
   if is_matchable_way(tags) then
     insert_way(object)
+    insert_way_features(object)
   elseif line_kind then
     features:insert({ kind = line_kind, name = get_label_text(tags), geom = object:as_linestring() })
   elseif area_kind then

@@ -87,7 +87,10 @@ describe('tags', () => {
     [{ highway: 'path', motorcycle: 'yes' }, [{ motor_access: 'allowed' }]],
     [{ highway: 'tertiary', junction: 'roundabout' }, [{ is_roundabout: true, oneway: 1 }]],
     [{ highway: 'residential', oneway: '-1' }, [{ oneway: -1 }]],
-    [{ highway: 'footway', footway: 'sidewalk' }, []],
+    [{ highway: 'pedestrian' }, [{ surface: 'paved', motor_access: 'no_motor_vehicles' }]],
+    [{ highway: 'footway', footway: 'sidewalk' }, [{ surface: 'paved' }]],
+    [{ highway: 'footway', sac_scale: 'hiking' }, [{ surface: 'trail' }]],
+    [{ highway: 'pedestrian', area: 'yes' }, []],
     [{ highway: 'proposed' }, []],
   ];
 
@@ -120,6 +123,17 @@ describe('tags', () => {
   it('labels a place with a name that the font can show', async () => {
     expect(await selectRows('SELECT text FROM osm.labels')).toEqual([{ text: 'Zagora' }]);
   });
+});
+
+it.each<[Tags, string[]]>([
+  [{ highway: 'pedestrian' }, ['footway']],
+  [{ highway: 'footway', surface: 'ground' }, ['trail']],
+  [{ highway: 'footway', footway: 'sidewalk' }, []],
+])('draws a way with the tags %o as the lines %o', async (tags, expectedKinds) => {
+  await importExtracts({ nodes: ONE_TRACK.nodes, ways: { 1: [[1, 2], tags] } });
+
+  const features = await selectRows('SELECT kind FROM osm.features');
+  expect(features.map(({ kind }) => kind)).toEqual(expectedKinds);
 });
 
 it('keeps a way connected when the extract lacks one of its nodes', async () => {

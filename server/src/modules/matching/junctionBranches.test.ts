@@ -24,6 +24,23 @@ describe('junction branches', () => {
     expect(listBranchLines(path)).toEqual([parseLine('600,0 600,55')]);
   });
 
+  it('reports no junction where a footway crosses the road', async () => {
+    const crossing = buildWay(parseLine('600,-8 600,0 600,8'), { highway: 'footway' });
+
+    const path = await matchOnRoads({ ways: [mainRoad, crossing], points: straightRide });
+
+    expect(path.junctions).toEqual([]);
+  });
+
+  it('reports a footway that leaves a pedestrian street', async () => {
+    const footway = buildWay(parseLine('600,500 600,0'), { highway: 'footway' });
+    const ways = [{ ...mainRoad, highway: 'pedestrian' }, footway];
+
+    const path = await matchOnRoads({ ways, points: straightRide });
+
+    expect(listBranchLines(path)).toEqual([parseLine('600,0 600,55')]);
+  });
+
   it('marks a way that is one-way toward the junction', async () => {
     const ways = [mainRoad, buildWay(parseLine('600,500 600,0'), { oneway: 1 })];
 

@@ -1,4 +1,5 @@
 import { listTraversalPositions, type EdgeTraversal } from '../road-graph/edgeGeometry';
+import { isPavedFootway } from '../road-graph/footways';
 import {
   isAgainstOneway,
   reverseLocation,
@@ -13,8 +14,13 @@ const MAX_BRANCH_EDGE_COUNT = 10;
 /** A path that ends nearer than this to a node counts as ending at the node. */
 const NODE_TOLERANCE_M = 1;
 
+/** A paved footway is a way to choose only for a rider who is already on one. */
 function listNextEdges(edge: RoadEdge): RoadEdge[] {
-  return edge.to.node.outgoingEdges.filter((next) => next !== edge.reverse && next.lengthM > 0);
+  const isOnFootway = isPavedFootway(edge.way);
+  return edge.to.node.outgoingEdges.filter(
+    (next) =>
+      next !== edge.reverse && next.lengthM > 0 && (isOnFootway || !isPavedFootway(next.way))
+  );
 }
 
 /** Returns the only edge after `edge`, or else the one on the same way. */

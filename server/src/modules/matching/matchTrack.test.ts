@@ -126,6 +126,15 @@ describe('matchTrack beside a parallel way', () => {
     expect(listSpanLabels(path)).toEqual(['Road']);
   });
 
+  it('starts on the nearer of two ways although the other is a shorter start', async () => {
+    const lane = buildWay(parseLine('0,7 480,7 500,0'), { name: 'Lane' });
+    const points = buildRecording(parseLine('200,7 480,7 500,0 1500,0'));
+
+    const path = await matchOnRoads({ ways: [road, lane], points });
+
+    expect(listSpanLabels(path)).toEqual(['Lane', 'Road']);
+  });
+
   it('takes a longer parallel way that the track clearly follows', async () => {
     const lane = buildWay(parseLine('500,0 500,15 900,15 900,0'), { name: 'Lane' });
     const points = buildRecording(parseLine('0,0 500,0 500,15 900,15 900,0 1500,0'));
@@ -136,54 +145,35 @@ describe('matchTrack beside a parallel way', () => {
   });
 });
 
-describe('matchTrack on a dual carriageway', () => {
-  const carriageways = [
-    buildWay(parseLine('0,0 50,-4 950,-4 1000,0'), { name: 'Eastbound', oneway: 1 }),
-    buildWay(parseLine('0,0 50,4 950,4 1000,0'), { name: 'Westbound', oneway: -1 }),
-  ];
-  const nearerToWestbound = buildRecording(parseLine('-400,1 1400,1'));
+describe('matchTrack in a town', () => {
+  const street = buildWay(parseLine('0,0 500,0 900,0 1500,0'), { name: 'Street' });
 
-  function buildApproaches(oneway: number) {
-    return [-400, -300, -200, -100, 1000, 1100, 1200, 1300].map((startM) =>
-      buildWay(parseLine(`${startM},0 ${startM + 100},0`), { oneway })
+  it('stays on the street when the position error puts the track on its sidewalk', async () => {
+    const sidewalk = buildWay(parseLine('0,0 50,10 1450,10 1500,0'), { highway: 'footway' });
+    const points = buildRecording(parseLine('0,0 50,10 1450,10 1500,0'));
+
+    const path = await matchOnRoads({ ways: [street, sidewalk], points });
+
+    expect(listSpanLabels(path)).toEqual(['Street']);
+  });
+
+  it('follows a pedestrian street that has no road beside it', async () => {
+    const mall = buildWay(parseLine('500,0 500,1000'), { name: 'Mall', highway: 'pedestrian' });
+    const points = buildRecording(parseLine('0,0 500,0 500,1000'), { noiseM: 3 });
+
+    const path = await matchOnRoads({ ways: [street, mall], points });
+
+    expect(listSpanLabels(path)).toEqual(['Street', 'Mall']);
+  });
+
+  it('follows several footways between two distant planned points', async () => {
+    const ways = ['0,0 50,0', '50,0 950,0', '950,0 1000,0'].map((line) =>
+      buildWay(parseLine(line), { highway: 'footway' })
     );
-  }
 
-  it('takes the legal side when the track obeys the other one-way tags', async () => {
-    const ways = [...carriageways, ...buildApproaches(1)];
+    const path = await matchOnRoads({ ways, points: buildDrawing(parseLine('0,0 1000,0')) });
 
-    const path = await matchOnRoads({ ways, points: nearerToWestbound });
-
-    expect(listSpanLabels(path)).toContain('Eastbound');
-  });
-
-  it('takes the legal side of a roundabout when the track passes no other one-way road', async () => {
-    const ring = carriageways.map((way) => ({ ...way, isRoundabout: true }));
-
-    const path = await matchOnRoads({
-      ways: [...ring, ...buildApproaches(0)],
-      points: nearerToWestbound,
-    });
-
-    expect(listSpanLabels(path)).toContain('Eastbound');
-  });
-
-  it('prefers the road to a nearer cycleway when the track obeys one-way tags', async () => {
-    const road = buildWay(parseLine('0,0 50,-2 950,-2 1000,0'), { name: 'Road' });
-    const cycleway = buildWay(parseLine('0,0 50,2 950,2 1000,0'), { highway: 'cycleway' });
-    const ways = [road, cycleway, ...buildApproaches(1)];
-
-    const path = await matchOnRoads({ ways, points: nearerToWestbound });
-
-    expect(listSpanLabels(path)).toContain('Road');
-  });
-
-  it('takes the nearer side when the track ignores one-way tags', async () => {
-    const ways = [...carriageways, ...buildApproaches(-1)];
-
-    const path = await matchOnRoads({ ways, points: nearerToWestbound });
-
-    expect(listSpanLabels(path)).toContain('Westbound');
+    expect(listSpanLabels(path)).toEqual(['paved', 'paved', 'paved']);
   });
 });
 

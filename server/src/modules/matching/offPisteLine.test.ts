@@ -58,6 +58,15 @@ describe('off-piste sections', () => {
     expect(listSpanLabels(path)).toEqual(['paved']);
   });
 
+  it('stays on a road through 300 m of poor reception', async () => {
+    const zigzag = '1040,14 1080,-14 1120,14 1160,-14 1200,14 1240,-14 1280,14';
+    const points = buildRecording(parseLine(`0,0 1000,0 ${zigzag} 1320,0 3000,0`));
+
+    const path = await matchOnRoads({ ways: [road], points });
+
+    expect(listSpanLabels(path)).toEqual(['paved']);
+  });
+
   it('leaves and rejoins a road where the rider did', async () => {
     const points = buildRecording(parseLine('0,0 1000,0 1500,200 2000,0 3000,0'));
 

@@ -10,7 +10,6 @@ import type { TrackProfile } from './trackProfile';
 const server = setUpTestServer();
 const profile: TrackProfile = {
   noiseM: 5,
-  correlation: 0,
   spacingM: 30,
   onewayScope: 'none',
   avoidsCycleways: false,
@@ -34,7 +33,7 @@ describe('createRouteSearch', () => {
 
     const route = createRouteSearch(profile)(starts[0], starts[9], 1000);
 
-    expect(route?.weightedLengthM).toBeCloseTo(900, 0);
+    expect(route?.lengthM).toBeCloseTo(900, 0);
   });
 
   it('throws once its searches exceed maxVisitCount', async () => {

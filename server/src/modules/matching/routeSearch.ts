@@ -1,6 +1,6 @@
 import type { RoadEdge, RoadLocation } from '../road-graph/roadGraph';
 import { ShortestPathSearch, type PathLabel } from '../road-graph/shortestPaths';
-import { weighLengthM } from './costs';
+import { getEdgeWeight } from './costs';
 import type { TrackProfile } from './trackProfile';
 
 /** Noise can place an observation this far behind the previous one without a turnaround. */
@@ -11,18 +11,37 @@ const MAX_EDGE_VISIT_COUNT = 15_000_000;
 
 /** The path from one location to another. */
 export interface Route {
-  /** The length, with `weighLengthM` applied to the inner edges. Negative for a step backward. */
-  weightedLengthM: number;
+  /** Negative for a step backward. */
+  lengthM: number;
+  /** The mean of `getEdgeWeight` over the length. */
+  weight: number;
   /** Null when the route stays on one edge. */
   path: PathLabel | null;
 }
 
-/** Returns the shortest route without a turnaround, or null when none is within `maxLengthM`. */
+/** Returns the route of least weighted length without a turnaround, or null beyond `maxLengthM`. */
 export type RouteSearch = (
   from: RoadLocation,
   to: RoadLocation,
   maxLengthM: number
 ) => Route | null;
+
+function measureRoute(
+  profile: TrackProfile,
+  from: RoadLocation,
+  to: RoadLocation,
+  path: PathLabel
+): Route {
+  const firstEdgeM = from.edge.lengthM - from.distM;
+  const lastWeight = getEdgeWeight(profile, to.edge);
+  const weightedLengthM =
+    getEdgeWeight(profile, from.edge) * firstEdgeM + path.cost + lastWeight * to.distM;
+  let lengthM = firstEdgeM + to.distM;
+  for (let label = path.previous; label?.previous; label = label.previous) {
+    lengthM += label.edge.lengthM;
+  }
+  return { lengthM, weight: lengthM === 0 ? lastWeight : weightedLengthM / lengthM, path };
+}
 
 /**
  * Consecutive observations mostly start from the same edges, so searches are cached by edge.
@@ -37,10 +56,10 @@ export function createRouteSearch(
 
   function getWeightedLengthM(edge: RoadEdge): number {
     visitCount++;
-    return weighLengthM(profile, edge, edge.lengthM);
+    return getEdgeWeight(profile, edge) * edge.lengthM;
   }
 
-  /** Path costs are distances from the end of `edge`. */
+  /** Path costs are weighted distances from the end of `edge`. */
   function getSearch(edge: RoadEdge): ShortestPathSearch {
     const cachedSearch = searchesByEdge.get(edge);
     if (cachedSearch) return cachedSearch;
@@ -60,11 +79,15 @@ export function createRouteSearch(
     }
     if (from.edge === to.edge && to.distM >= from.distM - MAX_BACKWARD_STEP_M) {
       const lengthM = to.distM - from.distM;
-      return lengthM <= maxLengthM ? { weightedLengthM: lengthM, path: null } : null;
+      return lengthM <= maxLengthM
+        ? { lengthM, weight: getEdgeWeight(profile, to.edge), path: null }
+        : null;
     }
     const endEdgesM = from.edge.lengthM - from.distM + to.distM;
     if (endEdgesM > maxLengthM) return null;
-    const path = getSearch(from.edge).findPath(to.edge, maxLengthM - endEdgesM);
-    return path && { weightedLengthM: endEdgesM + path.cost, path };
+    const endWeight = Math.min(getEdgeWeight(profile, from.edge), getEdgeWeight(profile, to.edge));
+    const path = getSearch(from.edge).findPath(to.edge, endWeight * (maxLengthM - endEdgesM));
+    const route = path && measureRoute(profile, from, to, path);
+    return route && route.lengthM <= maxLengthM ? route : null;
   };
 }

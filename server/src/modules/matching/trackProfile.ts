@@ -12,20 +12,21 @@ const INDEPENDENT_LAG = 20;
 /** The median of |X - Y| for independent standard normal X and Y. */
 const MEDIAN_CHANGE_PER_NOISE = 0.95;
 const MAX_NOISE_SAMPLE_COUNT = 1000;
-const MAX_CORRELATION = 0.85;
 
 /** The properties of one track that scale its costs. */
 export interface TrackProfile extends TrafficRules {
   /** Standard deviation of the offset between the track and the way that it follows. */
   noiseM: number;
-  /** Correlation of the offsets of two observations that are `spacingM` apart. */
-  correlation: number;
   /** Median distance between observations. */
   spacingM: number;
 }
 
-/** Returns the median change of the offset from the nearest way over `lag` observations. */
-function measureOffsetChangeM(candidates: readonly RoadProjection[][], lag: number): number {
+/**
+ * Noise is estimated from how the offset from the nearest way changes, not from its size, so that
+ * a line at a steady distance beside a road does not count as a noisy ride on it.
+ */
+function estimateNoiseM(candidates: readonly RoadProjection[][]): number {
+  const lag = Math.min(INDEPENDENT_LAG, Math.floor(candidates.length / 2));
   const stride = Math.ceil(candidates.length / MAX_NOISE_SAMPLE_COUNT);
   const changesM: number[] = [];
   for (let index = lag; index < candidates.length; index += stride) {
@@ -37,28 +38,18 @@ function measureOffsetChangeM(candidates: readonly RoadProjection[][], lag: numb
       earlier.offsetEastM * later.offsetEastM + earlier.offsetNorthM * later.offsetNorthM > 0;
     changesM.push(Math.abs(later.offsetM - (isSameSide ? earlier.offsetM : -earlier.offsetM)));
   }
-  return computeMedian(changesM);
+  const measuredNoiseM = computeMedian(changesM) / MEDIAN_CHANGE_PER_NOISE;
+  return Math.min(MAX_NOISE_M, Math.max(MIN_NOISE_M, measuredNoiseM));
 }
 
-/**
- * Noise is estimated from how the offset from the nearest way changes, not from its size, so that
- * a line at a steady distance beside a road does not count as a noisy ride on it.
- */
 export function estimateTrackProfile(
   graph: RoadGraph,
   observations: readonly Observation[],
   candidates: readonly RoadProjection[][]
 ): TrackProfile {
-  const independentLag = Math.min(INDEPENDENT_LAG, Math.floor(candidates.length / 2));
-  const independentChangeM = measureOffsetChangeM(candidates, independentLag);
-  const stepChangeM = measureOffsetChangeM(candidates, 1);
-  const measuredNoiseM = independentChangeM / MEDIAN_CHANGE_PER_NOISE;
-  const noiseM = Math.min(MAX_NOISE_M, Math.max(MIN_NOISE_M, measuredNoiseM));
-  const correlation = 1 - (stepChangeM / (MEDIAN_CHANGE_PER_NOISE * noiseM)) ** 2;
   const matchableSteps = observations.filter(({ isStepMatchable }) => isStepMatchable);
   return {
-    noiseM,
-    correlation: Math.min(MAX_CORRELATION, Math.max(0, correlation)),
+    noiseM: estimateNoiseM(candidates),
     spacingM: computeMedian(matchableSteps.map(({ stepM }) => stepM)),
     ...inferTrafficRules(graph, observations, candidates),
   };

@@ -5,6 +5,7 @@ import {
   OFF_PISTE_COST,
   OFF_PISTE_SWITCH_COST,
   TURNAROUND_COST,
+  computeAvoidanceCost,
   computeDetourCost,
   computeDriftCost,
   computeEmissionCost,
@@ -12,7 +13,6 @@ import {
   computeLengthPreference,
   computeMaxRouteM,
   createStepModel,
-  weighLengthM,
   type StepModel,
 } from './costs';
 import { createRouteSearch, type Route, type RouteSearch } from './routeSearch';
@@ -20,7 +20,7 @@ import type { Observation } from './trackCleaning';
 import type { TrackProfile } from './trackProfile';
 
 /** A state that costs this much more than the cheapest one on a way is not continued. */
-const BEAM_WIDTH = 13;
+const BEAM_WIDTH = TURNAROUND_COST + 3;
 
 /** The location of one observation on a way. */
 export interface Match {
@@ -44,6 +44,8 @@ interface RoadState extends State {
   match: Match;
   /** The location of the match in the direction of departure. */
   departure: RoadProjection;
+  /** Where the sequence last joined the ways. Only lengths from the same location are comparable. */
+  sectionStart: RoadProjection;
 }
 
 /** What the states of one observation are computed from. */
@@ -60,11 +62,12 @@ interface Step {
 /** Returns the best state that arrives at `location`, or null if all cost `maxCost` or more. */
 function findBestArrival(step: Step, location: RoadProjection, maxCost: number): RoadState | null {
   const { profile, model, entry } = step;
-  const emissionCost = computeEmissionCost(profile, location);
+  const emissionCost = computeEmissionCost(profile, location.offsetM);
   const entryCost = entry.cost + emissionCost + computeEntryCost(profile, location.offsetM);
 
   let cost = Math.min(entryCost, maxCost);
   let { lengthM, previous } = entry;
+  let sectionStart = location;
   let bestRoute: Route | null = null;
   for (const origin of step.origins) {
     const costLimit = bestRoute ? cost + MAX_LENGTH_PREFERENCE : cost;
@@ -75,33 +78,45 @@ function findBestArrival(step: Step, location: RoadProjection, maxCost: number):
     const maxRouteM = computeMaxRouteM(model, costLimit - costWithoutRoute);
     const route = step.findRoute(origin.departure, location, maxRouteM);
     if (!route) continue;
-    const pathCost = costWithoutRoute + computeDetourCost(model, route.weightedLengthM);
-    const pathLengthM =
-      origin.lengthM + weighLengthM(profile, location.edge, route.weightedLengthM);
-    const preference = bestRoute ? computeLengthPreference(pathLengthM - lengthM) : 0;
+    const pathCost =
+      costWithoutRoute +
+      computeDetourCost(model, route.lengthM) +
+      computeAvoidanceCost(route.weight);
+    const pathLengthM = origin.lengthM + route.weight * route.lengthM;
+    const preference =
+      origin.sectionStart === sectionStart ? computeLengthPreference(pathLengthM - lengthM) : 0;
     if (pathCost + preference >= cost) continue;
     cost = pathCost;
     lengthM = pathLengthM;
     previous = origin;
+    sectionStart = origin.sectionStart;
     bestRoute = route;
   }
   if (cost >= maxCost) return null;
   const match = { location, route: bestRoute, isTurnaround: false };
-  return { match, cost, lengthM, previous, departure: location };
+  return { match, cost, lengthM, previous, departure: location, sectionStart };
 }
 
 function reverseProjection(projection: RoadProjection): RoadProjection {
-  const { edge, distM, offsetM, offsetEastM, offsetNorthM } = projection;
-  return { edge: edge.reverse, distM: edge.lengthM - distM, offsetM, offsetEastM, offsetNorthM };
+  const { edge, distM, offsetM, offsetEastM, offsetNorthM, vertex } = projection;
+  return {
+    edge: edge.reverse,
+    distM: edge.lengthM - distM,
+    offsetM,
+    offsetEastM,
+    offsetNorthM,
+    vertex,
+  };
 }
 
-function addTurnaround({ match, cost, lengthM, previous }: RoadState): RoadState {
+function addTurnaround({ match, cost, lengthM, previous, sectionStart }: RoadState): RoadState {
   return {
     match: { location: match.location, route: match.route, isTurnaround: true },
     cost: cost + TURNAROUND_COST,
     lengthM,
     previous,
     departure: reverseProjection(match.location),
+    sectionStart,
   };
 }
 

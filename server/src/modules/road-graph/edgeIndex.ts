@@ -25,11 +25,16 @@ export interface EdgeIndex {
   searchChunks: BoundsSearch;
 }
 
-export interface RoadProjection extends RoadLocation {
-  /** The length and the components of the vector from the projected position to the location. */
+/** The length and the components of the vector from a position to its projection onto a way. */
+export interface RoadOffset {
   offsetM: number;
   offsetEastM: number;
   offsetNorthM: number;
+}
+
+export interface RoadProjection extends RoadLocation, RoadOffset {
+  /** The location lies between this vertex and the next one of its way. */
+  vertex: number;
 }
 
 function createChunk({ lats, lons }: RoadGraph, edge: RoadEdge, firstVertex: number): EdgeChunk {
@@ -94,7 +99,7 @@ function findLocalMinimum(
   if (offsetM > radiusM) return null;
   const wayDistM = (1 - fraction) * wayDistancesM[vertex] + fraction * wayDistancesM[vertex + 1];
   const distM = wayDistM - wayDistancesM[edge.from.vertex];
-  return { edge, distM, offsetM, offsetEastM: x, offsetNorthM: y };
+  return { edge, distM, offsetM, offsetEastM: x, offsetNorthM: y, vertex };
 }
 
 function getOffsetM({ offsetM }: RoadProjection): number {

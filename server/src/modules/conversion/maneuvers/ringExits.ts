@@ -1,6 +1,7 @@
 import type { Position } from '@dustbook/core/geometry';
 import type { WayAttributes } from '../../matching/matchedPath';
 import { isSamePosition } from '../../road-graph/edgeGeometry';
+import { isFootway } from '../../road-graph/footways';
 import {
   getVertexPosition,
   isAgainstOneway,
@@ -35,7 +36,7 @@ function listLapEdges(firstEdge: RoadEdge | undefined): RoadEdge[] {
 
 /** A path that meets a ring is not one of its roads. */
 export function isRingArm({ way }: Pick<RoadEdge, 'way'>): boolean {
-  return !way.isRoundabout && way.surface !== 'trail';
+  return !way.isRoundabout && way.surface !== 'trail' && !isFootway(way);
 }
 
 /** Two neighbouring one-way arms in opposite directions are the lanes of one road. */

@@ -8,6 +8,7 @@ import {
 import type { PathSpan, WayAttributes } from '../../matching/matchedPath';
 import { expandBounds } from '../../road-graph/corridor';
 import { buildEdgeIndex, type EdgeIndex } from '../../road-graph/edgeIndex';
+import { isFootway } from '../../road-graph/footways';
 import { getVertexPosition, type RoadGraph } from '../../road-graph/roadGraph';
 import { findSpan, getSegmentSpan, measureHeadingDeg, type RouteLine } from '../routeLine';
 import { CORNER_CHORD_LENGTH_M } from './bends';
@@ -116,7 +117,7 @@ export function findRoadCrossings(line: RouteLine, graph: RoadGraph): RouteJunct
   const spans = line.spans.filter(({ surface }) => surface === 'off_piste');
   if (spans.length === 0) return [];
   const edges = graph.forwardEdges.filter(
-    ({ way }) => way.surface !== 'trail' && !way.isBridge && !way.isTunnel
+    ({ way }) => way.surface !== 'trail' && !isFootway(way) && !way.isBridge && !way.isTunnel
   );
   const edgeIndex = buildEdgeIndex(graph, edges);
   const crossings = spans.flatMap((span) => listSpanCrossings(line, edgeIndex, span));
