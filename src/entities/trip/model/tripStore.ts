@@ -1,4 +1,6 @@
 import type { Trip, TripRoute } from '@/shared/api';
+import { parseChunkedJson, stringifyChunkedJson } from '@/shared/lib/json';
+import { runSteps } from '@/shared/lib/steps';
 import {
   ExclusiveStore,
   getUserPath,
@@ -65,7 +67,7 @@ export class TripStore extends ExclusiveStore {
       if (!fileName || !fileNames.includes(fileName)) return null;
       const routeJson = await this.fileStore.readText(this.getFilePath(fileName));
       try {
-        return JSON.parse(routeJson);
+        return await runSteps(parseChunkedJson<TripRoute>(routeJson));
       } catch {
         // A power loss can truncate the file. Once it is deleted, the next sync downloads it again.
         await this.fileStore.deleteFile(this.getFilePath(fileName));
@@ -97,7 +99,8 @@ export class TripStore extends ExclusiveStore {
       const row = this.table.findRow(tripId);
       if (!row) return;
       const routeFileName = getRouteFileName(tripId, route.contentId, route.routeVersion.version);
-      await writeWholeFile(this.fileStore, this.getFilePath(routeFileName), JSON.stringify(route));
+      const routeJson = await runSteps(stringifyChunkedJson(route));
+      await writeWholeFile(this.fileStore, this.getFilePath(routeFileName), routeJson);
       await this.table.saveRows([[tripId, { ...row, routeFileName }]]);
       await this.deleteUnreferencedFiles();
     });
