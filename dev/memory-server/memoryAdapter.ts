@@ -31,7 +31,7 @@ export function createMemoryAdapter(
     const response = { config, statusText: '', headers: {} };
     try {
       const data = await dispatchRequest(handlers, config);
-      return { ...response, status: data === undefined ? 204 : 200, data };
+      return { ...response, status: data === undefined ? 204 : 200, data: JSON.stringify(data) };
     } catch (error) {
       if (!(error instanceof MemoryServerError)) throw error;
       const { status, code, message } = error;

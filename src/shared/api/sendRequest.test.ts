@@ -1,4 +1,5 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
+import { z } from 'zod';
 import { isRefusal } from './apiError';
 import { fetchBytes, sendRequest } from './sendRequest';
 
@@ -6,14 +7,17 @@ const CONNECTION = { baseUrl: 'https://dustbook.test', token: null };
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Returns the error of a write that gets the given response. */
-function getWriteError(status: number, data: unknown) {
-  const adapter: AxiosAdapter = async (config) => {
-    const response = { config, status, data, statusText: '', headers: {} };
+function createAdapter(status: number, data: unknown, headers = {}): AxiosAdapter {
+  return async (config) => {
+    const response = { config, status, data, statusText: '', headers };
     if (status < 400) return response;
     throw new AxiosError('Request failed', AxiosError.ERR_BAD_REQUEST, config, null, response);
   };
-  const connection = { ...CONNECTION, adapter };
+}
+
+/** Returns the error of a write that gets the given response. */
+function getWriteError(status: number, data: unknown) {
+  const connection = { ...CONNECTION, adapter: createAdapter(status, data) };
   return sendRequest('/tracks/1', { method: 'DELETE', connection }).catch((error) => error);
 }
 
@@ -40,13 +44,7 @@ it.each([
 it('sends a JSON body without parsing it', async () => {
   const body = '{"name":"Erg"}';
   const parseJson = jest.spyOn(JSON, 'parse');
-  const adapter: AxiosAdapter = async (config) => ({
-    config,
-    status: 204,
-    data: '',
-    statusText: '',
-    headers: {},
-  });
+  const adapter = createAdapter(204, '');
 
   await sendRequest('/tracks/1', {
     method: 'PUT',
@@ -56,6 +54,30 @@ it('sends a JSON body without parsing it', async () => {
   });
 
   expect(parseJson).not.toHaveBeenCalledWith(body);
+});
+
+describe('a JSON response', () => {
+  function requestNumbers(status: number, body: unknown) {
+    const adapter = createAdapter(status, JSON.stringify(body), {
+      'Content-Type': 'application/json; charset=utf-8',
+    });
+    return sendRequest('/numbers', {
+      schema: z.array(z.number()),
+      connection: { ...CONNECTION, adapter },
+    });
+  }
+
+  it.each([1, 300_000])('is validated with %d items', async (length) => {
+    const items = [...new Array(length - 1).fill(1), 'text'];
+
+    await expect(requestNumbers(200, items)).rejects.toMatchObject({ code: 'invalid_response' });
+  });
+
+  it("fails with the code of the server's refusal", async () => {
+    const error = { code: 'not_found', message: 'Any' };
+
+    await expect(requestNumbers(404, { error })).rejects.toMatchObject({ code: error.code });
+  });
 });
 
 describe('bytes', () => {

@@ -4,11 +4,13 @@ import axios, {
   type AxiosResponseHeaders,
 } from 'axios';
 import { z } from 'zod';
+import { completeSteps, runSteps, type Steps } from '../lib/steps';
 import { convertToApiError, type ApiError } from './apiError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 /** Allows a file or a point list of several megabytes over a weak mobile connection. */
 export const TRANSFER_TIMEOUT_MS = 300_000;
+const MAX_SHORT_RESPONSE_LENGTH = 500_000;
 
 export interface Connection {
   baseUrl: string;
@@ -79,21 +81,43 @@ function getCompiledSchema(schema: z.ZodType): z.ZodType {
   return compiledSchema;
 }
 
+/** Leaves the text of a successful response to `decodeResponse`. */
+function parseErrorText(text: string, headers: AxiosResponseHeaders, status: number = 0): unknown {
+  return status >= 400 && headers.hasContentType('application/json') ? JSON.parse(text) : text;
+}
+
+function* decodeInSteps(text: string, schema: z.ZodType): Steps<unknown> {
+  const data: unknown = JSON.parse(text);
+  yield;
+  const result = getCompiledSchema(schema).parse(data);
+  yield;
+  return result;
+}
+
+/** A short response never pauses, because it can hold a reading of the server's clock. */
+async function decodeResponse(text: string, schema: z.ZodType): Promise<unknown> {
+  const steps = decodeInSteps(text, schema);
+  return text.length > MAX_SHORT_RESPONSE_LENGTH ? runSteps(steps) : completeSteps(steps);
+}
+
 /** Sends every request of the generated client, and validates the response. */
 export async function sendRequest<Result>(url: string, options: RequestOptions): Promise<Result> {
   const createConfig = options.body instanceof Uint8Array ? createBinaryConfig : createJsonConfig;
   try {
-    const { data, status } = await axios.request(createConfig(url, options));
+    const { data, status } = await axios.request<string>({
+      ...createConfig(url, options),
+      transformResponse: parseErrorText,
+    });
     // A captive portal answers a write with its own page, which must not count as an acknowledgement.
     if (!options.schema && status !== 204)
       throw new Error(`Expected status 204, received ${status}`);
-    return (options.schema && getCompiledSchema(options.schema).parse(data)) as Result;
+    return (options.schema && (await decodeResponse(data, options.schema))) as Result;
   } catch (error) {
     throw convertToApiError(error);
   }
 }
 
-function parseErrorEnvelope(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+function parseErrorBytes(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
   return headers.hasContentType('application/json')
     ? JSON.parse(new TextDecoder().decode(body))
     : body;
@@ -108,7 +132,7 @@ export async function fetchBytes(
     const { data } = await axios.request<ArrayBuffer>({
       ...createBinaryConfig(url, { timeoutMs: TRANSFER_TIMEOUT_MS, ...options }),
       responseType: 'arraybuffer',
-      transformResponse: parseErrorEnvelope,
+      transformResponse: parseErrorBytes,
     });
     return new Uint8Array(data);
   } catch (error) {
