@@ -141,6 +141,18 @@ describe('junctions', () => {
     expect(listInnerTexts(result)).toEqual([]);
   });
 
+  it('makes a note where the oncoming carriageway continues straight ahead', async () => {
+    const ways = [
+      buildWay(parseLine('0,0 0,500')),
+      buildWay(parseLine('0,500 30,600 30,1000'), { oneway: 1 }),
+      buildWay(parseLine('0,1000 0,500'), { oneway: 1 }),
+    ];
+
+    const result = await convertRide(parseLine('0,0 0,500 30,600 30,1000'), { ways });
+
+    expect(listInnerTexts(result)).toEqual(['Keep right']);
+  });
+
   it('does not count the angle of a junction again in the bend after it', async () => {
     const loop = parseLine('0,500 10,514 24,522 40,522 54,514 62,500 100,0');
 

@@ -8,6 +8,7 @@ import type { MeasuredBranch, RouteJunction } from './routeJunctions';
 const AMBIGUITY_MARGIN_DEG = 35;
 /** The same, for a way one rank lower, if it has the same surface or the route changes road. */
 const LOWER_RANK_MARGIN_DEG = 15;
+const EQUAL_TURN_TOLERANCE_DEG = 3;
 const MIN_ROAD_CHANGE_TURN_DEG = 45;
 const MAX_FORK_TURN_DEG = 55;
 const MAX_FORK_SPREAD_DEG = 65;
@@ -45,12 +46,18 @@ function isSameRoad(first: WayAttributes, second: WayAttributes): boolean {
   return getRoadName(first) !== null && getRoadName(first) === getRoadName(second);
 }
 
-/** Where a two-way road divides, the carriageway of the oncoming traffic is no choice. */
-function isOncomingCarriageway(
-  { entry, exit }: RouteJunction,
-  { way, isOutbound }: MeasuredBranch
+/**
+ * Where a two-way road divides, the carriageway of the oncoming traffic is no choice, unless it runs
+ * straighter than the route and so invites a wrong-way ride.
+ */
+function isObviousOncomingCarriageway(
+  { entry, exit, entryHeadingDeg, exitHeadingDeg }: RouteJunction,
+  { way, isOutbound, bearingDeg }: MeasuredBranch
 ): boolean {
   if (isOutbound || entry.way?.oneway !== 0 || !exit.way?.oneway) return false;
+  const routeTurnDeg = Math.abs(measureTurnDeg(entryHeadingDeg, exitHeadingDeg));
+  const branchTurnDeg = Math.abs(measureTurnDeg(entryHeadingDeg, bearingDeg));
+  if (branchTurnDeg < routeTurnDeg - EQUAL_TURN_TOLERANCE_DEG) return false;
   return getRank(way) === getRank(entry.way) && getRank(way) === getRank(exit.way);
 }
 
@@ -64,7 +71,7 @@ function isDecision(junction: RouteJunction): boolean {
   const routeTurnDeg = Math.abs(measureTurnDeg(entryHeadingDeg, exitHeadingDeg));
   const isTurn = routeTurnDeg >= MIN_ROAD_CHANGE_TURN_DEG;
   const branches = junction.branches.filter(
-    (branch) => isTurn || !isOncomingCarriageway(junction, branch)
+    (branch) => isTurn || !isObviousOncomingCarriageway(junction, branch)
   );
   const isRoadChange = !isSameRoad(entryWay, exitWay);
   if (isRoadChange) {
