@@ -76,6 +76,7 @@ export function setUpMatching(): (scenario: MatchingScenario) => Promise<Matched
     const { database } = server.getContext();
     await replaceRoads(database, ways, coverage);
     const track = cleanTrack({ points, legs: legs ?? null });
-    return matchTrack(await loadRoadNetwork(database, track), track);
+    const { path } = await matchTrack(database, await loadRoadNetwork(database, track), track);
+    return path;
   };
 }

@@ -24,12 +24,12 @@ export async function convertTrack(
   const network = await loadRoadNetwork(database, track);
 
   await input.onStep?.('matching');
-  const path = matchTrack(network, track);
+  const { path, graph } = await matchTrack(database, network, track);
 
   await input.onStep?.('placing_waypoints');
   const line = buildRouteLine(path);
   const landmarks = await listLandmarks(database, computeLandmarkArea(line));
-  const surroundings = { graph: network.graph, pathJunctions: path.junctions, landmarks };
+  const surroundings = { graph, pathJunctions: path.junctions, landmarks };
   const analysis = analyzeRoute(line, surroundings, input.junctionsOnly);
   const plan = repositionPlan(line, input);
   const events = [

@@ -58,8 +58,8 @@ export function getEdgeWeight(profile: TrackProfile, edge: RoadEdge): number {
  * The cost of a step on ways that the track probably avoids. It keeps a ride with a steady position
  * error off a sidewalk and off the opposite carriageway, and is always below `OFF_PISTE_COST`.
  */
-export function computeAvoidanceCost(meanWeight: number): number {
-  return meanWeight - 1;
+export function computeAvoidanceCost(lengthM: number, weightedLengthM: number): number {
+  return lengthM === 0 ? 0 : weightedLengthM / lengthM - 1;
 }
 
 /**

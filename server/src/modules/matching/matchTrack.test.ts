@@ -166,6 +166,29 @@ describe('matchTrack in a town', () => {
     expect(listSpanLabels(path)).toEqual(['Street', 'Mall']);
   });
 
+  it('reaches a pedestrian street by the road and not by its sidewalk', async () => {
+    const mall = buildWay(parseLine('500,0 500,10 500,1000'), {
+      name: 'Mall',
+      highway: 'pedestrian',
+    });
+    const sidewalk = buildWay(parseLine('0,10 500,10'), { highway: 'footway' });
+    const points = buildRecording(parseLine('0,10 500,10 500,1000'));
+
+    const path = await matchOnRoads({ ways: [street, mall, sidewalk], points });
+
+    expect(listSpanLabels(path)).toEqual(['Street', 'Mall']);
+  });
+
+  it('takes a 20 m footway between two dead ends', async () => {
+    const link = buildWay(parseLine('1500,0 1520,0'), { name: 'Link', highway: 'footway' });
+    const lane = buildWay(parseLine('1520,0 2500,0'), { name: 'Lane' });
+    const points = buildRecording(parseLine('0,0 2500,0'));
+
+    const path = await matchOnRoads({ ways: [street, link, lane], points });
+
+    expect(listSpanLabels(path)).toEqual(['Street', 'Link', 'Lane']);
+  });
+
   it('follows several footways between two distant planned points', async () => {
     const ways = ['0,0 50,0', '50,0 950,0', '950,0 1000,0'].map((line) =>
       buildWay(parseLine(line), { highway: 'footway' })

@@ -1,17 +1,61 @@
+import type { Queryable } from '../../common/database/database';
+import type { RoadGraph } from '../road-graph/roadGraph';
 import { findCandidates } from './candidates';
 import type { MatchedPath } from './matchedPath';
 import { assemblePath } from './pathAssembly';
-import type { RoadNetwork } from './roadNetwork';
+import { addPavedFootways, type RoadNetwork } from './roadNetwork';
 import { listRoadSections } from './roadSections';
-import type { CleanedTrack } from './trackCleaning';
-import { estimateTrackProfile } from './trackProfile';
-import { findMostLikelyMatches } from './viterbi';
+import { listStepLines } from './stepLines';
+import type { CleanedTrack, Observation } from './trackCleaning';
+import { estimateTrackProfile, type TrackProfile } from './trackProfile';
+import { findMostLikelyMatches, type Match } from './viterbi';
 
-/** Matches the track to the ways that it follows. Everywhere else it keeps the rider's line. */
-export function matchTrack(network: RoadNetwork, track: CleanedTrack): MatchedPath {
-  const { observations } = track;
+const MAX_CLOSE_FIT_OFFSET_M = 25;
+
+interface Matching {
+  network: RoadNetwork;
+  profile: TrackProfile;
+  matches: (Match | null)[];
+}
+
+interface MatchedTrack {
+  path: MatchedPath;
+  /** Contains every way of the path. */
+  graph: RoadGraph;
+}
+
+function matchObservations(network: RoadNetwork, observations: readonly Observation[]): Matching {
   const candidates = findCandidates(network.graph, observations);
   const profile = estimateTrackProfile(network.graph, observations, candidates);
-  const matches = findMostLikelyMatches(observations, candidates, profile);
-  return assemblePath(network, track, listRoadSections(observations, matches, profile));
+  return { network, profile, matches: findMostLikelyMatches(observations, candidates, profile) };
+}
+
+/** A missing way shows as a step without a route, as a turnaround or as a large offset. */
+function isPoorFit(match: Match | null): boolean {
+  return !match?.route || match.isTurnaround || match.location.offsetM > MAX_CLOSE_FIT_OFFSET_M;
+}
+
+/**
+ * Matches the track to the ways that it follows. Everywhere else it keeps the rider's line.
+ * Sidewalks would multiply the work in a town, so paved footways are added only where the other ways
+ * fit poorly.
+ */
+export async function matchTrack(
+  database: Queryable,
+  roads: RoadNetwork,
+  track: CleanedTrack
+): Promise<MatchedTrack> {
+  const { observations } = track;
+  const roadMatching = matchObservations(roads, observations);
+  const poorFitLines = listStepLines(
+    observations,
+    (index) => observations[index].isStepMatchable && isPoorFit(roadMatching.matches[index])
+  );
+  const roadsAndFootways = await addPavedFootways(database, roads, poorFitLines);
+  const { network, profile, matches } = roadsAndFootways
+    ? matchObservations(roadsAndFootways, observations)
+    : roadMatching;
+
+  const path = assemblePath(network, track, listRoadSections(observations, matches, profile));
+  return { path, graph: network.graph };
 }

@@ -4,54 +4,76 @@ import { computeCorridorBounds } from '../road-graph/corridor';
 import { loadCoverageTest, type CoverageTest } from '../road-graph/coverage';
 import { listWays } from '../road-graph/repository';
 import { buildRoadGraph, type RoadGraph } from '../road-graph/roadGraph';
-import { decodeWays } from '../road-graph/roadWays';
+import { decodeWays, type EncodedWay } from '../road-graph/roadWays';
+import { listStepLines } from './stepLines';
 import type { CleanedTrack, Observation } from './trackCleaning';
 
 const MIN_CORRIDOR_MARGIN_M = 75;
 const MAX_CORRIDOR_MARGIN_M = 500;
 /** A longer step is matched only to a road that runs straight along it. */
 const MAX_WINDING_STEP_M = 3000;
+/** Wide enough to include the footways that connect a pedestrian street to the roads. */
+const FOOTWAY_MARGIN_M = 150;
 /** Bounds the memory of one conversion. */
 const MAX_WAY_COUNT = 200_000;
 
 export interface RoadNetwork {
+  ways: EncodedWay[];
   graph: RoadGraph;
   isCovered: CoverageTest;
 }
 
-/** The corridor widens around a long step, because the road can bend far away from its chord. */
-function computeSearchArea(observations: readonly Observation[]): Bounds[] {
-  const matchableLines: Position[][] = [];
-  const longStepBounds: Bounds[] = [];
-  observations.forEach(({ point, stepM, isStepMatchable }, index) => {
-    if (!isStepMatchable) return;
-    const previous = observations[index - 1];
-    if (!previous.isStepMatchable) matchableLines.push([previous.point]);
-    matchableLines[matchableLines.length - 1].push(point);
-    if (stepM > 2 * MIN_CORRIDOR_MARGIN_M && stepM <= MAX_WINDING_STEP_M) {
-      const marginM = Math.min(MAX_CORRIDOR_MARGIN_M, stepM / 2);
-      longStepBounds.push(...computeCorridorBounds([previous.point, point], marginM));
-    }
-  });
-  return matchableLines
-    .flatMap((line) => computeCorridorBounds(line, MIN_CORRIDOR_MARGIN_M))
-    .concat(longStepBounds);
+/** A road can bend far away from the chord of a long step, so its corridor is wider. */
+function computeLongStepArea(
+  from: Position,
+  { point, stepM, isStepMatchable }: Observation
+): Bounds[] {
+  if (!isStepMatchable || stepM <= 2 * MIN_CORRIDOR_MARGIN_M || stepM > MAX_WINDING_STEP_M)
+    return [];
+  return computeCorridorBounds([from, point], Math.min(MAX_CORRIDOR_MARGIN_M, stepM / 2));
 }
 
-/** Loads the ways near the track, whatever their access tags: the track shows what was ridden. */
+function computeSearchArea(observations: readonly Observation[]): Bounds[] {
+  const lines = listStepLines(observations, (index) => observations[index].isStepMatchable);
+  return [
+    ...lines.flatMap((line) => computeCorridorBounds(line, MIN_CORRIDOR_MARGIN_M)),
+    ...observations
+      .slice(1)
+      .flatMap((to, index) => computeLongStepArea(observations[index].point, to)),
+  ];
+}
+
+function buildRoadNetwork(ways: EncodedWay[], isCovered: CoverageTest): RoadNetwork {
+  if (ways.length > MAX_WAY_COUNT) {
+    throw new RangeError(`The ways near the track exceed the maximum of ${MAX_WAY_COUNT}`);
+  }
+  return { ways, graph: buildRoadGraph(decodeWays(ways)), isCovered };
+}
+
+/**
+ * Loads the ways near the track, except paved footways. Access tags are ignored: the track shows
+ * what was ridden.
+ */
 export async function loadRoadNetwork(
   database: Queryable,
   { points, observations }: CleanedTrack
 ): Promise<RoadNetwork> {
   const [ways, isCovered] = await Promise.all([
-    listWays(database, computeSearchArea(observations), {
-      requiresMotorAccess: false,
-      limit: MAX_WAY_COUNT + 1,
-    }),
+    listWays(database, computeSearchArea(observations), { limit: MAX_WAY_COUNT + 1 }),
     loadCoverageTest(database, points),
   ]);
-  if (ways.length > MAX_WAY_COUNT) {
-    throw new RangeError(`The ways near the track exceed the maximum of ${MAX_WAY_COUNT}`);
-  }
-  return { graph: buildRoadGraph(decodeWays(ways)), isCovered };
+  return buildRoadNetwork(ways, isCovered);
+}
+
+/** Returns the network with the paved footways near `lines`, or null when there are none. */
+export async function addPavedFootways(
+  database: Queryable,
+  { ways, isCovered }: RoadNetwork,
+  lines: readonly Position[][]
+): Promise<RoadNetwork | null> {
+  if (lines.length === 0) return null;
+  const area = lines.flatMap((line) => computeCorridorBounds(line, FOOTWAY_MARGIN_M));
+  const limit = MAX_WAY_COUNT + 1 - ways.length;
+  const footways = await listWays(database, area, { isPavedFootway: true, limit });
+  return footways.length === 0 ? null : buildRoadNetwork(ways.concat(footways), isCovered);
 }

@@ -13,34 +13,26 @@ const MAX_EDGE_VISIT_COUNT = 15_000_000;
 export interface Route {
   /** Negative for a step backward. */
   lengthM: number;
-  /** The mean of `getEdgeWeight` over the length. */
-  weight: number;
+  /** The length, with `getEdgeWeight` applied to each edge. */
+  weightedLengthM: number;
   /** Null when the route stays on one edge. */
   path: PathLabel | null;
 }
 
-/** Returns the route of least weighted length without a turnaround, or null beyond `maxLengthM`. */
+/** Returns the route of least weighted length without a turnaround, or null beyond the maximum. */
 export type RouteSearch = (
   from: RoadLocation,
   to: RoadLocation,
-  maxLengthM: number
+  maxWeightedLengthM: number
 ) => Route | null;
 
-function measureRoute(
-  profile: TrackProfile,
-  from: RoadLocation,
-  to: RoadLocation,
-  path: PathLabel
-): Route {
-  const firstEdgeM = from.edge.lengthM - from.distM;
-  const lastWeight = getEdgeWeight(profile, to.edge);
-  const weightedLengthM =
-    getEdgeWeight(profile, from.edge) * firstEdgeM + path.cost + lastWeight * to.distM;
-  let lengthM = firstEdgeM + to.distM;
+/** Returns the length of the edges between the first and the last one of `path`. */
+function measureInnerEdgesM(path: PathLabel): number {
+  let lengthM = 0;
   for (let label = path.previous; label?.previous; label = label.previous) {
     lengthM += label.edge.lengthM;
   }
-  return { lengthM, weight: lengthM === 0 ? lastWeight : weightedLengthM / lengthM, path };
+  return lengthM;
 }
 
 /**
@@ -70,24 +62,28 @@ export function createRouteSearch(
     return search;
   }
 
-  return (from, to, maxLengthM) => {
+  return (from, to, maxWeightedLengthM) => {
     visitCount++;
     if (visitCount > maxVisitCount) {
       throw new RangeError(
         `The track is too scattered to match: the route search exceeds maxVisitCount=${maxVisitCount}`
       );
     }
+    const lastWeight = getEdgeWeight(profile, to.edge);
     if (from.edge === to.edge && to.distM >= from.distM - MAX_BACKWARD_STEP_M) {
       const lengthM = to.distM - from.distM;
-      return lengthM <= maxLengthM
-        ? { lengthM, weight: getEdgeWeight(profile, to.edge), path: null }
+      const weightedLengthM = lastWeight * lengthM;
+      return weightedLengthM <= maxWeightedLengthM
+        ? { lengthM, weightedLengthM, path: null }
         : null;
     }
-    const endEdgesM = from.edge.lengthM - from.distM + to.distM;
-    if (endEdgesM > maxLengthM) return null;
-    const endWeight = Math.min(getEdgeWeight(profile, from.edge), getEdgeWeight(profile, to.edge));
-    const path = getSearch(from.edge).findPath(to.edge, endWeight * (maxLengthM - endEdgesM));
-    const route = path && measureRoute(profile, from, to, path);
-    return route && route.lengthM <= maxLengthM ? route : null;
+
+    const firstEdgeM = from.edge.lengthM - from.distM;
+    const weightedEndsM = getEdgeWeight(profile, from.edge) * firstEdgeM + lastWeight * to.distM;
+    if (weightedEndsM > maxWeightedLengthM) return null;
+    const path = getSearch(from.edge).findPath(to.edge, maxWeightedLengthM - weightedEndsM);
+    if (!path) return null;
+    const lengthM = firstEdgeM + measureInnerEdgesM(path) + to.distM;
+    return { lengthM, weightedLengthM: weightedEndsM + path.cost, path };
   };
 }

@@ -13,6 +13,7 @@ import {
   computeLengthPreference,
   computeMaxRouteM,
   createStepModel,
+  getEdgeWeight,
   type StepModel,
 } from './costs';
 import { createRouteSearch, type Route, type RouteSearch } from './routeSearch';
@@ -59,6 +60,18 @@ interface Step {
   entry: Omit<State, 'match'>;
 }
 
+/** Returns null when no route has a detour cost within `maxCost`. */
+function findBoundedRoute(
+  { profile, model, findRoute }: Step,
+  from: RoadProjection,
+  to: RoadProjection,
+  maxCost: number
+): Route | null {
+  // The weight of the ways that the step itself lies on is no detour.
+  const weight = Math.max(getEdgeWeight(profile, from.edge), getEdgeWeight(profile, to.edge));
+  return findRoute(from, to, computeMaxRouteM(model, maxCost) + (weight - 1) * model.stepM);
+}
+
 /** Returns the best state that arrives at `location`, or null if all cost `maxCost` or more. */
 function findBestArrival(step: Step, location: RoadProjection, maxCost: number): RoadState | null {
   const { profile, model, entry } = step;
@@ -75,14 +88,13 @@ function findBestArrival(step: Step, location: RoadProjection, maxCost: number):
     const costWithoutRoute =
       origin.cost + emissionCost + computeDriftCost(model, origin.departure, location);
     if (costWithoutRoute >= costLimit) continue;
-    const maxRouteM = computeMaxRouteM(model, costLimit - costWithoutRoute);
-    const route = step.findRoute(origin.departure, location, maxRouteM);
+    const route = findBoundedRoute(step, origin.departure, location, costLimit - costWithoutRoute);
     if (!route) continue;
     const pathCost =
       costWithoutRoute +
       computeDetourCost(model, route.lengthM) +
-      computeAvoidanceCost(route.weight);
-    const pathLengthM = origin.lengthM + route.weight * route.lengthM;
+      computeAvoidanceCost(route.lengthM, route.weightedLengthM);
+    const pathLengthM = origin.lengthM + route.weightedLengthM;
     const preference =
       origin.sectionStart === sectionStart ? computeLengthPreference(pathLengthM - lengthM) : 0;
     if (pathCost + preference >= cost) continue;

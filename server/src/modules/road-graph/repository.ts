@@ -1,5 +1,6 @@
 import type { Bounds } from '@dustbook/core/geometry';
 import type { Queryable } from '../../common/database/database';
+import { PEDESTRIAN_HIGHWAYS } from './footways';
 import type { EncodedWay } from './roadWays';
 
 interface CoveragePolygon extends Bounds {
@@ -8,7 +9,9 @@ interface CoveragePolygon extends Bounds {
 }
 
 interface WayFilter {
-  requiresMotorAccess: boolean;
+  requiresMotorAccess?: boolean;
+  /** True selects only the paved footways, and false all other ways. */
+  isPavedFootway?: boolean;
   excludedWayIds?: number[];
   limit: number;
 }
@@ -29,7 +32,7 @@ export function toEnvelopeParameters(area: readonly Bounds[]): number[][] {
 export async function listWays(
   database: Queryable,
   area: readonly Bounds[],
-  { requiresMotorAccess, excludedWayIds = [], limit }: WayFilter
+  { requiresMotorAccess = false, isPavedFootway = false, excludedWayIds = [], limit }: WayFilter
 ): Promise<EncodedWay[]> {
   const { rows } = await database.query<EncodedWay>(
     `SELECT way_id AS "wayId", highway, surface, name, ref, oneway, motor_access AS "motorAccess",
@@ -38,22 +41,30 @@ export async function listWays(
      FROM osm.ways
      WHERE geom && ANY (ARRAY(SELECT envelope FROM ${ENVELOPES_SQL}))
        AND (motor_access = 'allowed' OR NOT $5) AND way_id <> ALL ($6)
-     LIMIT $7`,
-    [...toEnvelopeParameters(area), requiresMotorAccess, excludedWayIds, limit]
+       AND (highway = ANY ($7) AND surface = 'paved') = $8
+     LIMIT $9`,
+    [
+      ...toEnvelopeParameters(area),
+      requiresMotorAccess,
+      excludedWayIds,
+      PEDESTRIAN_HIGHWAYS,
+      isPavedFootway,
+      limit,
+    ]
   );
   // ORDER BY would hold back the first row until PostgreSQL has encoded the last one.
   return rows.sort((first, second) => first.wayId - second.wayId);
 }
 
-/** Returns the coverage near `area`, divided into polygons with few vertices. */
+/** Returns the coverage near `area`. The import has divided it into polygons with few vertices. */
 export async function listCoveragePolygons(
   database: Queryable,
   area: readonly Bounds[]
 ): Promise<CoveragePolygon[]> {
   const { rows } = await database.query<CoveragePolygon>(
-    `SELECT ST_XMin(part) AS west, ST_YMin(part) AS south, ST_XMax(part) AS east,
-       ST_YMax(part) AS north, ST_AsGeoJSON(part)::json -> 'coordinates' AS rings
-     FROM osm.coverage, ST_Subdivide(geom) AS part
+    `SELECT ST_XMin(geom) AS west, ST_YMin(geom) AS south, ST_XMax(geom) AS east,
+       ST_YMax(geom) AS north, ST_AsGeoJSON(geom)::json -> 'coordinates' AS rings
+     FROM osm.coverage
      WHERE EXISTS (SELECT FROM ${ENVELOPES_SQL} WHERE geom && envelope)`,
     toEnvelopeParameters(area)
   );

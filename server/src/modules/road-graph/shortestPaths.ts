@@ -40,9 +40,9 @@ export class ShortestPathSearch {
   }
 
   private extendCheapestPath(): void {
+    const cost = this.queue.peekValue();
     const previous = this.queue.pop();
-    if (!previous) return;
-    const cost = previous.cost + this.getEdgeCost(previous.edge);
+    if (!previous || cost === undefined) return;
     for (const edge of previous.edge.to.node.outgoingEdges) {
       if (edge === previous.edge.reverse || this.labels.has(edge)) continue;
       const label = { edge, cost, previous };
