@@ -6,6 +6,7 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { RoadbookRowView } from '@/entities/roadbook';
 import type { SyncBannerProps } from '@/entities/sync-queue';
 import type { RoadbookNote, Route } from '@/shared/api';
@@ -55,6 +56,11 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
     rows,
     props.changedNoteId
   );
+  // A new function would make every visible row render again.
+  const handleRowPress = useLatestCallback(({ note, noteNumber }: RoadbookRow) => {
+    if (mapNoteIndex === null) onEditNote(note);
+    else onShowOnMap(noteNumber - 1);
+  });
 
   const notices = (
     <RoadbookNotices
@@ -90,11 +96,6 @@ export function RoadbookScreen(props: RoadbookScreenProps): ReactElement {
   function showOnMap(noteIndex: number): void {
     onShowOnMap(noteIndex);
     scrollToRow(noteIndex);
-  }
-
-  function handleRowPress({ note, noteNumber }: RoadbookRow): void {
-    if (mapRow) onShowOnMap(noteNumber - 1);
-    else onEditNote(note);
   }
 
   /** A roadbook without a line is usually written from its start to its end. */
