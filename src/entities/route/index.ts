@@ -1,5 +1,9 @@
 export { buildRoute, buildRouteInSteps } from './model/buildRoute';
-export { createRouteLines, createRouteMarkers } from './model/routeOverlays';
+export {
+  createRouteLines,
+  createRouteLinesInSteps,
+  createRouteMarkers,
+} from './model/routeOverlays';
 export { AccessNotices } from './ui/AccessNotices';
 export { RouteCard } from './ui/RouteCard';
 export { RouteMap } from './ui/RouteMap';

@@ -1,3 +1,4 @@
+import { completeSteps } from '@/shared/lib/steps';
 import { createNearbyOverlays, getMapArea } from './nearbyOverlays';
 
 const ZOOM = 14;
@@ -5,7 +6,9 @@ const ZOOM = 14;
 function listNearbyPositions(longitudes: number[], riderLon: number) {
   const geometry = longitudes.map((lon, index) => ({ lat: (index % 2) / 1000, lon, ele: null }));
   const area = getMapArea({ lat: 0, lon: riderLon }, ZOOM);
-  const { lines } = createNearbyOverlays({ geometry, segments: [], waypoints: [] }, area);
+  const { lines } = completeSteps(
+    createNearbyOverlays({ geometry, segments: [], waypoints: [] }, area)
+  );
   return lines.filter(({ id }) => !id.endsWith('casing')).map(({ positions }) => positions);
 }
 

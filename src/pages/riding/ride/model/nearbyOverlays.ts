@@ -1,7 +1,8 @@
 import { normalizeSignedDeg, type Position } from '@dustbook/core/geometry';
 import type { RiddenRoute } from '@/entities/ride';
-import { createRouteLines, createRouteMarkers } from '@/entities/route';
+import { createRouteLinesInSteps, createRouteMarkers } from '@/entities/route';
 import type { RouteSegment } from '@/shared/api';
+import type { Steps } from '@/shared/lib/steps';
 import type { MapLine, MapMarker } from '@/shared/map';
 
 /** The rider is at most half a tile from the centre, which leaves 640 points of map on each side. */
@@ -56,23 +57,22 @@ function listSegments({ geometry, segments }: MappedRoute): RouteSegment[] {
   return [{ fromIdx: 0, toIdx: geometry.length - 1, kind: 'offroad', surface: 'unknown' }];
 }
 
-function createPartLines({ geometry }: MappedRoute, part: RouteSegment): MapLine[] {
+function* createPartLines({ geometry }: MappedRoute, part: RouteSegment): Steps<MapLine[]> {
   const positions = geometry.slice(part.fromIdx, part.toIdx + 1);
-  return createRouteLines(positions, [{ ...part, fromIdx: 0, toIdx: positions.length - 1 }]).map(
-    (line) => ({ ...line, id: `${part.fromIdx}-${line.id}` })
-  );
+  const segment = { ...part, fromIdx: 0, toIdx: positions.length - 1 };
+  const lines = yield* createRouteLinesInSteps(positions, [segment]);
+  return lines.map((line) => ({ ...line, id: `${part.fromIdx}-${line.id}` }));
 }
 
 /** Returns the parts of the route in `area`. Being few, they keep the detail that a close zoom needs. */
-export function createNearbyOverlays(
+export function* createNearbyOverlays(
   route: MappedRoute,
   area: MapArea
-): { lines: MapLine[]; markers: MapMarker[] } {
+): Steps<{ lines: MapLine[]; markers: MapMarker[] }> {
   const { geometry } = route;
   const parts = listSegments(route).flatMap((segment) => clipSegment(geometry, segment, area));
+  const lines: MapLine[] = [];
+  for (const part of parts) lines.push(...(yield* createPartLines(route, part)));
   const waypoints = route.waypoints.filter((waypoint) => isLineInArea(waypoint, waypoint, area));
-  return {
-    lines: parts.flatMap((part) => createPartLines(route, part)),
-    markers: createRouteMarkers({ geometry, waypoints }),
-  };
+  return { lines, markers: createRouteMarkers({ geometry, waypoints }) };
 }

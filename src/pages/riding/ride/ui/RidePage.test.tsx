@@ -170,6 +170,7 @@ describe('off-road mode', () => {
     await startRiding();
     await rideSection(0, 500);
     await pressButtons('Ride menu', 'Off-road mode');
+    await waitFor(() => expect(MapComponent.mock.lastCall?.[0].lines).not.toEqual([]));
     const previousProps = MapComponent.mock.lastCall?.[0];
 
     await rideSection(510, 510);

@@ -1,13 +1,17 @@
 import type { Position } from '@dustbook/core/geometry';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ReadingsStore, RiddenRoute } from '@/entities/ride';
 import { mapColors } from '@/shared/config';
+import { useStepsResult } from '@/shared/lib/steps';
 import { createCasedLines, MapView, type MapMarker, type TilePack } from '@/shared/map';
 import { useThemeScheme } from '@/shared/ui';
 import { createNearbyOverlays, getMapArea } from '../model/nearbyOverlays';
 import { useReadings } from '../model/useReadings';
+
+const EMPTY_ROUTE = { geometry: [], segments: [], waypoints: [] };
+const NO_OVERLAYS = { lines: [], markers: [] };
 
 interface RiderMapProps {
   route: RiddenRoute | null;
@@ -31,11 +35,11 @@ function CenteredMap({
     recentPath: route === null || values.isOffTrack ? values.recentPath : null,
   }));
   const { lat, lon, radiusDeg } = getMapArea(center, zoom);
-  const overlays = useMemo(
-    () =>
-      route ? createNearbyOverlays(route, { lat, lon, radiusDeg }) : { lines: [], markers: [] },
+  const createOverlays = useCallback(
+    () => createNearbyOverlays(route ?? EMPTY_ROUTE, { lat, lon, radiusDeg }),
     [route, lat, lon, radiusDeg]
   );
+  const overlays = useStepsResult(createOverlays) ?? NO_OVERLAYS;
   const lines = useMemo(
     () =>
       recentPath
