@@ -25,6 +25,7 @@ export {
   listAcceptedFixes,
   listAcceptedFixesInSteps,
   selectRideSummary,
+  sortByTime,
   summarizeRide,
   summarizeRideInSteps,
   type RideSummary,

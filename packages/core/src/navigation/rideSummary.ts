@@ -96,8 +96,12 @@ export function* listAcceptedFixesInSteps<RecordedFix extends Fix>(
   return sortedFixes.filter((fix) => acceptedFixes.has(fix));
 }
 
-function sortByTime<RecordedFix extends Fix>(fixes: readonly RecordedFix[]): RecordedFix[] {
-  return [...fixes].sort((first, second) => first.t - second.t);
+/** Fixes are usually in order, and checking that is much faster in Hermes than sorting them. */
+export function sortByTime<RecordedFix extends Fix>(
+  fixes: readonly RecordedFix[]
+): readonly RecordedFix[] {
+  const isSorted = fixes.every((fix, index) => index === 0 || fixes[index - 1].t <= fix.t);
+  return isSorted ? fixes : [...fixes].sort((first, second) => first.t - second.t);
 }
 
 /** Without geometry there is no line to follow, so the distance ridden stands for the covered part. */

@@ -1,6 +1,7 @@
 import { MAX_RIDE_POINT_COUNT } from '@dustbook/core/limits';
 import {
   listAcceptedFixesInSteps,
+  sortByTime,
   summarizeRideInSteps,
   type RideSummary,
 } from '@dustbook/core/navigation';
@@ -20,11 +21,12 @@ type EndedRide = Pick<RideSession, 'userId' | 'header' | 'preparedRoute' | 'getL
 
 /** Sorts and deduplicates by time, and thins evenly to the number of points that the server accepts. */
 function selectRidePoints(fixes: readonly RidePoint[]): RidePoint[] {
-  const uniqueFixes = [...new Map(fixes.map((fix) => [fix.t, fix])).values()];
+  const sortedFixes = sortByTime(fixes);
+  const uniqueFixes = sortedFixes.filter(
+    (fix, index) => index === 0 || sortedFixes[index - 1].t < fix.t
+  );
   const step = Math.ceil(uniqueFixes.length / MAX_RIDE_POINT_COUNT);
-  return uniqueFixes
-    .sort((first, second) => first.t - second.t)
-    .filter((_fix, index) => index % step === 0);
+  return uniqueFixes.filter((_fix, index) => index % step === 0);
 }
 
 /**
