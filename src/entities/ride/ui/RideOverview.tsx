@@ -38,7 +38,7 @@ export function RideOverview({
   return (
     <MapLayout
       actions={actions}
-      details={<ElevationProfile points={points} />}
+      details={<ElevationProfile distanceM={ride.distanceM} points={points} />}
       onBack={onBack}
       footer={footer}
       renderMap={(coveredInsets) =>

@@ -12,7 +12,7 @@ import { RowFigure } from './RowFigure';
 import { RowMarkView } from './RowMarkView';
 
 /** Beyond these font scales a word such as "Roundabout" is wider than the column. */
-const MAX_TITLE_FONT_SCALE = 1.2;
+const MAX_TITLE_FONT_SCALE = 1.15;
 const MAX_DETAIL_FONT_SCALE = 1.4;
 
 interface DescriptionCellProps {
@@ -29,7 +29,7 @@ function NoteText({ wording, layout }: { wording: NoteWording; layout: TextLayou
   const getLineHeight = (fontSize: number): number =>
     canGrow ? Math.round(fontSize * LINE_HEIGHT_EM) : fontSize * LINE_HEIGHT_EM;
   return (
-    <View className={`pl-sm ${canGrow ? 'gap-xs pb-xs pr-sm pt-sm' : 'shrink pr-xs pt-xs'}`}>
+    <View className={canGrow ? 'gap-xs px-sm pb-xs pt-sm' : 'shrink px-bar pt-xs'}>
       <AppText
         variant="cardTitle"
         color="rule"

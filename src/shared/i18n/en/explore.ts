@@ -42,7 +42,7 @@ export const explore = {
       places: 'No places shared yet',
       groups: 'Nothing from your groups yet',
     },
-    emptyMessage: 'Know a good piste, a camp or a fuel stop?\nBe the first to share one.',
+    emptyMessage: 'Know a good piste, a camp or a fuel stop? Share it with other riders.',
     shareFirst: 'Share one of yours',
   },
   map: {
@@ -159,7 +159,7 @@ export const explore = {
     movePin: '{{coordinates}} · Tap the map to move it',
     positionRequired: 'Tap the map or “I’m here” to drop the pin.',
     usePosition: 'I’m here',
-    namePlaceholder: 'Fuel stop, camp, meeting point',
+    namePlaceholder: 'Fuel stop, camp, viewpoint',
     note: 'Note',
     notePlaceholder: 'Opening hours, water, how to get in',
     save: 'Save place',

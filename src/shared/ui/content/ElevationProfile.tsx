@@ -12,8 +12,10 @@ import { AppText } from './AppText';
 const SAMPLE_COUNT = 120;
 const MAX_MEASURED_POINT_COUNT = 3000;
 const CHART_WIDTH = 360;
-const CHART_HEIGHT = sizes.illustration;
+const CHART_HEIGHT = sizes.thumbnail;
 const CHART_MARGIN = 8;
+/** The axis labels have equal widths, so each tick is at the centre of its part of the line. */
+const TICK_FRACTIONS = [1 / 6, 1 / 2, 5 / 6];
 /** Keeps a flat route from looking mountainous. */
 const MIN_ELEVATION_RANGE_M = 50;
 
@@ -41,11 +43,13 @@ function sampleElevationsM(points: readonly RoutePoint[]): number[] {
 /** Renders nothing when the points have no elevation. */
 export function ElevationProfile({
   points,
+  distanceM,
 }: {
   points: readonly RoutePoint[];
+  distanceM: number;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatElevation } = useUnitFormatter();
+  const { formatDistance, formatElevation } = useUnitFormatter();
   const colors = useColors();
   const elevationsM = useMemo(() => sampleElevationsM(points), [points]);
   if (elevationsM.length === 0) return null;
@@ -77,6 +81,14 @@ export function ElevationProfile({
         preserveAspectRatio="none"
       >
         <Path d={`${linePath}V${CHART_HEIGHT}H0Z`} fill={colors.accentTint} />
+        {TICK_FRACTIONS.map((fraction) => (
+          <Path
+            key={fraction}
+            d={`M${fraction * CHART_WIDTH} 0V${CHART_HEIGHT}`}
+            stroke={colors.border}
+            strokeDasharray="3 4"
+          />
+        ))}
         <Path
           d={linePath}
           fill="none"
@@ -85,6 +97,18 @@ export function ElevationProfile({
           strokeLinejoin="round"
         />
       </Svg>
+      <View className="flex-row">
+        {TICK_FRACTIONS.map((fraction) => (
+          <AppText
+            key={fraction}
+            variant="metadata"
+            color="secondary"
+            className="flex-1 text-center"
+          >
+            {formatDistance(fraction * distanceM).text}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }

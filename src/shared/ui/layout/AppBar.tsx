@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../content/AppText';
+import { AppText, REDUCED_MAX_FONT_SCALE } from '../content/AppText';
 import { IconButton } from '../controls/IconButton';
 
 export interface AppBarProps {
@@ -19,11 +19,21 @@ export function AppBar({ title, subtitle, onBack, actions }: AppBarProps): React
     <View className="min-h-appBar flex-row items-center px-xs">
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
       <View className="flex-1">
-        <AppText role="heading" variant="appBar" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          role="heading"
+          variant={subtitle === undefined ? 'appBar' : 'cardTitle'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="metadata" color="secondary" numberOfLines={1}>
+          <AppText
+            variant="metadata"
+            color="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

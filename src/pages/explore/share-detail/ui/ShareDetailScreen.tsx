@@ -130,7 +130,9 @@ function ShareDetails({ share }: { share: ShareDetail }): ReactElement {
   return (
     <>
       {share.noteCount > 0 && <RoadbookPreview share={share} />}
-      <ElevationProfile points={share.geometry} />
+      {share.distanceM !== null && (
+        <ElevationProfile distanceM={share.distanceM} points={share.geometry} />
+      )}
     </>
   );
 }

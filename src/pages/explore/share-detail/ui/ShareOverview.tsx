@@ -46,8 +46,8 @@ export function ShareOverview({
   return (
     <>
       <View>
-        <View className="flex-row items-start gap-xs">
-          <AppText role="heading" variant="headline" className="flex-1">
+        <View className="flex-row items-start gap-sm">
+          <AppText role="heading" variant="headline" numberOfLines={3} className="flex-1">
             {share.name}
           </AppText>
           <SharePills share={share} viewerId={viewerId} />

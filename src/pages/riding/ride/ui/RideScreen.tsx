@@ -67,6 +67,7 @@ export function RideScreen(props: RideScreenProps): ReactElement {
       {route && view.isWarningShown && (
         <Pressable
           role="button"
+          aria-label={`${t('routes.warning.title')} ${t('routes.warning.message')}`}
           accessibilityHint={t('common.dismiss')}
           onPress={() => onViewChange({ isWarningShown: false })}
           className="absolute inset-x-sm bottom-sm min-h-ridingTouch flex-row items-center rounded-control border border-warning bg-warningTint pr-md active:opacity-70"

@@ -9,6 +9,8 @@ import { useReadings } from '../model/useReadings';
 import { RoadbookEnd } from './RoadbookEnd';
 
 const VISIBLE_ROW_COUNT = 3;
+/** Applies until the first layout. Without a height, a row would grow with the system font scale. */
+const ESTIMATED_ROW_HEIGHT = 130;
 
 interface UpcomingNotesProps {
   route: RiddenRoute;
@@ -28,7 +30,7 @@ export function UpcomingNotes({ route, readings, onPress }: UpcomingNotesProps):
         <RoadbookRowView
           key={row.note.id}
           row={row}
-          height={size ? size.height / VISIBLE_ROW_COUNT : undefined}
+          height={size ? size.height / VISIBLE_ROW_COUNT : ESTIMATED_ROW_HEIGHT}
           isCurrent={index === 0}
           pressHint={t('riding.menu.stepNotes')}
           onPress={onPress}

@@ -6,7 +6,7 @@ import { SampleRoadbook } from '@/features/preview-roadbook';
 /** A track, and the roadbook note that is made from it. */
 export function ConversionIllustration(): ReactElement {
   return (
-    <View className="w-full">
+    <View className="w-full pb-xs">
       <View className="-mb-2xl overflow-hidden rounded-card">
         <RouteSketch />
       </View>

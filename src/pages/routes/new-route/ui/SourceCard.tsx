@@ -10,7 +10,7 @@ interface SourceCardProps {
   description: string;
   /** Shown above the text. */
   illustration?: ReactNode;
-  /** Shown beside the title. */
+  /** Replaces the chevron. */
   badge?: ReactNode;
   onPress: () => void;
 }
@@ -32,15 +32,12 @@ export function SourceCard({
           <Icon icon={icon} size="lg" color="onAccentTint" />
         </View>
         <View className="flex-1 gap-2xs">
-          <View className="flex-row flex-wrap items-center gap-x-sm">
-            <AppText variant="cardTitle">{title}</AppText>
-            {badge}
-          </View>
+          <AppText variant="cardTitle">{title}</AppText>
           <AppText variant="metadata" color="secondary">
             {description}
           </AppText>
         </View>
-        <Icon icon={ChevronRight} color="secondary" />
+        {badge || <Icon icon={ChevronRight} color="secondary" />}
       </View>
     </Card>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SwitchRow } from '@/shared/ui';
+import { View } from 'react-native';
+import { SwitchRow } from '@/shared/ui';
 
 export function JunctionsOnlySwitch(props: {
   isOn: boolean;
@@ -8,12 +9,12 @@ export function JunctionsOnlySwitch(props: {
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
+    <View className="-mx-lg -my-sm">
       <SwitchRow
         {...props}
         title={t('routes.detail.junctionsOnly')}
         description={t('routes.detail.junctionsOnlyDescription')}
       />
-    </Card>
+    </View>
   );
 }

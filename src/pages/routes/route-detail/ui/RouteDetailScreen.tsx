@@ -50,7 +50,7 @@ export function RouteDetailScreen(props: RouteDetailScreenProps): ReactElement {
   return (
     <>
       <MapLayout
-        details={<ElevationProfile points={route.geometry} />}
+        details={<ElevationProfile distanceM={route.distanceM} points={route.geometry} />}
         renderMap={renderMap}
         onBack={props.onBack}
         actions={

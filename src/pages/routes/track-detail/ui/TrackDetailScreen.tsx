@@ -52,7 +52,7 @@ export function TrackDetailScreen({
     <MapLayout
       details={
         <>
-          <ElevationProfile points={track.points} />
+          <ElevationProfile distanceM={track.distanceM} points={track.points} />
           {routes.length > 0 && (
             <ListSection title={t('routes.track.routes')}>
               {routes.map((route) => (

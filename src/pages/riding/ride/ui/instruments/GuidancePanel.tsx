@@ -81,7 +81,7 @@ export function GuidancePanel({ readings }: { readings: ReadingsStore }): ReactE
           numberOfLines={isLandscape ? 2 : 1}
           className="text-center"
         >
-          {caption}
+          {isLandscape ? caption.replace(' · ', '\n') : caption}
         </AppText>
       </View>
     </View>
