@@ -1,4 +1,5 @@
 import type { Steps } from '@dustbook/core/steps';
+import { waitForNextSlice } from './timeSlicing';
 
 /** How long steps run before the event loop gets a turn. */
 const TIME_SLICE_MS = 30;
@@ -25,7 +26,7 @@ export async function runSteps<Result>(
     progress = step.value ?? progress;
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress?.(progress);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForNextSlice();
       sliceStartMs = performance.now();
     }
   }
