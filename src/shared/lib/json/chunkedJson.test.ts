@@ -27,6 +27,10 @@ it('differs from JSON.stringify only by line breaks', () => {
   );
 });
 
+it('parses JSON without line breaks', () => {
+  expect(parseRecord('{"points":[{"lat":1}]}')).toEqual({ points: [{ lat: 1 }] });
+});
+
 it('omits an undefined field', () => {
   expect(stringifyRecord({ name: 'Erg', legs: undefined })).toBe('{"name":"Erg"}');
 });

@@ -56,9 +56,10 @@ function* expandArrays(value: unknown, lines: readonly string[]): Steps<unknown>
   return Object.fromEntries(fields);
 }
 
-/** `text` must come from `stringifyChunkedJson`. Like `JSON.parse`, it throws for truncated text. */
+/** `text` must come from `stringifyChunkedJson` or `JSON.stringify`. Truncated text throws. */
 export function* parseChunkedJson<Value>(text: string): Steps<Value> {
   const lines = text.split('\n');
+  if (lines.length === 1) return JSON.parse(text);
   const indexedText = lines.map((line, index) => (index % 2 === 0 ? line : index)).join('');
   return (yield* expandArrays(JSON.parse(indexedText), lines)) as Value;
 }
