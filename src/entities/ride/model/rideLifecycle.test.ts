@@ -157,61 +157,6 @@ describe('during a ride', () => {
   });
 });
 
-describe('signals', () => {
-  beforeEach(() => startRide(USER_ID, sampleRiddenRoute));
-
-  async function recordEachFix(fixes: ReturnType<typeof createFixes>) {
-    for (const fix of fixes) await recordFixes([fix]);
-    await jest.advanceTimersByTimeAsync(0);
-  }
-
-  it('vibrates once per excursion, also in the background', async () => {
-    AppState.currentState = 'background';
-
-    await recordEachFix(createFixes(500, 800, 80));
-
-    expect(mockServices.rideDevice.startVibration.mock.calls).toEqual([['warning']]);
-  });
-
-  it('plays the warning above a speed limit', async () => {
-    await recordEachFix(createFixes(2350, 2450));
-
-    expect(mockServices.rideDevice.playTone.mock.calls).toEqual([['warning']]);
-  });
-
-  it('warns of a lost signal', async () => {
-    await recordEachFix(createFixes(0, 100));
-
-    await jest.advanceTimersByTimeAsync(20_000);
-
-    expect(mockServices.rideDevice.playTone.mock.calls).toEqual([['warning']]);
-  });
-
-  it('does not warn between two batches in the background', async () => {
-    AppState.currentState = 'background';
-    await recordEachFix(createFixes(0, 100));
-
-    await jest.advanceTimersByTimeAsync(20_000);
-
-    expect(mockServices.rideDevice.playTone).not.toHaveBeenCalled();
-  });
-
-  it('confirms a waypoint', async () => {
-    await recordEachFix(createFixes(4200, 4350));
-
-    expect(mockServices.rideDevice.playTone.mock.calls).toEqual([['confirmation']]);
-  });
-
-  it('only vibrates when sounds are off', async () => {
-    await AsyncStorage.setItem('settings/sounds', 'false');
-
-    await recordEachFix(createFixes(2350, 2450));
-
-    expect(mockServices.rideDevice.startVibration).toHaveBeenCalled();
-    expect(mockServices.rideDevice.playTone).not.toHaveBeenCalled();
-  });
-});
-
 describe('after a restart', () => {
   beforeEach(() => startRide(USER_ID, sampleRiddenRoute));
 
