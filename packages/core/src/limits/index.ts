@@ -14,6 +14,7 @@ export const MAX_ROUTE_LENGTH_M = 5_000_000;
 export const MAX_ROUTED_LEG_LENGTH_M = 50_000;
 export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_TEXT_LENGTH = 120;
+export const MAX_NOTE_ICON_COUNT = 12;
 export const MAX_DANGER_LEVEL = 3;
 export const MAX_WAYPOINT_RADIUS_M = 5000;
 export const MAX_SPEED_LIMIT_KMH = 250;

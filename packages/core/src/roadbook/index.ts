@@ -8,7 +8,7 @@ export {
   type Turn,
   type TurnType,
 } from './maneuver';
-export { MAX_NOTE_ICON_COUNT, MIN_NOTE_GAP_M, type RoadbookNote } from './note';
+export { MIN_NOTE_GAP_M, type RoadbookNote } from './note';
 export { getGeneratedDistM, moveNote, turnNote } from './noteEditing';
 export { renumberNotes } from './noteOrder';
 export { buildRoadbookRows, findNextNoteIndex, type RoadbookRow } from './roadbookRows';

@@ -4,7 +4,6 @@ import type { Tulip } from './tulip';
 
 /** Generated notes are at least this far apart. Nearer maneuvers merge into one note. */
 export const MIN_NOTE_GAP_M = 100;
-export const MAX_NOTE_ICON_COUNT = 12;
 
 /** The rider's corrections of a generated note, relative to what its maneuvers say. */
 export interface NoteAdjustment {

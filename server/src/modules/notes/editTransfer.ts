@@ -1,6 +1,6 @@
 import { getPositionAtDistance, type MeasuredPath } from '@dustbook/core/geometry';
-import { MAX_NOTE_TEXT_LENGTH } from '@dustbook/core/limits';
-import { MAX_NOTE_ICON_COUNT, moveNote, turnNote } from '@dustbook/core/roadbook';
+import { MAX_NOTE_TEXT_LENGTH, MAX_NOTE_ICON_COUNT } from '@dustbook/core/limits';
+import { moveNote, turnNote } from '@dustbook/core/roadbook';
 import { WORDING_SEPARATOR, formatNoteText, hasGeneratedText } from '@dustbook/core/wording';
 import { createEnglishTranslator } from '../conversion/englishTranslator';
 import { clampTurnDeg } from '../conversion/maneuvers/routeEvent';

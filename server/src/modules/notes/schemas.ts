@@ -1,5 +1,9 @@
-import { MAX_DANGER_LEVEL, MAX_NOTE_TEXT_LENGTH, MAX_ROUTE_LENGTH_M } from '@dustbook/core/limits';
-import { MAX_NOTE_ICON_COUNT } from '@dustbook/core/roadbook';
+import {
+  MAX_DANGER_LEVEL,
+  MAX_NOTE_TEXT_LENGTH,
+  MAX_ROUTE_LENGTH_M,
+  MAX_NOTE_ICON_COUNT,
+} from '@dustbook/core/limits';
 import { z } from 'zod';
 import { idSchema, positionSchema, routeDistanceSchema } from '../../common/schemas';
 import { maneuverSchema, tulipSchema } from '../conversion/noteSchemas';

@@ -1,4 +1,4 @@
-import { MAX_NOTE_ICON_COUNT } from '@dustbook/core/roadbook';
+import { MAX_NOTE_ICON_COUNT } from '@dustbook/core/limits';
 import { SYMBOL_NAMES, drawSymbol, type SymbolName } from '@dustbook/core/symbols';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
