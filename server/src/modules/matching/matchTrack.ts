@@ -1,4 +1,5 @@
 import type { Queryable } from '../../common/database/database';
+import { loadCoverageTest } from '../road-graph/coverage';
 import type { RoadGraph } from '../road-graph/roadGraph';
 import { findCandidates } from './candidates';
 import type { MatchedPath } from './matchedPath';
@@ -13,7 +14,7 @@ import { findMostLikelyMatches, type Match } from './viterbi';
 const MAX_CLOSE_FIT_OFFSET_M = 25;
 
 interface Matching {
-  network: RoadNetwork;
+  graph: RoadGraph;
   profile: TrackProfile;
   matches: (Match | null)[];
 }
@@ -24,10 +25,10 @@ interface MatchedTrack {
   graph: RoadGraph;
 }
 
-function matchObservations(network: RoadNetwork, observations: readonly Observation[]): Matching {
-  const candidates = findCandidates(network.graph, observations);
-  const profile = estimateTrackProfile(network.graph, observations, candidates);
-  return { network, profile, matches: findMostLikelyMatches(observations, candidates, profile) };
+function matchObservations({ graph }: RoadNetwork, observations: readonly Observation[]): Matching {
+  const candidates = findCandidates(graph, observations);
+  const profile = estimateTrackProfile(graph, observations, candidates);
+  return { graph, profile, matches: findMostLikelyMatches(observations, candidates, profile) };
 }
 
 /** A missing way shows as a step without a route, as a turnaround or as a large offset. */
@@ -52,10 +53,13 @@ export async function matchTrack(
     (index) => observations[index].isStepMatchable && isPoorFit(roadMatching.matches[index])
   );
   const roadsAndFootways = await addPavedFootways(database, roads, poorFitLines);
-  const { network, profile, matches } = roadsAndFootways
+  const { graph, profile, matches } = roadsAndFootways
     ? matchObservations(roadsAndFootways, observations)
     : roadMatching;
 
-  const path = assemblePath(network, track, listRoadSections(observations, matches, profile));
-  return { path, graph: network.graph };
+  // Coverage only classifies the steps that follow no way.
+  const followsWays = matches.slice(1).every((match) => match?.route);
+  const isCovered = followsWays ? () => true : await loadCoverageTest(database, track.points);
+  const sections = listRoadSections(observations, matches, profile);
+  return { path: assemblePath({ graph, isCovered }, track, sections), graph };
 }

@@ -6,15 +6,20 @@ import {
 import type { RoutePoint, Surface } from '@dustbook/core/route';
 import type { CoverageTest } from '../road-graph/coverage';
 import { isSamePosition, listTraversalPositions, roundPosition } from '../road-graph/edgeGeometry';
+import type { RoadGraph } from '../road-graph/roadGraph';
 import { createElevationReader, interpolateElevation } from './elevation';
 import { listBranches } from './junctionBranches';
 import type { JunctionBranch, MatchedPath, WayAttributes } from './matchedPath';
 import { buildOffPisteLine } from './offPisteLine';
-import type { RoadNetwork } from './roadNetwork';
 import type { RoadSection } from './roadSections';
 import type { CleanedTrack } from './trackCleaning';
 
 const COVERAGE_SAMPLE_SPACING_M = 100;
+
+interface RoadData {
+  graph: RoadGraph;
+  isCovered: CoverageTest;
+}
 
 /** Extends the path to `point` by a step on the given surface. A step without length is skipped. */
 function appendPoint(
@@ -60,7 +65,7 @@ function appendOffPisteStep(path: MatchedPath, to: RoutePoint, isCovered: Covera
 
 function appendRoadSection(
   path: MatchedPath,
-  { graph, isCovered }: RoadNetwork,
+  { graph, isCovered }: RoadData,
   { traversals, elevations }: RoadSection
 ): void {
   const readElevation = createElevationReader(elevations);
@@ -84,7 +89,7 @@ function appendRoadSection(
 
 /** Follows the ways in each road section, and the rider's own line between the sections. */
 export function assemblePath(
-  network: RoadNetwork,
+  roadData: RoadData,
   track: CleanedTrack,
   sections: readonly RoadSection[]
 ): MatchedPath {
@@ -95,18 +100,18 @@ export function assemblePath(
     const fromIndex = before?.lastObservationIndex ?? 0;
     const toIndex = after?.firstObservationIndex ?? lastIndex;
     if (fromIndex === toIndex) return;
-    appendBranches(path, listBranches(network.graph, before?.traversals.at(-1) ?? null, null));
+    appendBranches(path, listBranches(roadData.graph, before?.traversals.at(-1) ?? null, null));
     // A road section replaces the observation at its end with the matched position.
     const line = buildOffPisteLine(track, fromIndex, toIndex);
     for (const point of line.slice(before ? 1 : 0, after ? -1 : line.length)) {
-      appendOffPisteStep(path, point, network.isCovered);
+      appendOffPisteStep(path, point, roadData.isCovered);
     }
   }
 
   let previousSection: RoadSection | undefined;
   for (const section of sections) {
     appendOffPisteSection(previousSection, section);
-    appendRoadSection(path, network, section);
+    appendRoadSection(path, roadData, section);
     previousSection = section;
   }
   appendOffPisteSection(previousSection);

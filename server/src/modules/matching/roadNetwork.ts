@@ -1,7 +1,6 @@
 import type { Bounds, Position } from '@dustbook/core/geometry';
 import type { Queryable } from '../../common/database/database';
 import { computeCorridorBounds } from '../road-graph/corridor';
-import { loadCoverageTest, type CoverageTest } from '../road-graph/coverage';
 import { listWays } from '../road-graph/repository';
 import { buildRoadGraph, type RoadGraph } from '../road-graph/roadGraph';
 import { decodeWays, type EncodedWay } from '../road-graph/roadWays';
@@ -20,7 +19,6 @@ const MAX_WAY_COUNT = 200_000;
 export interface RoadNetwork {
   ways: EncodedWay[];
   graph: RoadGraph;
-  isCovered: CoverageTest;
 }
 
 /** A road can bend far away from the chord of a long step, so its corridor is wider. */
@@ -28,8 +26,8 @@ function computeLongStepArea(
   from: Position,
   { point, stepM, isStepMatchable }: Observation
 ): Bounds[] {
-  if (!isStepMatchable || stepM <= 2 * MIN_CORRIDOR_MARGIN_M || stepM > MAX_WINDING_STEP_M)
-    return [];
+  const isLongStep = stepM > 2 * MIN_CORRIDOR_MARGIN_M && stepM <= MAX_WINDING_STEP_M;
+  if (!isStepMatchable || !isLongStep) return [];
   return computeCorridorBounds([from, point], Math.min(MAX_CORRIDOR_MARGIN_M, stepM / 2));
 }
 
@@ -43,11 +41,11 @@ function computeSearchArea(observations: readonly Observation[]): Bounds[] {
   ];
 }
 
-function buildRoadNetwork(ways: EncodedWay[], isCovered: CoverageTest): RoadNetwork {
+function buildRoadNetwork(ways: EncodedWay[]): RoadNetwork {
   if (ways.length > MAX_WAY_COUNT) {
     throw new RangeError(`The ways near the track exceed the maximum of ${MAX_WAY_COUNT}`);
   }
-  return { ways, graph: buildRoadGraph(decodeWays(ways)), isCovered };
+  return { ways, graph: buildRoadGraph(decodeWays(ways)) };
 }
 
 /**
@@ -56,24 +54,21 @@ function buildRoadNetwork(ways: EncodedWay[], isCovered: CoverageTest): RoadNetw
  */
 export async function loadRoadNetwork(
   database: Queryable,
-  { points, observations }: CleanedTrack
+  { observations }: CleanedTrack
 ): Promise<RoadNetwork> {
-  const [ways, isCovered] = await Promise.all([
-    listWays(database, computeSearchArea(observations), { limit: MAX_WAY_COUNT + 1 }),
-    loadCoverageTest(database, points),
-  ]);
-  return buildRoadNetwork(ways, isCovered);
+  const area = computeSearchArea(observations);
+  return buildRoadNetwork(await listWays(database, area, { limit: MAX_WAY_COUNT + 1 }));
 }
 
 /** Returns the network with the paved footways near `lines`, or null when there are none. */
 export async function addPavedFootways(
   database: Queryable,
-  { ways, isCovered }: RoadNetwork,
+  { ways }: RoadNetwork,
   lines: readonly Position[][]
 ): Promise<RoadNetwork | null> {
   if (lines.length === 0) return null;
   const area = lines.flatMap((line) => computeCorridorBounds(line, FOOTWAY_MARGIN_M));
   const limit = MAX_WAY_COUNT + 1 - ways.length;
   const footways = await listWays(database, area, { isPavedFootway: true, limit });
-  return footways.length === 0 ? null : buildRoadNetwork(ways.concat(footways), isCovered);
+  return footways.length === 0 ? null : buildRoadNetwork(ways.concat(footways));
 }
