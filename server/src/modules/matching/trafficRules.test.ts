@@ -53,6 +53,15 @@ it('takes the legal side of a roundabout when the track passes no other one-way 
   expect(listSpanLabels(path)).toContain('Eastbound');
 });
 
+it('takes the nearer side of a roundabout when the track uses cycleways', async () => {
+  const ring = carriageways.map((way) => ({ ...way, isRoundabout: true }));
+  const ways = [...ring, ...buildApproaches({ highway: 'cycleway' })];
+
+  const path = await matchOnRoads({ ways, points });
+
+  expect(listSpanLabels(path)).toContain('Westbound');
+});
+
 it('prefers the road to a nearer cycleway when the track obeys one-way tags', async () => {
   const road = buildWay(parseLine('0,0 50,-2 950,-2 1000,0'), { name: 'Road' });
   const cycleway = buildWay(parseLine('0,0 50,2 950,2 1000,0'), { highway: 'cycleway' });

@@ -24,6 +24,11 @@ export interface TrafficRules {
   avoidsCycleways: boolean;
 }
 
+interface WayUsage {
+  usesNonMotorWays: boolean;
+  usesCycleways: boolean;
+}
+
 export function isOnewayViolation(scope: OnewayScope, edge: RoadEdge): boolean {
   const isInScope = scope === 'all' || (scope === 'roundabouts' && edge.way.isRoundabout);
   return isInScope && isAgainstOneway(edge);
@@ -36,21 +41,34 @@ function findUnambiguousWay(candidates: readonly RoadProjection[]): WayAttribute
   return secondOffsetM - nearest.offsetM >= MIN_OFFSET_MARGIN_M ? nearest.edge.way : null;
 }
 
+function inferWayUsage(candidates: readonly RoadProjection[][]): WayUsage {
+  const ways = candidates.map(findUnambiguousWay);
+  const maxStrayCount = MAX_STRAY_FRACTION * ways.length;
+  const nonMotorCount = ways.filter((way) => way?.motorAccess === 'no_motor_vehicles').length;
+  const cyclewayCount = ways.filter((way) => way?.highway === 'cycleway').length;
+  return {
+    usesNonMotorWays: nonMotorCount > maxStrayCount,
+    usesCycleways: cyclewayCount > maxStrayCount,
+  };
+}
+
 /**
  * A walked or reversed track ignores one-way tags. Single one-way roads are the strongest evidence,
  * and then the side taken on dual carriageways. Without evidence, roundabouts still count, because
  * their direction decides the exit number.
  */
-function inferOnewayScope(evidence: OnewayEvidence, obeysMotorAccess: boolean): OnewayScope {
-  const { obeyed, violated, legalSide, illegalSide } = evidence;
+function inferOnewayScope(
+  { obeyed, violated, legalSide, illegalSide }: OnewayEvidence,
+  { usesNonMotorWays, usesCycleways }: WayUsage
+): OnewayScope {
   if (obeyed.size < MIN_OBEYED_WAYS_PER_VIOLATED_WAY * violated.size) return 'none';
   if (obeyed.size >= MIN_OBEYED_WAY_COUNT) return 'all';
 
+  const legalSurplus = obeyed.size + legalSide.size - illegalSide.size;
+  if (!usesNonMotorWays && legalSurplus >= MIN_OBEYED_WAY_COUNT) return 'all';
   const takesEitherSide =
     illegalSide.size > 1 && legalSide.size < MIN_LEGAL_SIDES_PER_ILLEGAL_SIDE * illegalSide.size;
-  if (takesEitherSide) return 'none';
-  const legalSurplus = obeyed.size + legalSide.size - illegalSide.size;
-  return obeysMotorAccess && legalSurplus >= MIN_OBEYED_WAY_COUNT ? 'all' : 'roundabouts';
+  return takesEitherSide || usesCycleways ? 'none' : 'roundabouts';
 }
 
 export function inferTrafficRules(
@@ -58,11 +76,8 @@ export function inferTrafficRules(
   observations: readonly Observation[],
   candidates: readonly RoadProjection[][]
 ): TrafficRules {
-  const ways = candidates.map(findUnambiguousWay);
-  const maxStrayCount = MAX_STRAY_FRACTION * ways.length;
-  const closedWayCount = ways.filter((way) => way?.motorAccess === 'no_motor_vehicles').length;
-  const cyclewayCount = ways.filter((way) => way?.highway === 'cycleway').length;
+  const usage = inferWayUsage(candidates);
   const evidence = collectOnewayEvidence(graph, observations, candidates);
-  const onewayScope = inferOnewayScope(evidence, closedWayCount <= maxStrayCount);
-  return { onewayScope, avoidsCycleways: onewayScope === 'all' && cyclewayCount <= maxStrayCount };
+  const onewayScope = inferOnewayScope(evidence, usage);
+  return { onewayScope, avoidsCycleways: onewayScope === 'all' && !usage.usesCycleways };
 }
