@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { createSampleFixes, sampleRiddenRoute } from '@dev/fixtures/sampleRides';
 import { createRideServices, getRideSession, simulateProcessExit } from '@test/rideServices';
