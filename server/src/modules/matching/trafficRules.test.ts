@@ -10,11 +10,13 @@ const carriageways = [
   buildWay(parseLine('0,0 50,6 950,6 1000,0'), { name: 'Westbound', oneway: -1 }),
 ];
 /** Runs east, 1 m from the westbound carriageway and 11 m from the eastbound one. */
-const points = buildRecording(parseLine('-400,5 1400,5'));
+const points = buildRecording(parseLine('-1000,5 2000,5'));
 
-/** Returns four ways before the carriageways and four after them. */
+/** Returns ten ways before the carriageways and ten after them. */
 function buildApproaches(attributes: Partial<WayAttributes> = {}, northM = 0) {
-  return [-400, -300, -200, -100, 1000, 1100, 1200, 1300].map((startM) =>
+  const offsetsM = Array.from({ length: 10 }, (_, index) => 100 * index);
+  const startsM = offsetsM.flatMap((offsetM) => [offsetM - 1000, offsetM + 1000]);
+  return startsM.map((startM) =>
     buildWay(parseLine(`${startM},${northM} ${startM + 100},${northM}`), attributes)
   );
 }

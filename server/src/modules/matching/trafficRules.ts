@@ -9,6 +9,8 @@ const MIN_OBEYED_WAYS_PER_VIOLATED_WAY = 5;
 const MIN_LEGAL_SIDES_PER_ILLEGAL_SIDE = 1.5;
 /** A track can obey fewer one-way roads by chance. */
 const MIN_OBEYED_WAY_COUNT = 6;
+/** One carriageway is several ways, so a smaller surplus of legal ways can be chance too. */
+const MIN_LEGAL_SURPLUS = 15;
 
 /** An observation identifies its way when every other candidate is this much farther away. */
 const MIN_OFFSET_MARGIN_M = 7;
@@ -65,7 +67,7 @@ function inferOnewayScope(
   if (obeyed.size >= MIN_OBEYED_WAY_COUNT) return 'all';
 
   const legalSurplus = obeyed.size + legalSide.size - illegalSide.size;
-  if (!usesNonMotorWays && legalSurplus >= MIN_OBEYED_WAY_COUNT) return 'all';
+  if (!usesNonMotorWays && legalSurplus >= MIN_LEGAL_SURPLUS) return 'all';
   const takesEitherSide =
     illegalSide.size > 1 && legalSide.size < MIN_LEGAL_SIDES_PER_ILLEGAL_SIDE * illegalSide.size;
   return takesEitherSide || usesCycleways ? 'none' : 'roundabouts';
