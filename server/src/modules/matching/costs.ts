@@ -1,5 +1,4 @@
 import type { RoadOffset } from '../road-graph/edgeIndex';
-import { isFootway } from '../road-graph/footways';
 import type { RoadEdge } from '../road-graph/roadGraph';
 import type { TrackProfile } from './trackProfile';
 import { isOnewayViolation } from './trafficRules';
@@ -47,7 +46,7 @@ export function computeEmissionCost({ noiseM }: TrackProfile, offsetM: number): 
 }
 
 export function getEdgeWeight(profile: TrackProfile, edge: RoadEdge): number {
-  if (isFootway(edge.way)) {
+  if (edge.isFootway) {
     return edge.way.surface === 'paved' ? PAVED_FOOTWAY_WEIGHT : UNPAVED_FOOTWAY_WEIGHT;
   }
   if (isOnewayViolation(profile.onewayScope, edge)) return AGAINST_ONEWAY_WEIGHT;

@@ -31,9 +31,9 @@ function matchObservations({ graph }: RoadNetwork, observations: readonly Observ
   return { graph, profile, matches: findMostLikelyMatches(observations, candidates, profile) };
 }
 
-/** A missing way shows as a step without a route, as a turnaround or as a large offset. */
+/** A missing way shows as a step without a route or as a large offset. */
 function isPoorFit(match: Match | null): boolean {
-  return !match?.route || match.isTurnaround || match.location.offsetM > MAX_CLOSE_FIT_OFFSET_M;
+  return !match?.route || match.location.offsetM > MAX_CLOSE_FIT_OFFSET_M;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { measureDistanceM, type Position } from '@dustbook/core/geometry';
+import { isFootway } from './footways';
 import type { RoadWays, WayAttributes } from './roadWays';
 
 /** The end of a way, or a vertex that ways share. */
@@ -14,6 +15,8 @@ interface EdgeEnd {
 /** One direction of the part of a way between two nodes. One-way roads have both directions too. */
 export class RoadEdge {
   readonly reverse: RoadEdge;
+  /** Computed once, because every step of a search reads it. */
+  readonly isFootway: boolean;
 
   constructor(
     readonly way: WayAttributes,
@@ -22,6 +25,7 @@ export class RoadEdge {
     readonly lengthM: number,
     reverse?: RoadEdge
   ) {
+    this.isFootway = isFootway(way);
     this.reverse = reverse ?? new RoadEdge(way, to, from, lengthM, this);
   }
 }
