@@ -36,6 +36,7 @@ module.exports = {
   // The default leaves one core idle, which is half of a small machine.
   maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
+  testSequencer: './test/entryPointSequencer.js',
   projects: [
     { displayName: 'core', roots: ['packages'] },
     { ...appProject, displayName: 'ios', preset: 'jest-expo/ios' },
