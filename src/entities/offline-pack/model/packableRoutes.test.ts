@@ -1,5 +1,5 @@
 import { sampleTrip } from '@dev/fixtures/sampleGroups';
-import { listPackableRoutes } from './packableRoutes';
+import { listKeptRouteIds, listPackableRoutes } from './packableRoutes';
 
 const ownRoute = { id: 'route', name: 'Own name', version: 2, outline: '', distanceM: 1000 };
 
@@ -27,4 +27,19 @@ it('skips a trip whose route was deleted with its account', () => {
   const trip = { ...sampleTrip, routeId: null, routeVersion: null };
 
   expect(listPackableRoutes([], [trip])).toEqual([]);
+});
+
+describe('listKeptRouteIds', () => {
+  const tripRoute = { ...ownRoute, tripId: 'trip' };
+
+  it('omits a deleted own route that a trip still uses', () => {
+    expect(listKeptRouteIds([ownRoute], [tripRoute])).toEqual([]);
+  });
+
+  it.each([
+    ['an own route', ownRoute],
+    ["a trip's route", tripRoute],
+  ])('keeps %s that is unchanged', (_title, route) => {
+    expect(listKeptRouteIds([route], [route])).toEqual([route.id]);
+  });
 });

@@ -23,6 +23,17 @@ export function listPackableRoutes(ownRoutes: RouteFields[], joinedTrips: Trip[]
   return [...routesById.values()];
 }
 
+/** An own route that has just been deleted loses its pack, even though a trip still lists it. */
+export function listKeptRouteIds(
+  previousRoutes: PackableRoute[],
+  routes: PackableRoute[]
+): string[] {
+  const previousOwnIds = previousRoutes.filter(({ tripId }) => !tripId).map(({ id }) => id);
+  return routes
+    .filter(({ id, tripId }) => !tripId || !previousOwnIds.includes(id))
+    .map(({ id }) => id);
+}
+
 /** `isComplete` is false until the joined trips have been read. */
 export function usePackableRoutes(): { routes: PackableRoute[]; isComplete: boolean } {
   const ownRoutes = useSummaries('route');

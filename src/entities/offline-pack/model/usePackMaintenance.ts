@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useLastSyncTimeMs } from '@/shared/session';
-import { usePackableRoutes } from './packableRoutes';
+import { listKeptRouteIds, usePackableRoutes } from './packableRoutes';
 import { usePackManager, useRoutePacks } from './useRoutePacks';
 
 /**
@@ -12,13 +12,16 @@ export function usePackMaintenance(): void {
   const manager = usePackManager();
   const isLoaded = useRoutePacks().isSuccess;
   const { routes, isComplete } = usePackableRoutes();
+  const previousRoutesRef = useRef(routes);
   const lastSyncTimeMs = useLastSyncTimeMs();
   const { mutate: deletePacksExcept } = useMutation({
     mutationFn: (routeIds: string[]) => manager.deletePacksExcept(routeIds),
   });
 
   useEffect(() => {
-    if (isLoaded && isComplete) deletePacksExcept(routes.map(({ id }) => id));
+    if (!isLoaded || !isComplete) return;
+    deletePacksExcept(listKeptRouteIds(previousRoutesRef.current, routes));
+    previousRoutesRef.current = routes;
   }, [isLoaded, isComplete, routes, deletePacksExcept]);
 
   useEffect(() => {
